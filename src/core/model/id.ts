@@ -1,0 +1,6 @@
+/** A unique id of lower-case letters and digits. Ids sort by creation time. */
+export function createId(): string {
+  const timestamp = Date.now().toString(36).padStart(9, '0');
+  const randomSuffix = Math.random().toString(36).slice(2, 10).padEnd(8, '0');
+  return timestamp + randomSuffix;
+}

@@ -1,0 +1,8 @@
+/** A file from the camera, a picker or an incoming share. */
+export interface InputFile {
+  uri: string;
+  /** The name to show in messages. */
+  name: string;
+  mimeType: string | null;
+  byteCount: number | null;
+}
