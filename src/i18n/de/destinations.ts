@@ -1,0 +1,3 @@
+import type { destinations as english } from '../en/destinations';
+
+export const destinations: typeof english = {};

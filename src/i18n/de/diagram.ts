@@ -1,0 +1,3 @@
+import type { diagram as english } from '../en/diagram';
+
+export const diagram: typeof english = {};

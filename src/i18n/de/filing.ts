@@ -1,0 +1,3 @@
+import type { filing as english } from '../en/filing';
+
+export const filing: typeof english = {};

@@ -1,0 +1,3 @@
+import type { pages as english } from '../en/pages';
+
+export const pages: typeof english = {};

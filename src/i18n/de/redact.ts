@@ -1,0 +1,3 @@
+import type { redact as english } from '../en/redact';
+
+export const redact: typeof english = {};
