@@ -1,0 +1,38 @@
+import { isHiddenName } from './vaultPath';
+
+/** iCloud lists an offloaded file as `.<name>.icloud`. */
+const CLOUD_PLACEHOLDER_PATTERN = /(^|\/)\.([^/]+)\.icloud(?=\/|$)/g;
+
+/** Replaces each cloud placeholder in `path` with the name of the file that it stands for. */
+export function resolveCloudPlaceholders(path: string): string {
+  return path.includes('.icloud') ? path.replace(CLOUD_PLACEHOLDER_PATTERN, '$1$2') : path;
+}
+
+/** Equal for two names that some file system or Obsidian treats as one name. */
+export function computeNameKey(name: string): string {
+  return resolveCloudPlaceholders(name)
+    .normalize('NFD')
+    .toLowerCase()
+    .toUpperCase()
+    .replace(/[\u00a0\u202f]/g, ' ');
+}
+
+/** Converts one joined string, since a call for each name is slow in a large directory. */
+export function computeNameKeys(names: string[]): string[] {
+  return names.length === 0 ? [] : computeNameKey(names.join('/')).split('/');
+}
+
+export function isNoteName(name: string): boolean {
+  return !isHiddenName(name) && /\.md$/i.test(name);
+}
+
+const SORTED_NUMBER_WIDTH = 10;
+
+/** Ignores case and puts "2" before "10". A collator would cost a native call per comparison. */
+export function sortNames(names: string[]): string[] {
+  return computeNameKeys(names)
+    .map((key) => key.replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_WIDTH, '0')))
+    .map((key, index) => `${key.replace(/\.MD$/, '')}\0${names[index]}`)
+    .sort()
+    .map((keyAndName) => keyAndName.slice(keyAndName.indexOf('\0') + 1));
+}
