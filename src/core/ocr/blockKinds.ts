@@ -1,0 +1,48 @@
+import type { Fragment } from './fragments';
+import { computeMedian } from './median';
+
+/** In text heights: about 20 Latin characters. */
+const MIN_PROSE_WIDTH = 8;
+/** A wrapped line is at least this share of its column's median width. */
+const MIN_PROSE_FILL = 0.75;
+const MIN_ADDRESS_LINE_COUNT = 3;
+const MAX_ADDRESS_LINE_COUNT = 12;
+
+/** "80333 München", "1012 AB Amsterdam", "Springfield, IL 62704" or "London SW1A 1AA". */
+const POSTAL_CODE_LINE =
+  /^([A-Z]{1,2}[- ])?\d{4,5} \p{Lu}\D+$|^\D+,? \d{5}(-\d{4})?$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]$/u;
+
+export function isTrueForMost<Item>(items: Item[], predicate: (item: Item) => boolean): boolean {
+  return items.filter(predicate).length * 2 > items.length;
+}
+
+/** An amount, a quantity, a date or an identifier. */
+export function isNumeric({ text }: Fragment): boolean {
+  return text.replace(/\D/g, '').length * 3 >= text.length;
+}
+
+export function isLabel({ text }: Fragment): boolean {
+  return /[:：]$/.test(text);
+}
+
+export function startsWithLabel({ text }: Fragment): boolean {
+  return /^\D+[:：]( |$)/.test(text);
+}
+
+/** True when most `lines` are long and of similar width, as wrapped text is. */
+export function isProse(lines: Fragment[]): boolean {
+  const columnWidth = computeMedian(lines.map((line) => line.endX - line.startX));
+  return isTrueForMost(lines, (line) => {
+    const minWidth = Math.max(MIN_PROSE_WIDTH * line.height, MIN_PROSE_FILL * columnWidth);
+    return line.endX - line.startX >= minWidth && !isNumeric(line) && !isLabel(line);
+  });
+}
+
+export function isAddress(lines: Fragment[]): boolean {
+  return (
+    lines.length >= MIN_ADDRESS_LINE_COUNT &&
+    lines.length <= MAX_ADDRESS_LINE_COUNT &&
+    lines.some(({ text }) => POSTAL_CODE_LINE.test(text)) &&
+    !isTrueForMost(lines, ({ text }) => POSTAL_CODE_LINE.test(text))
+  );
+}

@@ -1,0 +1,92 @@
+import type { Point, Size } from '../model/geometry';
+import type { TextBox, TextLine } from '../model/recognition';
+import { computeMedian } from './median';
+import { formatLineText } from './pageText';
+
+/**
+ * Consecutive words of a line with no wide gap between them: a table cell, or a line of one column.
+ * Coordinates are pixels of the deskewed page, and x grows in the page's reading direction.
+ */
+export interface Fragment {
+  words: TextBox[];
+  text: string;
+  startX: number;
+  endX: number;
+  centerY: number;
+  height: number;
+}
+
+/** In text heights. A wider gap may separate cells or columns. */
+const MAX_WORD_GAP = 0.9;
+/** In character widths. It keeps the words of widely spaced type together. */
+const MAX_SPACE_WIDTH = 1.2;
+const MIN_SKEW_WORD_COUNT = 3;
+
+function computeCenter(word: TextBox, pageSize: Size): Point {
+  return {
+    x: (word.x + word.width / 2) * pageSize.width,
+    y: (word.y + word.height / 2) * pageSize.height,
+  };
+}
+
+/** The median slope (dy/dx) of the lines. */
+function estimateSkew(lines: TextLine[], pageSize: Size): number {
+  const slopes = lines
+    .filter(({ words }) => words.length >= MIN_SKEW_WORD_COUNT)
+    .map(({ words }) => {
+      const first = computeCenter(words[0], pageSize);
+      const last = computeCenter(words[words.length - 1], pageSize);
+      return (last.y - first.y) / (last.x - first.x);
+    });
+  return computeMedian(slopes.filter((slope) => Math.abs(slope) < 1));
+}
+
+function splitAtWideGaps({ words }: TextLine, pageSize: Size): TextBox[][] {
+  const textHeight = computeMedian(words.map((word) => word.height)) * pageSize.height;
+  const maxGap = Math.max(
+    (MAX_WORD_GAP * textHeight) / pageSize.width,
+    MAX_SPACE_WIDTH * computeMedian(words.map((word) => word.width / word.text.length)),
+  );
+  // Gaps are found in visual order, and each group keeps the logical order.
+  const visualIndexes = [...words.keys()].sort((first, second) => words[first].x - words[second].x);
+  const groups: number[][] = [];
+  let endX = -Infinity;
+  for (const index of visualIndexes) {
+    if (words[index].x - endX > maxGap) groups.push([]);
+    groups[groups.length - 1].push(index);
+    endX = Math.max(endX, words[index].x + words[index].width);
+  }
+  return groups.map((group) =>
+    group.sort((first, second) => first - second).map((index) => words[index]),
+  );
+}
+
+function createFragment(words: TextBox[], pageSize: Size, skew: number): Fragment {
+  let [startX, endX, centerYSum] = [Infinity, -Infinity, 0];
+  for (const word of words) {
+    const { x, y } = computeCenter(word, pageSize);
+    const halfWidth = (word.width * pageSize.width) / 2;
+    startX = Math.min(startX, x + y * skew - halfWidth);
+    endX = Math.max(endX, x + y * skew + halfWidth);
+    centerYSum += y - x * skew;
+  }
+  return {
+    words,
+    text: formatLineText({ words }),
+    startX,
+    endX,
+    centerY: centerYSum / words.length,
+    height: computeMedian(words.map((word) => word.height)) * pageSize.height,
+  };
+}
+
+export function splitIntoFragments(lines: TextLine[], pageSize: Size): Fragment[] {
+  const skew = estimateSkew(lines, pageSize);
+  return lines
+    .flatMap((line) => splitAtWideGaps(line, pageSize))
+    .map((words) => createFragment(words, pageSize, skew));
+}
+
+export function mirrorFragment(fragment: Fragment): Fragment {
+  return { ...fragment, startX: -fragment.endX, endX: -fragment.startX };
+}

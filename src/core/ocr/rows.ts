@@ -1,0 +1,70 @@
+import type { Fragment } from './fragments';
+import { computeMedian } from './median';
+
+/** Fragments on one baseline, by ascending `startX`. Never empty. */
+export type Row = Fragment[];
+
+/** Both in text heights. */
+const MAX_BASELINE_OFFSET = 0.55;
+const MAX_HORIZONTAL_OVERLAP = 1;
+
+function computeCenterX({ startX, endX }: Fragment): number {
+  return (startX + endX) / 2;
+}
+
+/** Negative when the fragments overlap. */
+function computeGap(first: Fragment, second: Fragment): number {
+  return Math.max(first.startX, second.startX) - Math.min(first.endX, second.endX);
+}
+
+/** Compares with the nearest fragment only, so that a row can follow a curved baseline. */
+function canJoinRow(row: Row, fragment: Fragment, slope: number): boolean {
+  const neighbor = row.reduce((nearest, candidate) =>
+    computeGap(candidate, fragment) < computeGap(nearest, fragment) ? candidate : nearest,
+  );
+  const height = Math.max(neighbor.height, fragment.height);
+  const offset = Math.abs(computeIntercept(fragment, slope) - computeIntercept(neighbor, slope));
+  return (
+    offset <= MAX_BASELINE_OFFSET * height &&
+    -computeGap(neighbor, fragment) <= MAX_HORIZONTAL_OVERLAP * height
+  );
+}
+
+/** The y at x = 0 of the line with `slope` through the fragment's center. */
+function computeIntercept(fragment: Fragment, slope: number): number {
+  return fragment.centerY - slope * computeCenterX(fragment);
+}
+
+function groupAlongSlope(fragments: Fragment[], slope: number): Row[] {
+  const sortedFragments = [...fragments].sort(
+    (first, second) => computeIntercept(first, slope) - computeIntercept(second, slope),
+  );
+  const rows: Row[] = [];
+  for (const fragment of sortedFragments) {
+    const row = rows[rows.length - 1];
+    if (row && canJoinRow(row, fragment, slope)) row.push(fragment);
+    else rows.push([fragment]);
+  }
+  return rows.map((row) => row.sort((first, second) => first.startX - second.startX));
+}
+
+function listNeighborSlopes(row: Row): number[] {
+  return row
+    .slice(1)
+    .map(
+      (fragment, index) =>
+        (fragment.centerY - row[index].centerY) /
+        (computeCenterX(fragment) - computeCenterX(row[index])),
+    );
+}
+
+const MIN_SLOPE_SAMPLE_COUNT = 3;
+const MAX_SLOPE = 0.1;
+
+/** Rows from top to bottom. A second pass follows the slope that the first one reveals. */
+export function groupIntoRows(fragments: Fragment[]): Row[] {
+  const rows = groupAlongSlope(fragments, 0);
+  const slopes = rows.flatMap(listNeighborSlopes).filter((slope) => Math.abs(slope) <= MAX_SLOPE);
+  const slope = slopes.length >= MIN_SLOPE_SAMPLE_COUNT ? computeMedian(slopes) : 0;
+  return slope === 0 ? rows : groupAlongSlope(fragments, slope);
+}
