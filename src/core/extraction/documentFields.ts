@@ -26,6 +26,8 @@ export type FieldName = keyof FieldCandidates;
 
 /** What the payment codes and the rules read from a document. */
 export interface DocumentFields extends FieldCandidates {
+  /** The rules' best company name, even where a payment code names the same or another payee. */
+  printedCompanyName: string | null;
   /** The sender's tax and creditor numbers, as upper-case letters and digits. */
   senderIdentifiers: string[];
   /** The BCP 47 tag that the document was read with. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { propertyTypeSchema } from './property';
 
 /** `suggested` is the language model's title, and `custom` is one that the user typed. */
 const titleKindSchema = z.enum([
@@ -25,7 +26,11 @@ export const senderSchema = z.object({
   invoiceNumber: z.string().nullable(),
   /** The tags, lists and texts that the user chose, and that hold for the next document too. */
   reusableProperties: z.array(
-    z.object({ key: z.string(), value: z.union([z.string(), z.array(z.string())]) }),
+    z.object({
+      key: z.string(),
+      type: propertyTypeSchema,
+      value: z.union([z.string(), z.array(z.string())]),
+    }),
   ),
 });
 export type Sender = z.infer<typeof senderSchema>;

@@ -1,0 +1,86 @@
+import { foldToAlphanumeric } from '../../text/foldText';
+import { parseCurrency } from '../parsing/currencySymbols';
+import { detectDateOrder } from '../parsing/dateOrder';
+import { matchAmounts } from '../parsing/matchAmounts';
+import { matchDates } from '../parsing/matchDates';
+import { parseNumber } from '../parsing/parseNumber';
+import { listCurrencyMentions } from '../rules/findCurrency';
+import type { Mention } from '../rules/rankCandidates';
+import type { TextRow } from '../text/textRows';
+import type { TextRange } from '../text/textSpan';
+
+/** Finds where `rows` print the value that `text` spells. Returns null when they do not. */
+export type LocateValue = (
+  text: string,
+  rows: TextRow[],
+  locale: string,
+) => Mention<string | number> | null;
+
+function findMention<Value>(
+  rows: TextRow[],
+  findInRow: (row: TextRow) => (TextRange & { value: Value }) | undefined,
+): Mention<Value> | null {
+  for (const row of rows) {
+    const match = findInRow(row);
+    if (match) return { ...match, row };
+  }
+  return null;
+}
+
+/** The runs of letters and digits in `text`. */
+function listTokens(text: string): (TextRange & { key: string })[] {
+  return Array.from(text.matchAll(/[\p{L}\p{N}]+/gu), ({ 0: token, index: start }) => ({
+    key: foldToAlphanumeric(token),
+    start,
+    end: start + token.length,
+  }));
+}
+
+export const locateDate: LocateValue = (text, rows, locale) => {
+  const order = detectDateOrder(rows, locale);
+  const [date] = matchDates(text, order);
+  if (!date) return null;
+  return findMention(rows, (row) =>
+    matchDates(row.text, order).find(({ value }) => value === date.value),
+  );
+};
+
+export const locateNumber: LocateValue = (text, rows, locale) => {
+  const numbers = [parseNumber(text, locale), matchAmounts(text)[0]?.value];
+  const listWordNumbers = ({ words, wordOffsets }: TextRow): (TextRange & { value: number })[] =>
+    words.flatMap((word, index) => {
+      const value = /\d/.test(word.text) ? parseNumber(word.text, locale) : null;
+      const start = wordOffsets[index];
+      return value === null ? [] : { value, start, end: start + word.text.length };
+    });
+  const isAnswer = ({ value }: { value: number }): boolean => numbers.includes(value);
+  return (
+    findMention(rows, (row) => matchAmounts(row.text).find(isAnswer)) ??
+    findMention(rows, (row) => listWordNumbers(row).find(isAnswer))
+  );
+};
+
+export const locateCurrency: LocateValue = (text, rows, locale) => {
+  const currency = parseCurrency(text, locale);
+  return findMention(rows, (row) =>
+    listCurrencyMentions(row, locale).find(({ value }) => value === currency),
+  );
+};
+
+/** Ignores case, accents, spaces and punctuation, but matches only whole tokens: 123 is not in 1234. */
+export const locateText: LocateValue = (text, rows) => {
+  const expectedKey = foldToAlphanumeric(text);
+  return findMention(rows, (row) => {
+    if (!foldToAlphanumeric(row.text).includes(expectedKey)) return undefined;
+    const tokens = listTokens(row.text);
+    for (const [firstIndex, { start }] of tokens.entries()) {
+      let key = '';
+      for (const token of tokens.slice(firstIndex)) {
+        key += token.key;
+        if (key === expectedKey) return { value: text, start, end: token.end };
+        if (!expectedKey.startsWith(key)) break;
+      }
+    }
+    return undefined;
+  });
+};
