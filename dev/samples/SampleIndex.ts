@@ -1,0 +1,60 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Rotation, Size } from '../../src/core/model/geometry';
+import type { SkiaApi } from '../../src/core/model/skiaApi';
+import {
+  invertRotation,
+  mapPageContent,
+  type PageContent,
+  ROTATION_MAPPINGS,
+} from '../node/mapBounds';
+import { consumeImage, openImage, readRgbaPixels, transformImage } from '../node/rasterImage';
+import type { RenderedPage } from './renderSamplePage';
+
+const SIGNATURE_SIZE: Size = { width: 64, height: 64 };
+/** A cleaned page stays above this. A crop that moves the words off their boxes falls below. */
+const MIN_CORRELATION = 0.9;
+
+interface SampleMatch extends PageContent {
+  uprightRotation: Rotation;
+}
+
+/** A thumbnail's green channel with a mean of 0 and a length of 1, so that lighting cancels out. */
+function computeSignature(skia: SkiaApi, image: SkImage, rotation: Rotation): number[] {
+  const thumbnail = transformImage(skia, image, { size: SIGNATURE_SIZE, rotation });
+  const { data } = consumeImage(thumbnail, readRgbaPixels);
+  const values = [...data.filter((_, index) => index % 4 === 1)];
+  const mean = values.reduce((sum, value) => sum + value) / values.length;
+  const deviations = values.map((value) => value - mean);
+  const length = Math.hypot(...deviations);
+  return deviations.map((deviation) => deviation / length);
+}
+
+function computeCorrelation(first: number[], second: number[]): number {
+  return first.reduce((sum, value, index) => sum + value * second[index], 0);
+}
+
+/** Recognizes the sample pages in images that the app has cleaned, scaled or rotated. */
+export class SampleIndex {
+  private readonly entries: { signature: number[]; match: SampleMatch }[] = [];
+
+  constructor(private readonly skia: SkiaApi) {}
+
+  addPage(page: RenderedPage): void {
+    for (const rotation of [0, 90, 180, 270] as const) {
+      const content = mapPageContent(page, ROTATION_MAPPINGS[rotation]);
+      this.entries.push({
+        signature: computeSignature(this.skia, page.image, rotation),
+        match: { ...content, uprightRotation: invertRotation(rotation) },
+      });
+    }
+  }
+
+  findMatch(imageBytes: Uint8Array): SampleMatch | undefined {
+    const signature = consumeImage(openImage(this.skia, imageBytes), (image) =>
+      computeSignature(this.skia, image, 0),
+    );
+    return this.entries.find(
+      (entry) => computeCorrelation(entry.signature, signature) >= MIN_CORRELATION,
+    )?.match;
+  }
+}
