@@ -58,6 +58,12 @@ export class RecordStore<Data extends { id: string }> {
     return Object.values(this.state.getState().records);
   }
 
+  /** The ids of the readable and the unreadable records. */
+  listStoredIds(): string[] {
+    const { records, unreadableIds } = this.state.getState();
+    return [...Object.keys(records), ...unreadableIds];
+  }
+
   /** Updates the state at once, and resolves when the record is stored. */
   putRecord(record: Data): Promise<void> {
     this.state.setState(({ records }) => ({ records: { ...records, [record.id]: record } }));

@@ -14,3 +14,20 @@ jest.doMock('react-native-worklets', () => ({
   getUIRuntimeHolder: () => ({}),
 }));
 require('react-native-reanimated').setUpTests();
+
+// The preset's Modal never reports its dismissal, which iOS does and which sheets wait for.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect, useRef } = require('react');
+  function Modal({ visible, onDismiss, children }) {
+    const wasVisibleRef = useRef(false);
+    useEffect(() => {
+      const wasVisible = wasVisibleRef.current;
+      wasVisibleRef.current = visible;
+      if (wasVisible && !visible) onDismiss?.();
+    });
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });

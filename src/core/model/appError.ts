@@ -15,6 +15,7 @@ const errorCodeSchema = z.enum([
   'templateMissing',
   'templateInvalid',
   'templateTooLarge',
+  'templateEncodingUnsupported',
   'cameraFailed',
   'scannerUnavailable',
   'unsupportedFile',

@@ -20,6 +20,8 @@ const draftEditsSchema = z.object({
   noteDirectory: z.string().optional(),
   /** Null is the choice "No template". */
   templatePath: z.string().nullable().optional(),
+  /** Properties that the user added to those of the template. */
+  addedKeys: z.array(z.string()).optional(),
   properties: z.record(z.string(), propertyDataSchema),
 });
 export type DraftEdits = z.infer<typeof draftEditsSchema>;

@@ -29,6 +29,26 @@ export type StoredImage = z.infer<typeof storedImageSchema>;
 const redactionSchema = z.object({ id: z.string(), sourceCorners: quadSchema });
 export type Redaction = z.infer<typeof redactionSchema>;
 
+/** Describes the stored Recognition. It is stale when `key` differs from `computeRecognitionKey`. */
+const pageRecognitionSchema = z.object({
+  key: z.string(),
+  revision: z.string(),
+  hasTextFailed: z.boolean(),
+  hasQrReadingFailed: z.boolean(),
+});
+
+/** Describes the stored output files. They are stale when `key` differs from `computeOutputKey`. */
+const pageOutputSchema = z.object({
+  key: z.string(),
+  revision: z.string(),
+  width: z.number(),
+  height: z.number(),
+  rotation: rotationSchema,
+  byteCount: z.number(),
+  wordCount: z.number(),
+  isBlank: z.boolean(),
+});
+
 export const pageSchema = z.object({
   id: z.string(),
   mode: pageModeSchema,
@@ -40,20 +60,9 @@ export const pageSchema = z.object({
   manualCorners: quadSchema.nullable(),
   manualRotation: rotationSchema.nullable(),
   redactions: z.array(redactionSchema),
-  /** The stored Recognition. It is stale when `key` differs from `computeRecognitionKey`. */
-  recognition: z.object({ key: z.string(), hasFailed: z.boolean() }).nullable(),
-  /** The stored output files. They are stale when `key` differs from `computeOutputKey`. */
-  output: z
-    .object({
-      key: z.string(),
-      width: z.number(),
-      height: z.number(),
-      byteCount: z.number(),
-      wordCount: z.number(),
-      isBlank: z.boolean(),
-    })
-    .nullable(),
-  /** The output key whose rendering threw. The queue skips the page until the key changes. */
+  recognition: pageRecognitionSchema.nullable(),
+  output: pageOutputSchema.nullable(),
+  /** The output key whose processing threw. The queue skips the page until the key changes. */
   failedOutputKey: z.string().nullable(),
 });
 export type Page = z.infer<typeof pageSchema>;

@@ -18,6 +18,8 @@ export const errors: typeof english = {
   templateInvalid:
     'Die Eigenschaften von „{{fileName}}“ sind nicht lesbar. Prüfe Zeile {{lineNumber}} der Vorlage.',
   templateTooLarge: '„{{fileName}}“ ist zu groß für eine Vorlage.',
+  templateEncodingUnsupported:
+    '„{{fileName}}“ ist nicht als UTF-8-Text gespeichert. Speichere die Datei als UTF-8 und versuche es noch einmal.',
   cameraFailed: 'Die Kamera ist nicht gestartet. Versuche es noch einmal.',
   scannerUnavailable:
     'Der Dokumentenscanner ist nicht verfügbar, deshalb wird die einfache Kamera verwendet.',

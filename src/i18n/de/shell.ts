@@ -1,3 +1,13 @@
 import type { shell as english } from '../en/shell';
 
-export const shell: typeof english = {};
+export const shell: typeof english = {
+  returnHome: 'Zurück zum Start',
+  failure: {
+    title: 'Etwas ist schiefgegangen',
+    message: 'Nichts ging verloren. Deine Scans und Notizen sind noch da.',
+  },
+  notFound: {
+    title: 'Hier ist nichts',
+    message: 'Vielleicht wurde es schon abgelegt oder verworfen.',
+  },
+};

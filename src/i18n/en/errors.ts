@@ -15,6 +15,8 @@ export const errors: Record<ErrorCode, string> = {
   templateInvalid:
     'The properties of “{{fileName}}” can’t be read. Check line {{lineNumber}} of the template.',
   templateTooLarge: '“{{fileName}}” is too large to use as a template.',
+  templateEncodingUnsupported:
+    '“{{fileName}}” isn’t saved as UTF-8 text. Save it as UTF-8 and try again.',
   cameraFailed: 'The camera didn’t start. Try again.',
   scannerUnavailable: 'The document scanner isn’t available, so the plain camera is used.',
   unsupportedFile: '“{{fileName}}” isn’t an image or a PDF.',

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useTheme } from '../theme/ThemeContext';
+import { typography, type TextVariant } from '../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** The current value, shown at the end of the row. */
+  value?: string;
+  /** Replaces the chevron of a pressable row. Null shows nothing. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  isDisabled?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  isChecked?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  isDisabled = false,
+  role = 'button',
+  isChecked,
+}: ListRowProps): ReactNode {
+  const defaultTrailing =
+    role === 'button' ? (
+      onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />
+    ) : (
+      <Icon
+        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isChecked ? 'accent' : 'textDisabled'}
+      />
+    );
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText variant="bodyMedium" color={tone === 'error' ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing === undefined ? defaultTrailing : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSideInsets } from '../hooks/useSideInsets';
+import { navigateBack } from '../navigation/routes';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  leadingAction?: 'back' | 'close';
+  onLeadingPress?(): void;
+  trailing?: ReactNode;
+  hasDivider?: boolean;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leadingAction = 'back',
+  onLeadingPress = navigateBack,
+  trailing,
+  hasDivider = false,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const sideInsets = useSideInsets(spacing.lg);
+  return (
+    <View
+      style={[
+        styles.header,
+        sideInsets,
+        { paddingTop: top + spacing.sm, borderColor: hasDivider ? colors.border : 'transparent' },
+      ]}
+    >
+      <IconButton
+        icon={leadingAction === 'back' ? 'chevron-back' : 'close'}
+        accessibilityLabel={t(`common.${leadingAction}`)}
+        onPress={onLeadingPress}
+      />
+      <View style={styles.titles}>
+        <AppText role="heading" variant="bar" isCentered numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color="textSecondary" isCentered numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+  },
+  titles: { flex: 1 },
+  trailing: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.sm },
+});

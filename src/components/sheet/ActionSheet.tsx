@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ListGroup } from '../ListGroup';
+import { ListRow, type ListRowProps } from '../ListRow';
+import { Sheet, type SheetVisibility } from './Sheet';
+import { useDeferredAction } from './useDeferredAction';
+
+export interface SheetAction extends ListRowProps {
+  onPress(): void;
+}
+
+interface ActionSheetProps extends SheetVisibility {
+  title: string;
+  subtitle?: string;
+  actions: SheetAction[];
+}
+
+/** Closes on a choice, and runs it once dismissed. Keep the sheet mounted until then. */
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+  const { closeThenRun, runDeferredAction } = useDeferredAction(sheetProps.onClose);
+  return (
+    <Sheet {...sheetProps} onDismissed={runDeferredAction}>
+      <ListGroup>
+        {actions.map((action, actionIndex) => (
+          <ListRow
+            key={actionIndex}
+            trailing={action.role ? undefined : null}
+            {...action}
+            onPress={() => closeThenRun(action.onPress)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

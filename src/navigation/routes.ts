@@ -1,0 +1,27 @@
+import { router, type Href } from 'expo-router';
+
+/** Without `draftId`, Capture starts a new Draft. With `pageId`, it rescans that page. */
+export function openCapture(params: { draftId?: string; pageId?: string } = {}): void {
+  router.push({ pathname: '/capture', params });
+}
+
+export function returnToHome(): void {
+  router.dismissTo('/');
+}
+
+/** A screen that was opened by a link may have no screen below it. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+type DraftScreenName = 'pages' | 'review' | 'crop' | 'redact' | 'view';
+
+/** `crop`, `redact` and `view` open on the page with `pageId`. */
+export function buildDraftHref(
+  draftId: string,
+  screenName: DraftScreenName,
+  pageId?: string,
+): Href {
+  return { pathname: `/draft/${draftId}/${screenName}`, params: pageId ? { pageId } : {} };
+}

@@ -1,0 +1,33 @@
+import type { i18n } from 'i18next';
+import { createFormatters, type Formatters } from '../i18n/formatters';
+import { createI18n } from '../i18n/i18n';
+import type { WorkflowServices } from '../services/services';
+import { createStores, type Stores } from '../store/stores';
+import { PageQueue } from './processing/PageQueue';
+
+/** Everything that lives for one launch of the app. Workflows take it as their first parameter. */
+export interface Runtime {
+  services: WorkflowServices;
+  stores: Stores;
+  pageQueue: PageQueue;
+  /** Maps a page that is being imported, or whose deletion can be undone, to its Draft's id. */
+  detachedPages: Map<string, string>;
+  /** A BCP 47 tag. */
+  locale: string;
+  i18n: i18n;
+  formatters: Formatters;
+}
+
+/** The stores are empty until `startRuntime` has loaded them. */
+export function createRuntime(services: WorkflowServices, locale: string): Runtime {
+  const stores = createStores(services.recordStorage);
+  return {
+    services,
+    stores,
+    pageQueue: new PageQueue(services, stores),
+    detachedPages: new Map(),
+    locale,
+    i18n: createI18n(locale),
+    formatters: createFormatters(locale),
+  };
+}

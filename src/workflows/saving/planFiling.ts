@@ -1,0 +1,37 @@
+import { formatISO } from 'date-fns/formatISO';
+import { findSenderHistory } from '../../core/extraction/history/findSenderHistory';
+import type { ModelSuggestion } from '../../core/extraction/languageModel/parseModelSuggestion';
+import { buildFilingPlan, type FilingPlan } from '../../core/filing/buildFilingPlan';
+import type { Draft } from '../../core/model/draft';
+import type { Runtime } from '../runtime';
+import type { FilingContext } from './loadFilingContext';
+
+/** Synchronous and cheap, so Review calls it after each edit. */
+export function planFiling(
+  { stores, i18n }: Runtime,
+  draft: Draft,
+  context: FilingContext,
+  modelSuggestion: ModelSuggestion | null,
+): FilingPlan {
+  const {
+    analysis: { fields },
+    history,
+    template,
+    vaultSettings,
+    filings,
+  } = context;
+  return buildFilingPlan({
+    fields,
+    history,
+    modelSuggestion,
+    template,
+    vaultSettings,
+    edits: draft.edits,
+    addedKeys: draft.edits.addedKeys ?? [],
+    scanDate: formatISO(new Date(draft.createdAt), { representation: 'date' }),
+    fileNamePattern: stores.settings.getSettings().fileNamePattern,
+    fallbackTitle: i18n.t(`common.untitled.${draft.kind}`),
+    now: new Date(),
+    findHistoryForDate: (documentDate) => findSenderHistory(fields, filings, documentDate),
+  });
+}

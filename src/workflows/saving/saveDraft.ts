@@ -1,0 +1,53 @@
+import { AppError, convertToFailure } from '../../core/model/appError';
+import { transitionDraft } from '../../core/model/draft';
+import { markAccessLost, resolveDestination } from '../destinations/destinationAccess';
+import { changeDraftState, removeDraft } from '../drafts/draftLifecycle';
+import type { Runtime } from '../runtime';
+import { fileDraft, type SaveOptions, type SaveResult } from './fileDraft';
+import { rollBackDraftWrite } from './rollBackDraftWrite';
+import { waitForPages } from './waitForPages';
+
+async function recordSaveFailure(runtime: Runtime, draftId: string, error: unknown): Promise<void> {
+  const { drafts } = runtime.stores;
+  const failure = convertToFailure(error);
+  if (failure.code === 'cancelled') return changeDraftState(runtime, draftId, 'reviewing');
+  await drafts.updateRecord(draftId, (draft) => ({ ...transitionDraft(draft, 'failed'), failure }));
+  const { pendingWrite, destinationId } = drafts.getRecord(draftId);
+  const destination = resolveDestination(runtime, pendingWrite?.destinationId ?? destinationId);
+  if (failure.code === 'accessLost' && destination) await markAccessLost(runtime, destination.id);
+}
+
+/**
+ * Files a Draft that is in the state `reviewing` or `failed`, and then removes it. After a
+ * rejection the Draft is whole: `failed` with its Failure, or `reviewing` again when cancelled.
+ * A second call during a save rejects with `cancelled` and changes nothing.
+ */
+export async function saveDraft(
+  runtime: Runtime,
+  draftId: string,
+  options: SaveOptions = {},
+): Promise<SaveResult> {
+  const { drafts } = runtime.stores;
+  const state = drafts.findRecord(draftId)?.state ?? 'saved';
+  if (state === 'saving' || state === 'saved')
+    throw new AppError('cancelled', `Draft ${draftId} is already ${state}`);
+
+  let result: SaveResult;
+  try {
+    await changeDraftState(runtime, draftId, 'saving');
+    await rollBackDraftWrite(runtime, drafts, draftId);
+    await waitForPages(runtime, draftId, options);
+    result = await fileDraft(runtime, drafts.getRecord(draftId), options);
+  } catch (error) {
+    // On a full disk the state changes in memory only, and the first error is the one to report.
+    await recordSaveFailure(runtime, draftId, error).catch(() => undefined);
+    throw error;
+  }
+  // The save has succeeded. The next launch repeats a cleanup that fails here.
+  await Promise.allSettled([
+    changeDraftState(runtime, draftId, 'saved'),
+    removeDraft(runtime, draftId),
+    runtime.services.fileStorage.clearCacheCopies(),
+  ]);
+  return result;
+}
