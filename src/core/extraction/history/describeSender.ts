@@ -3,8 +3,8 @@ import type { Sender, TitleKind } from '../../model/sender';
 import type { DocumentFields } from '../documentFields';
 import type { ModelSuggestion } from '../languageModel/parseModelSuggestion';
 import { isDocumentSpecificKey, mapPropertyToField } from '../mapPropertyToField';
-import { matchAmounts } from '../parsing/matchAmounts';
-import { matchDates } from '../parsing/matchDates';
+import { containsAmount } from '../parsing/matchAmounts';
+import { containsDate } from '../parsing/matchDates';
 import { joinCompanyAndSubject } from '../rules/findTitles';
 import { listNameKeys } from './matchSender';
 
@@ -21,7 +21,7 @@ function isChosenByUser({ source }: PropertyValue): boolean {
 }
 
 function hasNoDateOrAmount(text: string): boolean {
-  return matchDates(text, 'dayFirst').length === 0 && matchAmounts(text).length === 0;
+  return !containsDate(text) && !containsAmount(text);
 }
 
 function listReusableProperties(properties: PropertyValue[]): Sender['reusableProperties'] {

@@ -70,3 +70,7 @@ export function matchAmounts(text: string): AmountMatch[] {
   }
   return amounts;
 }
+
+export function containsAmount(text: string): boolean {
+  return matchAmounts(text).length > 0;
+}

@@ -34,6 +34,18 @@ function createIsoDate(year: string, month: string, day: string): string | null 
   return date.getUTCMonth() === monthIndex ? date.toISOString().slice(0, 10) : null;
 }
 
+/** Reads `first` and `second` in `order`, or in the other order if only that gives a valid date. */
+function createOrderedDate(
+  first: string,
+  second: string,
+  year: string,
+  order: DateOrder,
+): string | null {
+  const dayFirstDate = createIsoDate(year, second, first);
+  const monthFirstDate = createIsoDate(year, first, second);
+  return order === 'dayFirst' ? (dayFirstDate ?? monthFirstDate) : (monthFirstDate ?? dayFirstDate);
+}
+
 interface DateFormat {
   pattern: RegExp;
   parse: (match: string[], order: DateOrder) => string | null;
@@ -70,13 +82,7 @@ const DATE_FORMATS: DateFormat[] = [
   {
     // 04/03/2025, 3-4-25
     pattern: compileFormat(String.raw`(\d\d?) ?([-/]) ?(\d\d?) ?\2 ?${YEAR}(?!\2\d)`),
-    parse: ([, first, , second, year], order) => {
-      const dayFirstDate = createIsoDate(year, second, first);
-      const monthFirstDate = createIsoDate(year, first, second);
-      return order === 'dayFirst'
-        ? (dayFirstDate ?? monthFirstDate)
-        : (monthFirstDate ?? dayFirstDate);
-    },
+    parse: ([, first, , second, year], order) => createOrderedDate(first, second, year, order),
   },
   {
     // 4. März 2025, 1er mars 2025, 4 de marzo de 2025, 04-MAR-25
@@ -109,4 +115,19 @@ export function matchDates(text: string, order: DateOrder): DateMatch[] {
     }
   }
   return dates.sort((first, second) => first.start - second.start);
+}
+
+export function containsDate(text: string): boolean {
+  return matchDates(text, 'dayFirst').length > 0;
+}
+
+/** The eight-digit numbers in `text` that are valid dates, such as 20250304 and 04032025. */
+export function matchCompactDates(text: string, order: DateOrder): DateMatch[] {
+  return [...text.matchAll(/\b(\d\d)(\d\d)(\d\d)(\d\d)\b/g)].flatMap((match) => {
+    const [digits, first, second, third, fourth] = match;
+    const value =
+      (first === '20' ? createIsoDate(first + second, third, fourth) : null) ??
+      (third === '20' ? createOrderedDate(first, second, third + fourth, order) : null);
+    return value ? { value, start: match.index, end: match.index + digits.length } : [];
+  });
 }

@@ -1,12 +1,46 @@
 import type { FieldCandidate } from '../documentFields';
-import { hasRole } from '../text/phraseMatcher';
-import type { TextRow } from '../text/textRows';
 import { listNameMentions } from './listNameMentions';
+import { listNameFeatures, type NameFeatures } from './nameFeatures';
 import { rankCandidates } from './rankCandidates';
 
-export function findCompanyName(rows: TextRow[]): FieldCandidate<string>[] {
-  const names = listNameMentions(rows).filter(
-    (name) => name.hasLegalForm || hasRole(name.phrases, 'trade'),
+const FEATURE_SCORES: Record<keyof NameFeatures, number> = {
+  hasSenderLabel: 6,
+  isInLetterhead: 4,
+  hasLegalForm: 3.5,
+  hasAddressInRow: 2,
+  matchesDomain: 1.5,
+  isAfterClosing: 1.5,
+  isInFooter: 1.5,
+  hasAddressBelow: 1,
+  hasContactBelow: 1,
+  hasTradeWord: 1,
+  isInLargeType: 0.5,
+  isBank: -2,
+  hasRecipientLabel: -8,
+};
+
+/** The first line of a recipe or of meeting notes is no sender. */
+function isLikelyName(features: NameFeatures, hasTotal: boolean): boolean {
+  const isInBusinessHeader =
+    features.isInLetterhead &&
+    (hasTotal || features.hasAddressBelow || features.hasContactBelow || features.hasTradeWord);
+  return (
+    isInBusinessHeader ||
+    features.hasLegalForm ||
+    features.hasSenderLabel ||
+    features.hasAddressInRow ||
+    features.matchesDomain
   );
-  return rankCandidates(names.map((name) => ({ ...name, score: name.hasLegalForm ? 1 : 0 })));
+}
+
+/** The sender's name on the first page. `hasTotal` tells that the document is a bill or receipt. */
+export function findCompanyName(pageRows: TextRow[], hasTotal: boolean): FieldCandidate<string>[] {
+  const names = listNameMentions(pageRows);
+  const scoredNames = listNameFeatures(names, pageRows).flatMap((features, index) => {
+    const score = (Object.keys(features) as (keyof NameFeatures)[])
+      .filter((featureName) => features[featureName])
+      .reduce((sum, featureName) => sum + FEATURE_SCORES[featureName], 0);
+    return score > 0 && isLikelyName(features, hasTotal) ? { ...names[index], score } : [];
+  });
+  return rankCandidates(scoredNames);
 }

@@ -5,11 +5,10 @@ import { isCustomerValue } from './isCustomerValue';
 import { rankCandidates, type ScoredMention } from './rankCandidates';
 
 const IBAN_START_PATTERN = /(?:\b|(?<=IBAN))([A-Z]{2}) ?[\dO]{2}/g;
-const SCORES = { validChecksum: 1, senderAccount: 2 };
 
 function readIban(row: TextRow, start: number, country: string): ScoredMention<string> | null {
-  const { chars: length, bban_regexp: accountPattern } = countrySpecs[country] ?? {};
-  if (!length || !accountPattern) return null;
+  const length = countrySpecs[country]?.chars;
+  if (!length) return null;
   const ibanPattern = new RegExp(String.raw`^(?:\s?[A-Za-z\d]){${length}}(?!\d)`);
   const [printedText] = ibanPattern.exec(row.text.slice(start)) ?? [];
   if (!printedText) return null;
@@ -19,7 +18,7 @@ function readIban(row: TextRow, start: number, country: string): ScoredMention<s
   const validIban = [printedIban, repairedIban].find((iban) => isValidIBAN(iban));
   if (!validIban) return null;
   const span = { row, start, end: start + printedText.length };
-  return { ...span, value: validIban, score: isCustomerValue(span) ? 0 : SCORES.senderAccount };
+  return { ...span, value: validIban, score: isCustomerValue(span) ? 0 : 1 };
 }
 
 /** Only IBANs with a valid checksum: a misread one is worse than none. */

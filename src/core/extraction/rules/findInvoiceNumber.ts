@@ -1,14 +1,17 @@
 import type { FieldCandidate } from '../documentFields';
 import { matchAmounts } from '../parsing/matchAmounts';
-import { matchDates } from '../parsing/matchDates';
-import { createPhraseMatcher, hasRole } from '../text/phraseMatcher';
+import { containsDate, matchDates } from '../parsing/matchDates';
+import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
 import { expandToCell, findStackedCell, type TextSpan } from '../text/textSpan';
 import { INVOICE_NUMBER_LABELS } from '../vocabulary/identifierLabels';
 import { rankCandidates, type Mention, type ScoredMention } from './rankCandidates';
 
+type LabelPhrase = Phrase<keyof typeof INVOICE_NUMBER_LABELS>;
+
 const LABEL_SCORES = { invoiceNumber: 5, invoice: 3, documentNumber: 3, number: 1 };
 const LABEL_ABOVE_PENALTY = 1.5;
+const MAX_HEADING_ROW_DISTANCE = 4;
 
 /** Punctuation, then a word with a digit, which may follow a short prefix as in "RE 2025-17". */
 const IDENTIFIER_PATTERN =
@@ -36,22 +39,41 @@ function readIdentifierBelow(label: TextSpan): Mention<string> | null {
   return identifier?.end === cellBelow?.end ? identifier : null;
 }
 
+/** "No. 42" has a cell of its own, unlike "Customer No. 42" and "No. 42, High Street". */
+function isAloneInCell(label: TextSpan, identifier: TextSpan): boolean {
+  const remainingText = identifier.row.text.slice(identifier.end, expandToCell(identifier).end);
+  return (
+    expandToCell(label).start === label.start && (!remainingText || containsDate(remainingText))
+  );
+}
+
+function listRowMentions(
+  row: TextRow,
+  phrases: LabelPhrase[],
+  isNearHeading: boolean,
+): ScoredMention<string>[] {
+  return phrases.flatMap(({ role, start, end }, index) => {
+    if (role === null || role === 'billTo') return [];
+    const label = { row, start, end };
+    const identifier = readIdentifier(row, end) ?? readIdentifierBelow(label);
+    if (!identifier) return [];
+    const kind =
+      role === 'number' && phrases[index - 1]?.role === 'invoice' ? 'invoiceNumber' : role;
+    if (kind === 'number' && !(isNearHeading && isAloneInCell(label, identifier))) return [];
+    const penalty = identifier.row === row ? 0 : LABEL_ABOVE_PENALTY;
+    return { ...identifier, score: LABEL_SCORES[kind] - penalty };
+  });
+}
+
 export function findInvoiceNumber(rows: TextRow[]): FieldCandidate<string>[] {
-  const mentions: ScoredMention<string>[] = [];
-  let isInvoice = false;
-  for (const row of rows) {
-    const phrases = matchLabelPhrases(row.text);
-    isInvoice ||= hasRole(phrases, 'invoice');
-    for (const { role, start, end } of phrases) {
-      if (role === null) continue;
-      const label = { row, start, end };
-      // "No." alone labels the invoice only under its heading, and not as in "Customer No."
-      if (role === 'number' && !(isInvoice && expandToCell(label).start === start)) continue;
-      const identifier = readIdentifier(row, end) ?? readIdentifierBelow(label);
-      if (!identifier) continue;
-      const penalty = identifier.row === row ? 0 : LABEL_ABOVE_PENALTY;
-      mentions.push({ ...identifier, score: LABEL_SCORES[role] - penalty });
-    }
-  }
-  return rankCandidates(mentions);
+  const rowPhrases = rows.map(({ text }) => matchLabelPhrases(text));
+  const headingFlags = rowPhrases.map((phrases) => hasRole(phrases, 'invoice', 'billTo'));
+  return rankCandidates(
+    rows.flatMap((row, index) => {
+      const isNearHeading = headingFlags
+        .slice(Math.max(0, index - MAX_HEADING_ROW_DISTANCE), index + MAX_HEADING_ROW_DISTANCE)
+        .includes(true);
+      return listRowMentions(row, rowPhrases[index], isNearHeading);
+    }),
+  );
 }

@@ -3,27 +3,21 @@ import type { AmountKind, LabelledAmount } from './labelAmounts';
 import { rankCandidates } from './rankCandidates';
 
 const LABEL_SCORES: Partial<Record<AmountKind, number>> = {
-  payable: 11,
-  grandTotal: 10,
+  grandTotal: 11,
+  payable: 10,
   total: 9,
   amount: 5,
   card: 5,
 };
-const BONUSES = { equalsPayment: 4, equalsSubtotalPlusTax: 1 };
-const PENALTIES = {
-  unknownWord: 1,
-  labelAbove: 3,
-  sharedLabel: 3,
-  intermediate: 6,
-  afterPrepayment: 6,
-};
+const BONUSES = { equalsCashLessChange: 7, equalsPayment: 4, equalsSubtotalPlusTax: 1 };
+const PENALTIES = { unknownWord: 1, labelAbove: 3, sharedLabel: 3, zero: 3 };
 const MAX_PENALIZED_WORD_COUNT = 3;
 /** Any labelled amount ranks above the unlabelled ones, whose score is 0. */
 const MIN_LABELLED_SCORE = 0.5;
 /** The amounts of one calculation are at most this many amounts apart. */
 const CALCULATION_LENGTH = 8;
 const ADJUSTMENT_KINDS: AmountKind[] = ['tax', 'surcharge', 'discount', 'rounding'];
-const TOTAL_KINDS: AmountKind[] = ['payable', 'grandTotal', 'total'];
+const TOTAL_KINDS: AmountKind[] = ['grandTotal', 'payable', 'total', 'amount'];
 
 /** An amount with its neighbours in document order. */
 interface Calculation {
@@ -44,11 +38,13 @@ function listCents(amounts: LabelledAmount[], ...kinds: AmountKind[]): number[] 
   return amounts.filter((amount) => hasKind(amount, ...kinds)).map(convertToCents);
 }
 
-/** The customer paid this amount by card, or in cash less the change. */
-function equalsPayment({ amount, after }: Calculation): boolean {
+/** The bonus for an amount that the customer then paid, by card or in cash less the change. */
+function scorePayment({ amount, after }: Calculation): number {
+  const cents = convertToCents(amount);
   const [changeCents = 0] = listCents(after, 'change');
-  const paidCents = listCents(after, 'tendered', 'card');
-  return amount.value !== 0 && paidCents.includes(convertToCents(amount) + changeCents);
+  if (cents === 0 || !listCents(after, 'tendered', 'card').includes(cents + changeCents)) return 0;
+  if (changeCents > 0) return BONUSES.equalsCashLessChange;
+  return amount.label ? BONUSES.equalsPayment : 0;
 }
 
 function equalsSubtotalPlusTax({ before, amount }: Calculation): boolean {
@@ -82,19 +78,24 @@ function isAfterPrepayment({ before, amount }: Calculation): boolean {
 }
 
 function scoreAmount(calculation: Calculation): number {
-  const { label, isLabelShared } = calculation.amount;
-  const labelScore = label && LABEL_SCORES[label.kind];
-  const paymentBonus = equalsPayment(calculation) ? BONUSES.equalsPayment : 0;
-  if (!label || !labelScore) return paymentBonus;
+  const { value, label, isLabelShared } = calculation.amount;
+  // "Greeting card" is an article.
+  const isArticle = label?.kind === 'card' && label.unknownWordCount > 0;
+  const labelScore = label && !isArticle && LABEL_SCORES[label.kind];
+  if (!labelScore) return scorePayment(calculation);
+  if (isIntermediate(calculation) || isAfterPrepayment(calculation)) return MIN_LABELLED_SCORE;
 
-  let score = labelScore + paymentBonus;
+  let score = labelScore + scorePayment(calculation);
   score -= Math.min(label.unknownWordCount, MAX_PENALIZED_WORD_COUNT) * PENALTIES.unknownWord;
   if (label.isAbove) score -= PENALTIES.labelAbove;
   if (isLabelShared) score -= PENALTIES.sharedLabel;
+  if (value === 0) score -= PENALTIES.zero;
   if (equalsSubtotalPlusTax(calculation)) score += BONUSES.equalsSubtotalPlusTax;
-  if (isIntermediate(calculation)) score -= PENALTIES.intermediate;
-  if (isAfterPrepayment(calculation)) score -= PENALTIES.afterPrepayment;
   return Math.max(score, MIN_LABELLED_SCORE);
+}
+
+export function hasLabelledTotal(amounts: LabelledAmount[]): boolean {
+  return amounts.some((amount) => hasKind(amount, 'grandTotal', 'payable', 'total'));
 }
 
 /** A labelled total wins. Without one, the largest amount adjacent to a currency does. */

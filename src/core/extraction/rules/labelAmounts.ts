@@ -1,8 +1,8 @@
 import { CURRENCY_SOURCE } from '../parsing/currencySymbols';
-import { matchAmounts, type AmountMatch } from '../parsing/matchAmounts';
+import { containsAmount, matchAmounts, type AmountMatch } from '../parsing/matchAmounts';
 import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import { CELL_SEPARATOR, type TextRow } from '../text/textRows';
-import { findStackedCell, getSpanText, type TextSpan } from '../text/textSpan';
+import { readStackedText, type TextSpan } from '../text/textSpan';
 import { AMOUNT_LABELS } from '../vocabulary/amountLabels';
 
 type LabelPhrase = Phrase<keyof typeof AMOUNT_LABELS>;
@@ -41,6 +41,7 @@ export interface LabelledAmount extends AmountMatch, TextSpan {
 
 const CURRENCY_PATTERN = new RegExp(CURRENCY_SOURCE, 'gi');
 const MAX_LABEL_PHRASE_COUNT = 7;
+const MIN_SENTENCE_WORD_COUNT = 3;
 
 const matchLabelPhrases = createPhraseMatcher(AMOUNT_LABELS);
 
@@ -56,8 +57,15 @@ function classifyLabel(phrases: LabelPhrase[]): AmountKind | null {
   return AMOUNT_KINDS.find((kind) => hasRole(phrases, kind)) ?? null;
 }
 
+/** In "Qty: 3 Total", the quantity has a number of its own and says nothing about the amount. */
+function listCellPhrases(text: string): LabelPhrase[] {
+  return matchLabelPhrases(text).filter(
+    ({ role, end }) => role !== 'unrelated' || !/^\W*\d/.test(text.slice(end)),
+  );
+}
+
 function parseLabel(text: string, isAbove: boolean): AmountLabel | null {
-  const cells = text.replace(CURRENCY_PATTERN, '').split(CELL_SEPARATOR).map(matchLabelPhrases);
+  const cells = text.replace(CURRENCY_PATTERN, '').split(CELL_SEPARATOR).map(listCellPhrases);
   // A label can span cells, but a cell with other words belongs to another column.
   const [nearestCell = [], ...otherCells] = cells.filter((cell) => cell.length > 0).reverse();
   const phrases = [
@@ -69,29 +77,32 @@ function parseLabel(text: string, isAbove: boolean): AmountLabel | null {
   return kind && { kind, unknownWordCount, isAbove };
 }
 
-function containsAmount(cell: TextSpan | null): boolean {
-  return cell !== null && matchAmounts(getSpanText(cell)).length > 0;
-}
-
 /** A heading over a column of several amounts labels none of them. */
 function readLabelAbove(amount: TextSpan): AmountLabel | null {
-  const cellAbove = findStackedCell(amount, 'above');
-  if (!cellAbove || containsAmount(cellAbove)) return null;
-  const label = parseLabel(getSpanText(cellAbove), true);
-  return label && !containsAmount(findStackedCell(amount, 'below')) ? label : null;
+  const textAbove = readStackedText(amount, 'above');
+  const label = containsAmount(textAbove) ? null : parseLabel(textAbove, true);
+  return label && !containsAmount(readStackedText(amount, 'below')) ? label : null;
+}
+
+/** The label on the left wins, unless it is a word in a sentence and a plain one is above. */
+function readLabel(amount: TextSpan, labelStart: number): AmountLabel | null {
+  const leftLabel = parseLabel(amount.row.text.slice(labelStart, amount.start), false);
+  if (leftLabel && leftLabel.unknownWordCount < MIN_SENTENCE_WORD_COUNT) return leftLabel;
+  const labelAbove = readLabelAbove(amount);
+  return labelAbove?.unknownWordCount === 0 ? labelAbove : (leftLabel ?? labelAbove);
 }
 
 function labelRowAmounts(row: TextRow): LabelledAmount[] {
   const amounts: LabelledAmount[] = [];
   for (const match of matchAmounts(row.text)) {
     const previous: LabelledAmount | undefined = amounts[amounts.length - 1];
-    const label = parseLabel(row.text.slice(previous?.end ?? 0, match.start), false);
-    const amount = { ...match, row, label, isLabelShared: false };
-    if (!label && previous?.label && !previous.label.isAbove) {
+    const amount: LabelledAmount = { ...match, row, label: null, isLabelShared: false };
+    amount.label = readLabel(amount, previous?.end ?? 0);
+    if (!amount.label && previous?.label && !previous.label.isAbove) {
       amount.label = previous.label;
-      amount.isLabelShared = previous.isLabelShared = true;
+      amount.isLabelShared = true;
+      previous.isLabelShared = true;
     }
-    amount.label ??= readLabelAbove(amount);
     amounts.push(amount);
   }
   return amounts;

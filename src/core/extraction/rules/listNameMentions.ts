@@ -1,8 +1,8 @@
-import { matchAmounts } from '../parsing/matchAmounts';
-import { matchDates } from '../parsing/matchDates';
+import { containsAmount } from '../parsing/matchAmounts';
+import { containsDate } from '../parsing/matchDates';
 import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
-import { getSpanText, listCells, type TextSpan } from '../text/textSpan';
+import { findStackedCell, getSpanText, listCells, type TextSpan } from '../text/textSpan';
 import { COMPANY_WORDS } from '../vocabulary/companyWords';
 import type { Mention } from './rankCandidates';
 
@@ -14,10 +14,13 @@ export interface NameMention extends Mention<string> {
 }
 
 const MAX_NAME_WORD_COUNT = 9;
-const MAX_LOWER_CASE_WORD_COUNT = 2;
+const MAX_LOWER_CASE_WORD_COUNT = 1;
 /** What separates a name from its label or address. A comma before "Inc." does not. */
 const PART_SEPARATOR_PATTERN =
   /(\s*[·•|●▪∙]\s*| [-–—*/] |: ?|, (?!(?:Inc|LLC|LLP|Ltd|S\.? ?[AL])\b))/i;
+
+/** Stars or dashes around a name, a branch number before it and a registration number after it. */
+const DECORATION_PATTERN = /^#\d+ |^[^\p{L}\d(&]+|[^\p{L}\d.)&]+$| ?\(\w*\d{4}.*$/gu;
 
 export const matchCompanyPhrases = createPhraseMatcher(COMPANY_WORDS);
 
@@ -32,52 +35,86 @@ function splitIntoParts(cell: TextSpan): TextSpan[] {
     });
 }
 
-/** The index in `text` after the last legal form, or null. Lower-case "sa" and "se" are words. */
-function findLegalFormEnd(text: string, phrases: CompanyPhrase[]): number | null {
-  const legalForm = phrases
+/** The last legal form in `text`. In lower case, "sa" and "kg" are ordinary words. */
+function findLegalForm(text: string, phrases: CompanyPhrase[]): CompanyPhrase | undefined {
+  return phrases
     .filter(
-      ({ role, start, end }) =>
-        role === 'legalForm' && start > 0 && !/^[a-z]{2}$/.test(text.slice(start, end)),
+      ({ role, start, end }) => role === 'legalForm' && !/^[a-z]{2}$/.test(text.slice(start, end)),
     )
     .pop();
-  if (!legalForm) return null;
-  return legalForm.end + (/[.)]/.test(text.charAt(legalForm.end)) ? 1 : 0);
 }
 
-function isPlausibleName({ value, phrases, hasLegalForm }: NameMention): boolean {
-  const lowerCaseWordCount = value.match(/(?:^| )\p{Ll}{3}/gu)?.length ?? 0;
-  const isSentence =
-    phrases.length > MAX_NAME_WORD_COUNT || lowerCaseWordCount > MAX_LOWER_CASE_WORD_COUNT;
-  if (isSentence || !phrases.some(({ role }) => role === null || role === 'trade')) return false;
-  if (hasLegalForm) return true;
-  const letterCount = value.match(/\p{L}/gu)?.length ?? 0;
-  return (
-    letterCount >= Math.max(2, value.length / 2) &&
-    !/\d{4}|@\w/.test(value) &&
-    !hasRole(phrases, 'heading', 'contact', 'closing', 'greeting') &&
-    !(hasRole(phrases, 'street') && /\d/.test(value)) &&
-    matchAmounts(value).length + matchDates(value, 'dayFirst').length === 0
-  );
+/** A registration number or an address after the legal form is cut off, but a town is not. */
+function findNameEnd(text: string, legalForm: CompanyPhrase): number {
+  const remainingText = text.slice(legalForm.end);
+  if (/^ \p{Lu}\p{Ll}+$/u.test(remainingText)) return text.length;
+  return legalForm.end + (/^[.)]/.test(remainingText) ? 1 : 0);
 }
 
-/** Cuts a greeting from the start of `part`, and whatever follows the legal form from its end. */
 function readName(part: TextSpan): NameMention {
   const text = getSpanText(part);
   const phrases = matchCompanyPhrases(text);
-  const start = phrases[0]?.role === 'greeting' ? (phrases[1]?.start ?? 0) : 0;
-  const legalFormEnd = findLegalFormEnd(text, phrases);
-  const end = legalFormEnd ?? text.length;
+  // In a row with an amount, "INC" and "KG" mean "including" and "kilogram".
+  const legalForm = findLegalForm(text, phrases);
+  const hasLegalForm = legalForm !== undefined && !containsAmount(part.row.text);
+  const start = phrases[0]?.role === 'namePrefix' ? (phrases[1]?.start ?? 0) : 0;
+  const end = hasLegalForm ? findNameEnd(text, legalForm) : text.length;
   return {
     row: part.row,
     start: part.start + start,
     end: part.start + end,
-    value: text.slice(start, end).replace(/^[^\p{L}\d(]+|[^\p{L}\d.)]+$/gu, ''),
+    value: text.slice(start, end).replace(DECORATION_PATTERN, ''),
     phrases: phrases.filter((phrase) => phrase.start >= start && phrase.end <= end),
-    hasLegalForm: legalFormEnd !== null,
+    hasLegalForm,
   };
+}
+
+function isPlausibleName({ row, end, value, phrases, hasLegalForm }: NameMention): boolean {
+  const lowerCaseWordCount = value.match(/ \p{Ll}{4}/gu)?.length ?? 0;
+  if (phrases.length > MAX_NAME_WORD_COUNT || lowerCaseWordCount > MAX_LOWER_CASE_WORD_COUNT)
+    return false;
+  if (hasLegalForm) return phrases[0].role !== 'legalForm';
+  const letterCount = value.match(/\p{L}/gu)?.length ?? 0;
+  const isLabel = /^\s?:/.test(row.text.slice(end));
+  return (
+    !isLabel &&
+    phrases.some(({ role }) => role === null || role === 'trade' || role === 'bank') &&
+    letterCount >= Math.max(2, value.length / 2) &&
+    !/\d{4}|@\w/.test(value) &&
+    !hasRole(phrases, 'heading', 'contact', 'closing', 'greeting') &&
+    !(hasRole(phrases, 'street') && /\d/.test(value)) &&
+    !containsAmount(row.text) &&
+    !containsDate(value)
+  );
+}
+
+/** True when `lower` cannot be a name by itself, as "GmbH & Co. KG", or `upper` ends in "&". */
+function isContinuation(upper: NameMention, lower: NameMention): boolean {
+  if (upper.hasLegalForm) return false;
+  const phrases = matchCompanyPhrases(lower.value.replace(/\(.*?\)/g, ''));
+  const isGeneric = phrases.every(({ role }) => role === 'legalForm' || role === 'trade');
+  return (
+    phrases.length > 0 && (isGeneric || upper.value.endsWith('&') || lower.value.startsWith('&'))
+  );
+}
+
+/** Joins a name that wraps onto a second line. The result keeps the span of the first line. */
+function joinWrappedName(upper: NameMention, names: NameMention[]): NameMention {
+  const cellBelow = findStackedCell(upper, 'below');
+  const lower = names.find(({ row, start }) => row === cellBelow?.row && start === cellBelow.start);
+  // "Company No. 123" starts with a legal form, but is a label.
+  if (
+    !lower ||
+    /^\.? ?\p{L}/u.test(lower.row.text.slice(lower.end)) ||
+    !isContinuation(upper, lower)
+  )
+    return upper;
+  const value = `${upper.value} ${lower.value}`;
+  return { ...upper, value, phrases: matchCompanyPhrases(value), hasLegalForm: lower.hasLegalForm };
 }
 
 /** The texts of `rows` that can be the name of a company or a person. */
 export function listNameMentions(rows: TextRow[]): NameMention[] {
-  return rows.flatMap(listCells).flatMap(splitIntoParts).map(readName).filter(isPlausibleName);
+  const names = rows.flatMap(listCells).flatMap(splitIntoParts).map(readName);
+  return names.filter(isPlausibleName).map((name) => joinWrappedName(name, names));
 }

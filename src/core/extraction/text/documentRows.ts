@@ -1,4 +1,5 @@
 import type { RedactedDocument } from '../../model/recognition';
+import { formatPageText } from '../../ocr/pageText';
 import { buildTextRows, type TextRow } from './textRows';
 
 const LEADING_PAGE_COUNT = 5;
@@ -12,5 +13,17 @@ function isOuterPage(pageIndex: number, pageCount: number): boolean {
 export function buildOuterRows({ pages }: RedactedDocument): TextRow[] {
   return pages.flatMap((page, pageIndex) =>
     isOuterPage(pageIndex, pages.length) ? buildTextRows(page, pageIndex) : [],
+  );
+}
+
+/** The rows of the remaining pages. A page whose text fails `hasValue` is skipped, to save time. */
+export function buildInnerRows(
+  { pages }: RedactedDocument,
+  hasValue: (pageText: string) => boolean,
+): TextRow[] {
+  return pages.flatMap((page, pageIndex) =>
+    !isOuterPage(pageIndex, pages.length) && hasValue(formatPageText(page))
+      ? buildTextRows(page, pageIndex)
+      : [],
   );
 }

@@ -1,7 +1,10 @@
 import { foldText } from '../../text/foldText';
 import type { TextRange } from './textSpan';
 
-/** The phrases of each role. One string holds several, separated by commas. */
+/**
+ * The phrases of each role. One string holds several, separated by commas. A phrase such as
+ * "*rechnung" also matches the end of a compound word.
+ */
 export type Vocabulary<Role extends string> = Record<Role, string[]>;
 
 /** A phrase of the vocabulary, or a single other word with the role null. */
@@ -31,21 +34,44 @@ function canonicalizeSpelling(text: string): string {
   return foldedText.replace(VARIANT_PATTERN, (variant) => CANONICAL_SPELLINGS[variant]);
 }
 
-/** Maps each phrase to its role, and each other prefix of a phrase to null. */
-function indexVocabulary<Role extends string>(
-  vocabulary: Vocabulary<Role>,
-): Map<string, Role | null> {
-  const rolesByKey = new Map<string, Role | null>();
+interface VocabularyIndex<Role> {
+  /** Maps each phrase to its role, and each other prefix of a phrase to null. */
+  rolesByKey: Map<string, Role | null>;
+  suffixes: { suffix: string; role: Role }[];
+}
+
+function indexVocabulary<Role extends string>(vocabulary: Vocabulary<Role>): VocabularyIndex<Role> {
+  const { rolesByKey, suffixes }: VocabularyIndex<Role> = { rolesByKey: new Map(), suffixes: [] };
   for (const role of Object.keys(vocabulary) as Role[]) {
-    const keys = canonicalizeSpelling(vocabulary[role].join(',')).replace(/[^a-z,]/g, '');
-    for (const key of keys.split(',')) {
+    const entries = canonicalizeSpelling(vocabulary[role].join(',')).replace(/[^a-z,*]/g, '');
+    for (const entry of entries.split(',')) {
+      const key = entry.replace('*', '');
+      if (key !== entry) suffixes.push({ suffix: key, role });
       rolesByKey.set(key, role);
       for (let end = key.length - 1; end > 0 && !rolesByKey.has(key.slice(0, end)); end--) {
         rolesByKey.set(key.slice(0, end), null);
       }
     }
   }
-  return rolesByKey;
+  return { rolesByKey, suffixes };
+}
+
+function matchLongestPhrase<Role extends string>(
+  { rolesByKey, suffixes }: VocabularyIndex<Role>,
+  words: (TextRange & { key: string })[],
+  firstIndex: number,
+): Phrase<Role> {
+  const { key: firstKey, start, end } = words[firstIndex];
+  const compoundRole = suffixes.find(({ suffix }) => firstKey.endsWith(suffix))?.role;
+  let phrase: Phrase<Role> = { role: compoundRole ?? null, start, end };
+  let key = '';
+  for (let index = firstIndex; index < words.length; index++) {
+    key += words[index].key;
+    const role = rolesByKey.get(key);
+    if (role === undefined) break;
+    if (role !== null) phrase = { role, start, end: words[index].end };
+  }
+  return phrase;
 }
 
 /**
@@ -56,27 +82,18 @@ export function createPhraseMatcher<Role extends string>(
   vocabulary: Vocabulary<Role>,
 ): (text: string) => Phrase<Role>[] {
   // Built on first use, to keep it out of the app's start-up.
-  let rolesByKey: Map<string, Role | null> | undefined;
+  let vocabularyIndex: VocabularyIndex<Role> | undefined;
   return (text) => {
-    rolesByKey ??= indexVocabulary(vocabulary);
+    vocabularyIndex ??= indexVocabulary(vocabulary);
     const words = Array.from(text.matchAll(WORD_PATTERN), (match) => ({
       key: canonicalizeSpelling(match[0]),
       start: match.index,
       end: match.index + match[0].length,
     }));
     const phrases: Phrase<Role>[] = [];
-    for (let firstIndex = 0; firstIndex < words.length; firstIndex++) {
-      const { start, end } = words[firstIndex];
-      if (start < (phrases[phrases.length - 1]?.end ?? 0)) continue;
-      let phrase: Phrase<Role> = { role: null, start, end };
-      let key = '';
-      for (let index = firstIndex; index < words.length; index++) {
-        key += words[index].key;
-        const role = rolesByKey.get(key);
-        if (role === undefined) break;
-        if (role !== null) phrase = { role, start, end: words[index].end };
-      }
-      phrases.push(phrase);
+    for (let index = 0; index < words.length; index++) {
+      if (words[index].start < (phrases[phrases.length - 1]?.end ?? 0)) continue;
+      phrases.push(matchLongestPhrase(vocabularyIndex, words, index));
     }
     return phrases;
   };

@@ -66,6 +66,12 @@ export function findStackedCell(span: TextSpan, direction: 'above' | 'below'): T
   return null;
 }
 
+/** The text of the cell directly above or below `span`, or "". */
+export function readStackedText(span: TextSpan, direction: 'above' | 'below'): string {
+  const cell = findStackedCell(span, direction);
+  return cell ? getSpanText(cell) : '';
+}
+
 /** Up to `maxCount` cells of the same text block above or below `span`, nearest first. */
 export function listStackedCells(
   span: TextSpan,

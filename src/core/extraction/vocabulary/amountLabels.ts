@@ -12,14 +12,14 @@ export const AMOUNT_LABELS = {
   /** What remains after prepayments. Without any, it is the grand total. */
   payable: [
     'amount due, total due, balance due, payable, to pay, to be paid, please pay, payment due, due',
-    'zu zahlen, zu zahlender betrag, zahlbetrag, zahlungsbetrag, fälliger betrag, restbetrag',
+    'zu zahlen, zu zahlender, zahlbetrag, zahlungsbetrag, fälliger betrag, restbetrag',
     'offener betrag, überweisungsbetrag, nachzahlung, à payer, net à payer, à régler, montant dû',
     'solde dû, te betalen, te voldoen, a pagar, da pagare, netto a pagare, importo dovuto',
   ],
   total: ['total, totl, ttl, summe, gesamt, gesamtpreis, insgesamt, totaal, totale'],
   amount: [
-    'amount, amt, balance, sum, gross, betrag, brutto, in höhe von, beitrag, jahresbeitrag',
-    'gesamtbeitrag, montant, somme, bedrag, importe, importo',
+    'amount, amt, balance, sum, gross, betrag, brutto, in höhe von, *beitrag',
+    'montant, somme, bedrag, importe, importo',
   ],
   subtotal: [
     'subtotal, net amount, taxable, untaxed, zwischensumme, zwischentotal, netto, nettobetrag',
@@ -27,8 +27,8 @@ export const AMOUNT_LABELS = {
     'hors taxes, htva, subtotaal, base imponible, imponibile, subtotale',
   ],
   tax: [
-    'tax, taxes, vat, gst, hst, pst, qst, sst, mwst, ust, mehrwertsteuer, umsatzsteuer, steuer',
-    'steuern, steuerbetrag, versicherungssteuer, tva, taxe, btw, iva, igic, impuestos, imposta',
+    'tax, taxes, vat, gst, hst, pst, qst, sst, mwst, ust, *steuer, *steuerbetrag',
+    'steuern, tva, taxe, btw, iva, igic, impuestos, imposta',
   ],
   including: [
     'incl, inc, including, inclusive, with, after, inkl, inklusive, einschließlich, einschl, mit',
@@ -49,7 +49,7 @@ export const AMOUNT_LABELS = {
     'livraison, fooi, verzendkosten, propina, envío, mancia, spedizione',
   ],
   discount: [
-    'discount, discounts, disc, saving, savings, saved, coupon, promotion, rabatt, nachlass, skonto',
+    'discount, discounts, disc, saving, savings, saved, coupon, promotion, *rabatt, nachlass, skonto',
     'abschläge, ersparnis, gespart, remise, remises, réduction, escompte, korting, voordeel',
     'descuento, ahorro, sconto',
   ],

@@ -8,11 +8,12 @@ export const COMPANY_WORDS = {
   /** Words that occur in the names of businesses and authorities. */
   trade: [
     'restaurant, cafe, coffee, bakery, bistro, grill, diner, kitchen, bar, pizzeria, hotel, market',
-    'supermarket, mart, store, stores, shop, pharmacy, hardware, books, trading, enterprise',
-    'enterprises, services, solutions, group, partners, associates, studio, energy, electric',
+    'supermarket, mart, store, stores, shop, pharmacy, hardware, stationery, trading, enterprise',
+    'enterprises, industries, holdings, marketing, supplies, consulting, systems, international',
+    'services, solutions, group, partners, associates, studio, energy, electric',
     'utilities, insurance, clinic, dental, hospital, university, council, department, motors',
-    'stadtwerke, apotheke, bäckerei, metzgerei, markt, supermarkt, gasthaus, gasthof, praxis',
-    'zahnarztpraxis, kanzlei, versicherung, versicherungen, krankenkasse, finanzamt, stadt',
+    '*werke, *apotheke, *bäckerei, metzgerei, *markt, gasthaus, gasthof, *praxis, *gesellschaft',
+    '*kanzlei, *verein, versicherung, versicherungen, krankenkasse, finanzamt, stadt',
     'gemeinde, hausverwaltung, autohaus, buchhandlung, boulangerie, pharmacie, cabinet, atelier',
     'mairie, assurances, mutuelle, gemeente, apotheek, bakkerij, stichting, farmacia, restaurante',
     'ayuntamiento, seguros, supermercado, ristorante, trattoria, comune, assicurazioni',
@@ -20,7 +21,8 @@ export const COMPANY_WORDS = {
   senderLabel: [
     'from, bill from, seller, sold by, vendor, supplier, issued by, payable to, remit to, pay to',
     'make checks payable to, make all checks payable to, account name, beneficiary, verkäufer',
-    'lieferant, absender, rechnungssteller, zahlungsempfänger, vendeur, fournisseur, émetteur',
+    'lieferant, absender, rechnungssteller, rechnungsersteller',
+    'zahlungsempfänger, vendeur, fournisseur, émetteur',
     'bénéficiaire, leverancier, afzender, verkoper, t.n.v., emisor, proveedor, vendedor, fornitore',
     'mittente, cedente',
   ],
@@ -36,12 +38,15 @@ export const COMPANY_WORDS = {
   nameLabel: [
     'name, company name, firma, firmenname, nom, raison sociale, naam, nombre, razón social',
   ],
-  /** The name can follow these on the same line. */
+  /** The name follows these on the same line. */
+  namePrefix: [
+    'welcome to, thank you for shopping at, thank you for visiting, thank you for choosing',
+    'owned by, operated by, managed by, willkommen bei, herzlich willkommen bei, ihre, ihr',
+    'bienvenue chez, welkom bij',
+  ],
   greeting: [
-    'welcome, welcome to, thank you, thanks, thank you for shopping at, thank you for visiting',
-    'willkommen, willkommen bei, herzlich willkommen, herzlich willkommen bei, vielen dank, danke',
-    'bienvenue, bienvenue chez, merci, welkom, welkom bij, bedankt, bienvenido, gracias, benvenuti',
-    'grazie',
+    'welcome, thank you, thanks, please, willkommen, vielen dank, danke, bitte, bienvenue, merci',
+    'welkom, bedankt, bienvenido, gracias, benvenuti, grazie',
   ],
   closing: [
     'sincerely, yours sincerely, yours faithfully, regards, freundlichen grüßen, freundliche grüße',
@@ -49,13 +54,11 @@ export const COMPANY_WORDS = {
     'atentamente, cordiali saluti, distinti saluti',
   ],
   /** A bank is usually named for its account, not as the sender. */
-  bank: [
-    'bank, bankverbindung, sparkasse, volksbank, raiffeisenbank, banque, banco, banca, iban, bic',
-  ],
+  bank: ['*bank, *sparkasse, banque, banco, banca'],
   street: [
-    'street, road, rd, avenue, ave, lane, drive, boulevard, blvd, suite, floor, po box, jalan, jln',
-    'straße, str, weg, platz, allee, postfach, rue, chemin, straat, postbus, calle, avenida, plaza',
-    'via, viale, piazza, corso',
+    'street, st, road, rd, avenue, ave, lane, drive, boulevard, blvd, suite, floor, po box, jalan, jln',
+    '*straße, *str, *weg, *platz, *allee, *gasse, postfach, rue, chemin, *straat, *laan, postbus',
+    'calle, avenida, plaza, via, viale, piazza, corso',
   ],
   contact: ['tel, telephone, phone, ph, fax, telefon, telefoon, teléfono, email, www, http, https'],
   /** Headings and field labels, which are no names. */
@@ -65,6 +68,7 @@ export const COMPANY_WORDS = {
     'gutschrift, quittung, kassenbon, kassenzettel, beleg, kundenbeleg, mahnung, angebot, kopie',
     'seite, datum, summe, gesamt, betrag, betreff, rechnungsnummer, rechnungsdatum, kundennummer',
     'sehr geehrte, sehr geehrter, facture, avoir, devis, ticket, objet, factuur, kassabon, pagina',
+    'iban, bic, bankverbindung, cash sale, gst, vat, reg no',
     'totaal, factura, recibo, fecha, fattura, ricevuta, scontrino, documento commerciale, totale',
   ],
 };

@@ -15,7 +15,8 @@ export const DATE_LABELS = {
   dueDate: [
     'due, due date, date due, due on, due by, payment due, pay by, payable by, pay before',
     'fällig, fällig am, fällig bis, fällig zum, fälligkeit, fälligkeitsdatum, zahlbar bis',
-    'zahlungsziel, zahlungsfrist, zahlungstermin, zu zahlen bis, abbuchung am',
+    'zahlungsziel, zahlungsfrist, zahlungstermin, zu zahlen bis, fälligkeitstag',
+    'abbuchung, abgebucht, eingezogen, debited, collected on, prélevé, prélèvement, afgeschreven',
     "échéance, date d'échéance, date échéance, date limite, à payer avant, à régler avant",
     'date limite de paiement, date limite de règlement, date de règlement',
     'vervaldatum, vervaldag, uiterste betaaldatum, betalen voor',
@@ -27,8 +28,8 @@ export const DATE_LABELS = {
     'dob, start, end, expiry, expires, expiration, exp, valid, arrival, departure, check in',
     'check out, previous, last, next, reading, effective, renewal, your letter, since',
     'bestelldatum, bestellung, auftragsdatum, auftrag, lieferdatum, lieferung, lieferschein',
-    'liefertermin, leistungsdatum, leistungszeitraum, zeitraum, abrechnungszeitraum, geburtsdatum',
-    'geboren, geb, gültig, beginn, vertragsbeginn, ablauf, anreise, abreise, ihr schreiben',
+    'liefertermin, leistungsdatum, *zeitraum, geburtsdatum',
+    'geboren, geb, gültig, *beginn, ablauf, anreise, abreise, ihr schreiben',
     'ihre nachricht, ihrem schreiben, ihr antrag, commande, livraison, période, naissance, né le',
     'née le, valable, votre courrier, besteldatum, orderdatum, leverdatum, geboortedatum, geldig',
     'uw brief, pedido, entrega, periodo, nacimiento, válido, ordine, consegna, nascita, nato, nata',
@@ -37,8 +38,8 @@ export const DATE_LABELS = {
   code: ['sort code, tel, phone, fax, telefon, version'],
   /** "Invoice 42 of 4 March 2025" is a `document` and a `datePreposition`. */
   document: [
-    'invoice, receipt, statement, credit note, rechnung, gutschrift, quittung, beleg, bescheid',
-    'facture, avoir, factuur, factura, fattura, ricevuta, nr, no',
+    'invoice, receipt, statement, credit note, *rechnung, *gutschrift, quittung, *beleg, *bescheid',
+    'rechnungskorrektur, facture, avoir, *factuur, factura, fattura, ricevuta, nr, no',
   ],
   datePreposition: ['dated, of, vom, du, en date du, van, d.d., de fecha, del'],
   /** "Please transfer it by 18 March 2025" is a `payment` and a `deadline`. */
@@ -55,5 +56,9 @@ export const DATE_LABELS = {
   ],
   /** An earlier deadline that earns a discount is not the due date. */
   discount: ['discount, skonto, escompte, betalingskorting, descuento, sconto'],
-  filler: ['the, on, is, am, den, der, zum, le, au, op, el, il'],
+  filler: [
+    'the, on, is, am, den, der, zum, le, au, op, el, il',
+    'monday, tuesday, wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat',
+    'sun, montag, dienstag, mittwoch, donnerstag, freitag, samstag, sonntag',
+  ],
 };

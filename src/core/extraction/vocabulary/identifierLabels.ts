@@ -16,8 +16,11 @@ export const INVOICE_NUMBER_LABELS = {
     'quittungsnummer, dokumentnummer, ticket no, numero documento, documento n, ricevuta n',
   ],
   invoice: [
-    'invoice, credit note, rechnung, gutschrift, facture, avoir, factuur, factura, fattura',
+    'invoice, credit note, *rechnung, rechnungskorrektur, *gutschrift, facture, avoir, *factuur',
+    'factura, fattura',
   ],
+  /** Shows that a page without a heading is an invoice. */
+  billTo: ['bill to, billed to'],
   number: ['number, no, nr, nummer, numéro, núm'],
 };
 
