@@ -9,6 +9,8 @@ const vaultSettingsSchema = z.object({
   /** The candidate that the other values were read from. Null in a plain directory. */
   settingsDirectory: z.string().nullable(),
   settingsDirectoryCandidates: z.array(z.string()),
+  /** Paths of the settings files that exist but gave no values, so that defaults apply. */
+  unreadableSettingsPaths: z.array(z.string()),
   /** "." and paths that start with "./" are relative to the note's directory. */
   attachmentDirectory: z.string(),
   noteDirectory: z.string(),
@@ -54,6 +56,7 @@ export const DEFAULT_VAULT_SETTINGS: VaultSettings = {
   isVault: true,
   settingsDirectory: '.obsidian',
   settingsDirectoryCandidates: ['.obsidian'],
+  unreadableSettingsPaths: [],
   attachmentDirectory: '',
   noteDirectory: '',
   isNoteDirectoryLastUsed: false,

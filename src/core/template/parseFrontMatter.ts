@@ -2,6 +2,7 @@ import { type Document, isMap, isNode, isScalar, parseDocument, Scalar, visit } 
 import { removeOmittedTokens, TOKEN_PATTERN } from './placeholderTokens';
 import type { Placeholder } from './template';
 
+const MAX_ALIAS_COUNT = 20;
 const LINE_START_PATTERN = new RegExp(`^(?:\\s|${TOKEN_PATTERN.source})+`);
 const WIKI_LINK_PATTERN = /^\[\[[^[\]"\n]*\]\]$/;
 /** As a number, such a reference would lose its leading zeros, its sign or its last digits. */
@@ -29,10 +30,11 @@ function restoreUnquotedText(document: Document, yaml: string): void {
   });
 }
 
-/** Finds an alias that is undefined, or that could expand without limit through another alias. */
+/** Finds an alias that is undefined, or that could expand a small template into a huge note. */
 function findInvalidAliasOffset(document: Document): number | null {
   const anchoredNodes = new Map<string, unknown>();
   const nodesWithAliases = new Set<unknown>();
+  let aliasCount = 0;
   let offset: number | null = null;
   visit(document, {
     Value(_key, node) {
@@ -41,7 +43,10 @@ function findInvalidAliasOffset(document: Document): number | null {
     Alias(_key, alias, ancestors) {
       ancestors.forEach((ancestor) => nodesWithAliases.add(ancestor));
       const target = anchoredNodes.get(alias.source);
-      if (!target || nodesWithAliases.has(target)) offset ??= alias.range?.[0] ?? 0;
+      aliasCount++;
+      if (!target || nodesWithAliases.has(target) || aliasCount > MAX_ALIAS_COUNT) {
+        offset ??= alias.range?.[0] ?? 0;
+      }
     },
   });
   return offset;

@@ -29,11 +29,11 @@ function getOffsetUnit(letter: string): keyof DateOffset {
   return OFFSET_UNITS[letter] ?? OFFSET_UNITS[letter.toLowerCase()];
 }
 
-/** `expression` is the text between `{{` and `}}`. */
-export function parseCorePlaceholder(expression: string): Placeholder {
+function parseCorePlaceholder(tag: string): Placeholder {
+  const expression = tag.slice(2, -2).trim();
   if (expression.toLowerCase() === 'title') return { kind: 'title' };
   const match = CORE_DATE_PATTERN.exec(expression);
-  if (!match) return { kind: 'unknown' };
+  if (!match) return { kind: 'unknown', text: tag };
   const [, name, amount, unitLetter, format] = match;
   return {
     kind: name.toLowerCase() === 'date' ? 'date' : 'time',
@@ -73,15 +73,25 @@ function parseTemplaterDate(functionName: string, argumentText: string): Placeho
   return format && offset && !referenceArgument ? { kind: 'date', format, offset } : null;
 }
 
-/** `expression` is the JavaScript of a `<% … %>` tag. It is matched, and never evaluated. */
-export function parseTemplaterPlaceholder(expression: string): Placeholder {
+/** The JavaScript in `tag` is matched against known forms, and never evaluated. */
+function parseTemplaterPlaceholder(tag: string): Placeholder {
+  // "-" and "_" control whitespace, and "+" marks a dynamic command.
+  const expression = tag
+    .replace(/^<%[-_]?\+?|[-_]?%>$/g, '')
+    .trim()
+    .replace(/;$/, '');
   if (expression === 'tp.file.title') return { kind: 'title' };
   const text = parseStringLiteral(expression);
   if (text !== null) return { kind: 'literal', text };
   const [, functionName = '', argumentText = ''] = CALL_PATTERN.exec(expression) ?? [];
   if (functionName === 'tp.file.cursor') return { kind: 'literal', text: '' };
   if (['tp.system.prompt', 'tp.system.suggester'].includes(functionName)) {
-    return { kind: 'unknown' };
+    return { kind: 'unknown', text: '' };
   }
   return parseTemplaterDate(functionName, argumentText) ?? { kind: 'script' };
+}
+
+/** `tag` is `{{…}}` or `<% … %>`. */
+export function parsePlaceholder(tag: string): Placeholder {
+  return tag.startsWith('{{') ? parseCorePlaceholder(tag) : parseTemplaterPlaceholder(tag);
 }

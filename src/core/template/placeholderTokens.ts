@@ -59,9 +59,9 @@ export function formatPlaceholder(
     case 'time':
       return formatMomentDate(add(now, placeholder.offset), placeholder.format ?? timeFormat);
     case 'literal':
+    case 'unknown':
       return placeholder.text;
     case 'script':
-    case 'unknown':
       return '';
   }
 }

@@ -56,16 +56,13 @@ export function inferTypeFromKey(key: string): PropertyType {
   return NUMBER_KEY_PATTERN.test(words) ? 'number' : 'text';
 }
 
-export function listItems(value: FlatValue): string[] {
-  return [value]
-    .flat()
-    .map((item) => String(item ?? '').trim())
-    .filter((item) => item !== '');
+export function listItems(value: FlatValue): ScalarValue[] {
+  return [value].flat().filter((item) => String(item ?? '').trim() !== '');
 }
 
 /** Null when `value` is empty or is no value of `type`. */
 export function convertToPropertyData(value: FlatValue, type: PropertyType): PropertyData {
-  const items = listItems(value);
+  const items = listItems(value).map((item) => String(item).trim());
   if (items.length === 0) return null;
   const text = items.join(', ');
   switch (type) {

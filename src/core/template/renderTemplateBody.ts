@@ -9,6 +9,7 @@ import {
 import type { Template, TemplateContext } from './template';
 
 const CODE_PATTERN = /```[^]*?```|~~~[^]*?~~~|`[^`\n]+`/;
+const DATAVIEW_SCRIPT_PATTERN = /^[`~]+\s*(?:dataviewjs|\$=)/;
 const WIKI_LINK_PATTERN = /\[\[[^[\]\n]*\]\]/;
 const LINK_TARGET_PATTERN = /\]\([^()\n]*\)/;
 const SPAN_PATTERN = new RegExp(
@@ -18,9 +19,15 @@ const SPAN_PATTERN = new RegExp(
   'g',
 );
 
-/** The name comes from scanned text. A backslash escapes nothing in code or in a link. */
+/** The name must not end the code, start a Dataview query or leave a JavaScript string. */
+function escapeForCode(noteName: string, code: string): string {
+  const text = noteName.replace(/`|~{3,}/g, ' ').replace(/^[ $=]*=/, '');
+  return DATAVIEW_SCRIPT_PATTERN.test(code) ? text.replace(/['$]/g, '\\$&') : text;
+}
+
+/** The name comes from scanned text, and each kind of `span` has its own syntax. */
 function escapeNoteName(noteName: string, span: string): string {
-  if (/^[`~]/.test(span)) return noteName.replace(/`|~{3,}/g, ' ');
+  if (/^[`~]/.test(span)) return escapeForCode(noteName, span);
   if (span.startsWith('[[')) return noteName;
   return span.startsWith('](') ? encodeLinkTarget(noteName) : escapeMarkdown(noteName);
 }

@@ -15,8 +15,8 @@ export type Placeholder =
   | { kind: 'title' }
   | DatePlaceholder
   | { kind: 'literal'; text: string }
-  /** A prompt, or a placeholder of another plugin. */
-  | { kind: 'unknown' }
+  /** A prompt, or another use of braces. It empties a property, and is `text` in the body. */
+  | { kind: 'unknown'; text: string }
   | { kind: 'script' };
 
 /** In `frontMatter` and `body`, a token from placeholderTokens.ts stands for each placeholder. */

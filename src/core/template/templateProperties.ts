@@ -1,5 +1,5 @@
 import type { VaultSettings } from '../model/destination';
-import type { PropertyDefinition, PropertyType } from '../model/property';
+import type { PropertyData, PropertyDefinition, PropertyType } from '../model/property';
 import { findPlaceholders, formatPlaceholder, TOKEN_PATTERN } from './placeholderTokens';
 import {
   convertToPropertyData,
@@ -40,8 +40,10 @@ function inferTypeFromPlaceholders(
   key: string,
   placeholders: DatePlaceholder[],
 ): PropertyType | null {
-  if (placeholders.length !== 1 || placeholders[0].kind !== 'date') return null;
-  const { format } = placeholders[0];
+  const [first, second] = placeholders;
+  if (first?.kind !== 'date') return null;
+  const { format } = first;
+  if (second) return format === null && second.kind === 'time' ? 'datetime' : null;
   if (format === null) return 'date';
   const isCalendarDay = format.includes('D') && !/h/i.test(format);
   return isCalendarDay && inferTypeFromKey(key) === 'date' ? 'date' : null;
@@ -73,20 +75,28 @@ export function listPropertyDefinitions(
   );
 }
 
-/**
- * The front matter of a note in which no property is filled in. Nested values, and values that do
- * not fit their declared type, stay as the template has them.
- */
+/** Keeps the template's own `value` where the form only shows it as text, or cannot show it. */
+function selectDefaultValue(
+  value: FlatValue,
+  type: PropertyType,
+  formValue: PropertyData,
+): FlatValue {
+  const items = listItems(value);
+  if (items.length === 0) return null;
+  if (type === 'list') return items;
+  return type === 'text' ? value : (formValue ?? value);
+}
+
+/** The front matter of a note in which no property is filled in, nested values included. */
 export function resolveDefaultValues(
   template: Template,
   settings: VaultSettings,
   context: TemplateContext,
 ): Map<string, unknown> {
   const values = resolveFrontMatter(template, settings, context);
-  for (const { key, defaultValue } of listPropertyDefinitions(template, settings, context)) {
+  for (const { key, type, defaultValue } of listPropertyDefinitions(template, settings, context)) {
     const value = values.get(key);
-    const isEmpty = isFlatValue(value) && listItems(value).length === 0;
-    if (defaultValue !== null || isEmpty) values.set(key, defaultValue);
+    if (isFlatValue(value)) values.set(key, selectDefaultValue(value, type, defaultValue));
   }
   return values;
 }

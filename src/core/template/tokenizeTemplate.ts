@@ -1,5 +1,5 @@
 import { normalizeText } from '../note/inertText';
-import { parseCorePlaceholder, parseTemplaterPlaceholder } from './parsePlaceholder';
+import { parsePlaceholder } from './parsePlaceholder';
 import {
   createToken,
   getPlaceholderIndex,
@@ -19,14 +19,6 @@ export interface TokenizedTemplate {
 const TAG_PATTERN = /<%[^]*?(?:%>|$)|\{\{(?:(?!<%)[^{}\n])*\}\}/g;
 const TOKEN_SPLIT_PATTERN = new RegExp(`(${TOKEN_PATTERN.source})`);
 
-function parseTag(tag: string): Placeholder {
-  const content = tag.slice(2, -2);
-  if (tag.startsWith('{{')) return parseCorePlaceholder(content.trim());
-  // "-" and "_" control whitespace, and "+" marks a dynamic command.
-  const expression = content.replace(/^[-_]?\+?|[-_]$/g, '').trim();
-  return parseTemplaterPlaceholder(expression.replace(/;$/, ''));
-}
-
 /** Replaces each placeholder with a token, or with its text if that is constant. */
 export function tokenizeTemplate(text: string): TokenizedTemplate {
   const placeholders: Placeholder[] = [];
@@ -35,7 +27,7 @@ export function tokenizeTemplate(text: string): TokenizedTemplate {
     .replace(TOKEN_DELIMITER_PATTERN, '')
     .replace(TAG_PATTERN, (tag) => {
       if (tag.startsWith('<%') && !tag.endsWith('%>')) return tag;
-      const placeholder = parseTag(tag);
+      const placeholder = parsePlaceholder(tag);
       if (placeholder.kind === 'literal' && !tag.includes('\n')) return placeholder.text;
       placeholders.push(placeholder);
       tags.push(tag);

@@ -23,9 +23,7 @@ function isWithinLimits(fileName: string): boolean {
 
 /** Shortens `fileName` by whole graphemes until it fits together with `suffix`. */
 function truncateFileName(fileName: string, suffix: string): string {
-  const graphemes = Array.from(
-    fileName.slice(0, 2 * MAX_FILE_NAME_BYTE_COUNT).match(GRAPHEME_PATTERN) ?? [],
-  ).slice(0, MAX_FILE_NAME_LENGTH);
+  const graphemes = fileName.match(GRAPHEME_PATTERN)?.slice(0, MAX_FILE_NAME_LENGTH) ?? [];
   while (!isWithinLimits(graphemes.join('') + suffix)) graphemes.pop();
   return graphemes.join('').replace(/[. ]+$/, '') + suffix;
 }
@@ -43,6 +41,7 @@ export function sanitizeFileName(text: string): string {
     .replace(/ +/g, ' ')
     .replace(/^[. ]+/, '')
     .normalize('NFC');
+  // Truncation can expose a device name, and marking that name can exceed the limits again.
   const truncatedName = truncateFileName(fileName, '');
   return truncateFileName(truncatedName.replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_'), '');
 }

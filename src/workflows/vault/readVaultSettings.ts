@@ -44,14 +44,17 @@ async function readSettingsFile(
   file: SettingsFile,
   lastKnownSettings: VaultSettings,
 ): Promise<Partial<VaultSettings>> {
+  const path = joinPath(settingsDirectory, file.path);
   try {
-    const bytes = await vaultStore.readFile(bookmark, joinPath(settingsDirectory, file.path));
+    const bytes = await vaultStore.readFile(bookmark, path);
     return file.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {
     // A provider reports one protected file with the same code as a lost grant.
     if (hasErrorCode(error, 'accessLost')) await vaultStore.verifyAccess(bookmark);
     const defaults = file.parse({});
-    if (!hasErrorCode(error, 'fileOffloaded')) return defaults;
+    if (hasErrorCode(error, 'fileMissing')) return defaults;
+    if (!hasErrorCode(error, 'fileOffloaded'))
+      return { ...defaults, unreadableSettingsPaths: [path] };
     return Object.fromEntries(Object.entries(lastKnownSettings).filter(([key]) => key in defaults));
   }
 }
@@ -81,6 +84,9 @@ export async function readVaultSettings(
     ...fileSettings.reduce((merged, settings) => ({ ...merged, ...settings })),
     settingsDirectory,
     settingsDirectoryCandidates: candidates,
+    unreadableSettingsPaths: fileSettings.flatMap(
+      (settings) => settings.unreadableSettingsPaths ?? [],
+    ),
     templateDirectories: await findTemplateDirectories(readDirectory, configuredPaths),
   };
 }
