@@ -1,5 +1,5 @@
 const MIN_FENCE_LENGTH = 3;
-const FENCE_LINE_PATTERN = /^( {0,3})(`{3,}(?!.*`)|~{3,})(.*)/;
+const FENCE_LINE_PATTERN = /^( {0,3})(`{3,}(?=[^`]*$)|~{3,})(.*)/;
 
 /** The fence is longer than any backtick run in `text`, so `text` cannot close it. */
 export function formatCodeBlock(language: string, text: string): string {

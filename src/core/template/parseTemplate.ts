@@ -5,18 +5,21 @@ import { removeOmittedTokens } from './placeholderTokens';
 import type { Template } from './template';
 import { applyWhitespaceControl, getSourceLineNumber, tokenizeTemplate } from './tokenizeTemplate';
 
+/** The YAML parser's time grows with the square of the key count. */
+const MAX_FRONT_MATTER_LINE_COUNT = 500;
 const DELIMITER = '---';
 const PROPERTY_LINE_PATTERN = /^[\p{L}\w-]+:(?: |$)/u;
 
-/** Throws `templateInvalid` with the file's name and the number of the offending line. */
+/** Throws `templateInvalid` with the number of the offending line, or `templateTooLarge`. */
 export function parseTemplate(path: string, text: string): Template {
+  const fileName = getEntryName(path);
   const tokenized = tokenizeTemplate(text);
   const { lines, placeholders, tags } = tokenized;
 
   function createSyntaxError(lineIndex: number, reason: string): AppError {
     const lineNumber = getSourceLineNumber(tokenized, lineIndex);
     return new AppError('templateInvalid', `${reason} at ${path}:${lineNumber}`, {
-      fileName: getEntryName(path),
+      fileName,
       lineNumber,
     });
   }
@@ -34,6 +37,10 @@ export function parseTemplate(path: string, text: string): Template {
   }
 
   const frontMatterLines = closingIndex < 0 ? [] : lines.slice(openingIndex + 1, closingIndex);
+  if (frontMatterLines.length > MAX_FRONT_MATTER_LINE_COUNT) {
+    const message = `${frontMatterLines.length} lines exceed MAX_FRONT_MATTER_LINE_COUNT ${MAX_FRONT_MATTER_LINE_COUNT}`;
+    throw new AppError('templateTooLarge', message, { fileName });
+  }
   const { document, errorLineIndex } = parseFrontMatter(frontMatterLines, placeholders);
   if (errorLineIndex !== null) {
     throw createSyntaxError(openingIndex + 1 + errorLineIndex, 'invalid front matter');

@@ -1,7 +1,7 @@
 import { TEMPLATE_CONTEXT } from '../../../test/vault/renderNoteFixture';
 import { DEFAULT_VAULT_SETTINGS, type VaultSettings } from '../model/destination';
 import { parseTemplate } from './parseTemplate';
-import { listPropertyDefinitions } from './templateProperties';
+import { definePropertyForKey, listPropertyDefinitions } from './templateProperties';
 
 function listDefinitions(yaml: string, propertyTypes: VaultSettings['propertyTypes'] = {}) {
   const settings = { ...DEFAULT_VAULT_SETTINGS, dateFormat: 'DD.MM.YYYY', propertyTypes };
@@ -60,4 +60,16 @@ test('keeps the order of keys, numeric keys included', () => {
 
 test('defines no property for a nested value', () => {
   expect(listDefinitions('a:\n  b: 1\nc:\n  - d: 2')).toEqual([]);
+});
+
+test.each([
+  ['Paid', 'checkbox'],
+  ['due', 'date'],
+  ['note', 'text'],
+])('definePropertyForKey gives %j the type %s', (key, type) => {
+  const settings: VaultSettings = {
+    ...DEFAULT_VAULT_SETTINGS,
+    propertyTypes: { paid: 'checkbox' },
+  };
+  expect(definePropertyForKey(key, settings)).toEqual({ key, type, defaultValue: null });
 });

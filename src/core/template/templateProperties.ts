@@ -49,6 +49,15 @@ function inferTypeFromPlaceholders(
   return isCalendarDay && inferTypeFromKey(key) === 'date' ? 'date' : null;
 }
 
+/** Defines a property that no template gives a value for. */
+export function definePropertyForKey(key: string, settings: VaultSettings): PropertyDefinition {
+  return {
+    key,
+    type: findDeclaredType(key, settings) ?? inferTypeFromKey(key),
+    defaultValue: null,
+  };
+}
+
 /** One definition for each top-level key, in the template's order, except for nested values. */
 export function listPropertyDefinitions(
   template: Template,

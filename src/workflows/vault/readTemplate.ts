@@ -6,6 +6,14 @@ import { ignoreErrorCodes, type VaultAccess } from './vaultAccess';
 
 const MAX_TEMPLATE_BYTE_COUNT = 100_000;
 
+function decodeTemplate(bytes: Uint8Array, fileName: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new AppError('templateEncodingUnsupported', `${fileName} is not UTF-8`, { fileName });
+  }
+}
+
 export async function readTemplate(
   { vaultStore, bookmark }: VaultAccess,
   templatePath: string,
@@ -21,5 +29,5 @@ export async function readTemplate(
     const message = `${bytes.length} bytes exceed MAX_TEMPLATE_BYTE_COUNT ${MAX_TEMPLATE_BYTE_COUNT}`;
     throw new AppError('templateTooLarge', message, parameters);
   }
-  return parseTemplate(path, new TextDecoder().decode(bytes));
+  return parseTemplate(path, decodeTemplate(bytes, parameters.fileName));
 }
