@@ -4,17 +4,25 @@ import type { Runtime } from '../runtime';
 import type { VaultAccess } from '../vault/vaultAccess';
 
 /** The Destination with `destinationId`, or the active one when that is null or was removed. */
-export function resolveDestination(
-  { stores }: Runtime,
+export function selectDestination(
+  destinations: Destination[],
   destinationId: string | null,
+  activeDestinationId: string | null,
 ): Destination | undefined {
-  const { activeDestinationId } = stores.settings.getSettings();
-  const destinations = stores.destinations.listRecords();
   return (
     destinations.find(({ id }) => id === destinationId) ??
     destinations.find(({ id }) => id === activeDestinationId) ??
     destinations[0]
   );
+}
+
+/** Applies `selectDestination` to the current state of the stores. */
+export function resolveDestination(
+  { stores }: Runtime,
+  destinationId: string | null,
+): Destination | undefined {
+  const { activeDestinationId } = stores.settings.getSettings();
+  return selectDestination(stores.destinations.listRecords(), destinationId, activeDestinationId);
 }
 
 export function requireDestination(runtime: Runtime, destinationId: string | null): Destination {
@@ -34,4 +42,13 @@ export function markAccessLost({ stores }: Runtime, destinationId: string): Prom
   return stores.destinations.updateRecord(destinationId, (destination) =>
     destination.isAccessLost ? destination : { ...destination, isAccessLost: true },
   );
+}
+
+/** Android gives every grant of a directory the same bookmark, so one that is in use is kept. */
+export async function releaseUnusedGrant(
+  { stores, services }: Runtime,
+  bookmark: string,
+): Promise<void> {
+  const isInUse = stores.destinations.listRecords().some((record) => record.bookmark === bookmark);
+  if (!isInUse) await services.vaultStore.releaseAccess(bookmark);
 }
