@@ -1,0 +1,104 @@
+import type { Point, Quad } from '../../model/geometry';
+import {
+  computeLuma,
+  computeMedianColor,
+  getPixelColor,
+  isSameSurface,
+  type Color,
+} from '../color';
+import { createSquareToQuad, mapPoint } from '../geometry/homography';
+import { createLineThrough, interpolatePoints, movePoint } from '../geometry/line';
+import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
+
+const INTERIOR_GRID_SIDE = 6;
+const SAMPLES_PER_SIDE = 16;
+/** In pixels from the outline: beyond the blur and the bend of the edge. */
+const SAMPLE_DISTANCE = 4;
+const PAPER_HUE_TOLERANCE = 0.15;
+/** The luma of paper in a shadow over that of lit paper. */
+const MIN_SHADOW_RATIO = 0.45;
+/** The luma ratio across a side below which the inside is distinctly darker. */
+const MAX_DARKER_RATIO = 0.95;
+/** The stroke contrast, 0..255, of a pixel that holds text. */
+const MIN_TEXT_CONTRAST = 20;
+const MIN_TEXT_PIXELS_PER_RAY = 3;
+const MIN_TEXT_RAY_COUNT = 3;
+
+/** A reduced photo, split into its strokes and the surfaces behind them. */
+export interface PhotoLayers {
+  surfaces: RgbaPixels;
+  /** The red channel holds the contrast of thin dark strokes. */
+  strokes: RgbaPixels;
+}
+
+interface OutlineSample {
+  point: Point;
+  outward: Point;
+}
+
+function getColorAt(surfaces: RgbaPixels, { x, y }: Point): Color | null {
+  const index = getPixelIndex(surfaces, x, y);
+  return index < 0 ? null : getPixelColor(surfaces, index);
+}
+
+function sampleSides(corners: Quad): OutlineSample[][] {
+  return corners.map((start, sideIndex) => {
+    const end = corners[(sideIndex + 1) % 4];
+    const outward = createLineThrough(start, end).normal;
+    return Array.from({ length: SAMPLES_PER_SIDE }, (_, index) => ({
+      point: interpolatePoints(start, end, (index + 0.5) / SAMPLES_PER_SIDE),
+      outward,
+    }));
+  });
+}
+
+/** The median of the brighter half of the interior. */
+function estimatePaperColor(surfaces: RgbaPixels, corners: Quad): Color {
+  const squareToQuad = createSquareToQuad(corners);
+  const colors = Array.from({ length: INTERIOR_GRID_SIDE ** 2 }, (_, index) => {
+    const x = ((index % INTERIOR_GRID_SIDE) + 0.5) / INTERIOR_GRID_SIDE;
+    const y = (Math.floor(index / INTERIOR_GRID_SIDE) + 0.5) / INTERIOR_GRID_SIDE;
+    return getColorAt(surfaces, mapPoint(squareToQuad, { x, y })) ?? ([0, 0, 0] as Color);
+  }).sort((first, second) => computeLuma(first) - computeLuma(second));
+  return computeMedianColor(colors.slice(colors.length / 2));
+}
+
+/** 0..1: how much of the outline has paper inside that is no darker than what lies outside. */
+export function measurePaperMargin({ surfaces }: PhotoLayers, corners: Quad): number {
+  const paperColor = estimatePaperColor(surfaces, corners);
+  let [sum, count] = [0, 0];
+  for (const { point, outward } of sampleSides(corners).flat()) {
+    const inside = getColorAt(surfaces, movePoint(point, outward, -SAMPLE_DISTANCE));
+    if (!inside) continue;
+    count++;
+    const outside = getColorAt(surfaces, movePoint(point, outward, SAMPLE_DISTANCE));
+    const isDarker = outside && computeLuma(inside) < MAX_DARKER_RATIO * computeLuma(outside);
+    if (!isDarker && isSameSurface(inside, paperColor, PAPER_HUE_TOLERANCE)) {
+      sum += Math.min(1, computeLuma(inside) / (computeLuma(paperColor) + 1));
+    }
+  }
+  return sum / Math.max(1, count);
+}
+
+/** Whether paper with text continues beyond a side, as it does around a picture or a shadow. */
+export function hasTextOutside({ surfaces, strokes }: PhotoLayers, corners: Quad): boolean {
+  const paperColor = estimatePaperColor(surfaces, corners);
+  const isPaper = (color: Color): boolean =>
+    computeLuma(color) > computeLuma(paperColor) ||
+    (computeLuma(color) > MIN_SHADOW_RATIO * computeLuma(paperColor) &&
+      isSameSurface(color, paperColor, PAPER_HUE_TOLERANCE));
+
+  const reachesText = ({ point, outward }: OutlineSample): boolean => {
+    let textPixelCount = 0;
+    for (let distance = SAMPLE_DISTANCE; textPixelCount < MIN_TEXT_PIXELS_PER_RAY; distance++) {
+      const { x, y } = movePoint(point, outward, distance);
+      const index = getPixelIndex(surfaces, x, y);
+      if (index < 0 || !isPaper(getPixelColor(surfaces, index))) return false;
+      if (strokes.rgba[4 * index] >= MIN_TEXT_CONTRAST) textPixelCount++;
+    }
+    return true;
+  };
+  return sampleSides(corners).some(
+    (samples) => samples.filter(reachesText).length >= MIN_TEXT_RAY_COUNT,
+  );
+}

@@ -1,0 +1,149 @@
+import { computeBoundingRect } from '../../model/geometry';
+import type { YieldIfDue } from '../../model/timeSlice';
+import {
+  computeLuma,
+  computeMedianColor,
+  getPixelColor,
+  isSameSurface,
+  type Color,
+} from '../color';
+import {
+  countPixels,
+  createMask,
+  findRegions,
+  listRuns,
+  openRuns,
+  samplePixelIndices,
+  type Run,
+} from '../regions';
+import type { GrayPixels, RgbaPixels } from '../skia/pixels';
+
+const MIN_REGION_CELL_COUNT = 12;
+const REGION_SAMPLE_COUNT = 200;
+const PAGE_SAMPLE_COUNT = 2000;
+
+/** The darkest channel over the brightest one. Paper under a warm lamp has about 0.6. */
+const MIN_PAPER_NEUTRALITY = 0.42;
+/** The paper's luma over that of the page's brightest cells. A darker ground carries light text. */
+const MIN_PAPER_BRIGHTNESS = 0.45;
+
+const SHADOW_HUE_TOLERANCE = 0.08;
+/** The luma of a hard shadow over the paper's. */
+const MIN_SHADOW_RATIO = 0.3;
+/** The same for a band across the page, which is a printed header unless it is a fold's panel. */
+const MIN_BAND_RATIO = 0.65;
+const MAX_BAND_THICKNESS = 0.35;
+const MIN_BAND_LENGTH = 0.9;
+
+const PURE_WHITE_LEVEL = 253;
+const MIN_PURE_WHITE_SHARE = 0.4;
+/** Light fills of a digital page are above this level, and shadows below it. */
+const LIGHT_FILL_LEVEL = 205;
+const MIN_UNSHADED_SHARE = 0.95;
+
+interface Region {
+  runs: Run[];
+  cellCount: number;
+  color: Color;
+}
+
+export interface PaperSegmentation {
+  /** Set on pictures and fills, whose color says nothing about the light. */
+  figureMask: GrayPixels;
+  /** True for a digital or already cleaned page, and for one without visible paper. */
+  isClean: boolean;
+}
+
+function sampleColors(background: RgbaPixels, runs: Run[], maxCount: number): Color[] {
+  return samplePixelIndices(runs, maxCount).map((index) => getPixelColor(background, index));
+}
+
+function findMainRegion(regions: Region[], background: RgbaPixels): Region | undefined {
+  const wholePage = [{ start: 0, end: background.width * background.height }];
+  const lumas = Uint8Array.from(
+    sampleColors(background, wholePage, PAGE_SAMPLE_COUNT),
+    computeLuma,
+  );
+  const brightestLuma = lumas.sort()[Math.floor(0.99 * lumas.length)];
+  const computeScore = ({ cellCount, color }: Region): number =>
+    cellCount * computeLuma(color) ** 3;
+  return regions
+    .filter(({ color }) => Math.min(...color) > MIN_PAPER_NEUTRALITY * Math.max(...color))
+    .filter(({ color }) => computeLuma(color) >= MIN_PAPER_BRIGHTNESS * brightestLuma)
+    .sort((first, second) => computeScore(second) - computeScore(first))[0];
+}
+
+/** Whatever casts a shadow reaches in from outside, so a shadow touches the page's border. */
+function isShadedPaper(region: Region, paperColor: Color, { width, height }: RgbaPixels): boolean {
+  const bounds = computeBoundingRect(
+    region.runs.flatMap(({ start, end }) => {
+      const y = Math.floor(start / width);
+      return [
+        { x: start - y * width, y },
+        { x: end - y * width, y: y + 1 },
+      ];
+    }),
+  );
+  const touchesBorder =
+    Math.min(
+      bounds.x,
+      bounds.y,
+      width - bounds.x - bounds.width,
+      height - bounds.y - bounds.height,
+    ) <=
+    0.02 * Math.max(width, height);
+  const extents = [bounds.width / width, bounds.height / height];
+  const isBand =
+    Math.min(...extents) < MAX_BAND_THICKNESS && Math.max(...extents) > MIN_BAND_LENGTH;
+  const lumaRatio = computeLuma(region.color) / computeLuma(paperColor);
+  return (
+    touchesBorder &&
+    lumaRatio >= (isBand ? MIN_BAND_RATIO : MIN_SHADOW_RATIO) &&
+    isSameSurface(region.color, paperColor, SHADOW_HUE_TOLERANCE)
+  );
+}
+
+function isPaperClean(background: RgbaPixels, paperRuns: Run[]): boolean {
+  const lumas = sampleColors(background, paperRuns, PAGE_SAMPLE_COUNT).map(computeLuma);
+  const countAtLeast = (level: number): number => lumas.filter((luma) => luma >= level).length;
+  return (
+    countAtLeast(PURE_WHITE_LEVEL) >= MIN_PURE_WHITE_SHARE * lumas.length &&
+    countAtLeast(LIGHT_FILL_LEVEL) >= MIN_UNSHADED_SHARE * lumas.length
+  );
+}
+
+/**
+ * Separates paper from figures in `background`, the page's cells without text. Print has sharp
+ * edges all around, so it forms regions of its own in `smoothMask`, while a soft shadow is part of
+ * the paper's region. A figure holds a square of `figureRadius`; the edge of a shadow does not.
+ */
+export async function segmentPaper(
+  background: RgbaPixels,
+  smoothMask: GrayPixels,
+  figureRadius: number,
+  yieldIfDue: YieldIfDue,
+): Promise<PaperSegmentation> {
+  const regions: Region[] = [];
+  for (const runs of findRegions(smoothMask)) {
+    const cellCount = countPixels(runs);
+    if (cellCount < MIN_REGION_CELL_COUNT) continue;
+    const color = computeMedianColor(sampleColors(background, runs, REGION_SAMPLE_COUNT));
+    regions.push({ runs, cellCount, color });
+    await yieldIfDue();
+  }
+
+  const mainRegion = findMainRegion(regions, background);
+  const paperRegions = mainRegion
+    ? regions.filter(
+        (region) => region === mainRegion || isShadedPaper(region, mainRegion.color, background),
+      )
+    : [];
+  const paperRuns = paperRegions.flatMap(({ runs }) => runs);
+  await yieldIfDue();
+
+  const otherRuns = listRuns(createMask(background, paperRuns), 0);
+  return {
+    figureMask: createMask(background, openRuns(background, otherRuns, figureRadius)),
+    isClean: isPaperClean(background, paperRuns),
+  };
+}

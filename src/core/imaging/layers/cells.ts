@@ -1,0 +1,37 @@
+import { intersectRects, type Rect } from '../../model/geometry';
+import { CELL_SIDE, type PagePyramid } from '../page/pagePyramid';
+import type { Run } from '../regions';
+import { roundRectOutward } from '../skia/imageSize';
+import type { RgbaPixels } from '../skia/pixels';
+
+/** The cells that a normalized `rect` touches, with `margin` in cells, as one run for each row. */
+export function listCellRuns({ maskSize, gridSize }: PagePyramid, rect: Rect, margin = 0): Run[] {
+  const pageExtent = { width: maskSize.width / CELL_SIDE, height: maskSize.height / CELL_SIDE };
+  const cells = intersectRects(roundRectOutward(rect, pageExtent, margin), {
+    x: 0,
+    y: 0,
+    ...gridSize,
+  });
+  if (!cells) return [];
+  return Array.from({ length: cells.height }, (_, row) => {
+    const start = (cells.y + row) * gridSize.width + cells.x;
+    return { start, end: start + cells.width };
+  });
+}
+
+/** Whether at least `minCount` cells of `runs` have a color channel below `level` in `pixels`. */
+export function hasDarkCells(
+  { rgba }: RgbaPixels,
+  runs: Run[],
+  level: number,
+  minCount: number,
+): boolean {
+  let count = 0;
+  for (const { start, end } of runs) {
+    for (let offset = 4 * start; offset < 4 * end; offset += 4) {
+      if (rgba[offset] < level || rgba[offset + 1] < level || rgba[offset + 2] < level) count++;
+    }
+    if (count >= minCount) return true;
+  }
+  return false;
+}

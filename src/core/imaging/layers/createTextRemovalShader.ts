@@ -1,0 +1,54 @@
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
+import { LUMA_SKSL } from '../color';
+import { computeGridExtent } from '../page/pagePyramid';
+import { createRuntimeShader, sampleLinear, sampleNearest } from '../skia/shaders';
+import type { SkiaScope } from '../skia/SkiaScope';
+import type { PageAnalysis } from './analyzePage';
+
+const TEXT_REMOVAL_SKSL = `
+  uniform shader page;
+  uniform shader background;
+  uniform shader thresholds;
+  ${LUMA_SKSL}
+
+  // In mask pixels: how far the blurred edge of a stroke extends beyond the mask.
+  const float HALO_RADIUS = 3;
+
+  half4 findDarkerOpposite(float2 position, float2 direction) {
+    float2 offset = HALO_RADIUS * direction;
+    return min(page.eval(position - offset), page.eval(position + offset));
+  }
+
+  half4 main(float2 position) {
+    half4 color = page.eval(position);
+    half4 result = background.eval(position);
+    float luma = dot(color.rgb, LUMA);
+    float backgroundLuma = dot(result.rgb, LUMA);
+    // The mask is thresholded after sharpening, so it also holds somewhat lighter pixels.
+    float threshold = mix(thresholds.eval(position).r, backgroundLuma, 0.25);
+    if (luma >= threshold && luma < 0.96 * backgroundLuma) {
+      half4 darkest = min(
+        min(findDarkerOpposite(position, float2(1, 0)), findDarkerOpposite(position, float2(0, 1))),
+        min(findDarkerOpposite(position, float2(0.5)), findDarkerOpposite(position, float2(0.5, -0.5))));
+      if (dot(darkest.rgb, LUMA) >= threshold) result = color;
+    }
+    return result;
+  }`;
+
+/**
+ * The page in mask coordinates, with the background in place of the pixels below `thresholds` and of their
+ * halos. A lighter line that crosses a word is not in the mask, and stays.
+ */
+export function createTextRemovalShader(
+  scope: SkiaScope,
+  { pyramid, background }: PageAnalysis,
+  thresholds: SkImage,
+): SkShader {
+  const gridExtent = computeGridExtent(pyramid, pyramid.maskSize);
+  const children = [
+    sampleLinear(scope, pyramid.page, pyramid.maskSize),
+    sampleNearest(scope, background, gridExtent),
+    sampleNearest(scope, thresholds, gridExtent),
+  ];
+  return createRuntimeShader(scope, TEXT_REMOVAL_SKSL, children);
+}
