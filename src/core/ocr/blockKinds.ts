@@ -5,6 +5,7 @@ import { computeMedian } from './median';
 const MIN_PROSE_WIDTH = 8;
 /** A wrapped line is at least this share of its column's median width. */
 const MIN_PROSE_FILL = 0.75;
+const MIN_WRAPPED_TEXT_SHARE = 0.7;
 const MIN_ADDRESS_LINE_COUNT = 3;
 const MAX_ADDRESS_LINE_COUNT = 12;
 
@@ -16,9 +17,8 @@ export function isTrueForMost<Item>(items: Item[], predicate: (item: Item) => bo
   return items.filter(predicate).length * 2 > items.length;
 }
 
-/** An amount, a quantity, a date or an identifier. */
-export function isNumeric({ text }: Fragment): boolean {
-  return text.replace(/\D/g, '').length * 3 >= text.length;
+export function isAmount({ text, isNumeric }: Fragment): boolean {
+  return isNumeric && /^\D*\d[\d.,' ]*[.,]\d\d\D*$/.test(text);
 }
 
 export function isLabel({ text }: Fragment): boolean {
@@ -29,13 +29,24 @@ export function startsWithLabel({ text }: Fragment): boolean {
   return /^\D+[:：]( |$)/.test(text);
 }
 
-/** True when most `lines` are long and of similar width, as wrapped text is. */
+function computeWidth({ startX, endX }: Fragment): number {
+  return endX - startX;
+}
+
+function sumWidths(lines: Fragment[]): number {
+  return lines.reduce((sum, line) => sum + computeWidth(line), 0);
+}
+
+/** True when most of the text is in long `lines` of similar width, as wrapped text is. */
 export function isProse(lines: Fragment[]): boolean {
-  const columnWidth = computeMedian(lines.map((line) => line.endX - line.startX));
-  return isTrueForMost(lines, (line) => {
-    const minWidth = Math.max(MIN_PROSE_WIDTH * line.height, MIN_PROSE_FILL * columnWidth);
-    return line.endX - line.startX >= minWidth && !isNumeric(line) && !isLabel(line);
-  });
+  const minFilledWidth = MIN_PROSE_FILL * computeMedian(lines.map(computeWidth));
+  const wrappedLines = lines.filter(
+    (line) =>
+      computeWidth(line) >= Math.max(MIN_PROSE_WIDTH * line.height, minFilledWidth) &&
+      !line.isNumeric &&
+      !isLabel(line),
+  );
+  return sumWidths(wrappedLines) > MIN_WRAPPED_TEXT_SHARE * sumWidths(lines);
 }
 
 export function isAddress(lines: Fragment[]): boolean {

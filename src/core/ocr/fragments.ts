@@ -10,6 +10,8 @@ import { formatLineText } from './pageText';
 export interface Fragment {
   words: TextBox[];
   text: string;
+  /** A third or more of `text` is digits: an amount, a quantity, a date or an identifier. */
+  isNumeric: boolean;
   startX: number;
   endX: number;
   centerY: number;
@@ -18,8 +20,8 @@ export interface Fragment {
 
 /** In text heights. A wider gap may separate cells or columns. */
 const MAX_WORD_GAP = 0.9;
-/** In character widths. It keeps the words of widely spaced type together. */
-const MAX_SPACE_WIDTH = 1.2;
+/** In character widths. It keeps the words of monospaced type together. */
+const MAX_SPACE_WIDTH = 1.7;
 const MIN_SKEW_WORD_COUNT = 3;
 
 function computeCenter(word: TextBox, pageSize: Size): Point {
@@ -61,30 +63,29 @@ function splitAtWideGaps({ words }: TextLine, pageSize: Size): TextBox[][] {
   );
 }
 
-function createFragment(words: TextBox[], pageSize: Size, skew: number): Fragment {
-  let [startX, endX, centerYSum] = [Infinity, -Infinity, 0];
-  for (const word of words) {
-    const { x, y } = computeCenter(word, pageSize);
-    const halfWidth = (word.width * pageSize.width) / 2;
-    startX = Math.min(startX, x + y * skew - halfWidth);
-    endX = Math.max(endX, x + y * skew + halfWidth);
-    centerYSum += y - x * skew;
-  }
-  return {
-    words,
-    text: formatLineText({ words }),
-    startX,
-    endX,
-    centerY: centerYSum / words.length,
-    height: computeMedian(words.map((word) => word.height)) * pageSize.height,
-  };
+function splitLine(line: TextLine, pageSize: Size, skew: number): Fragment[] {
+  // The fragments share the line's y, so that a curved line is not broken into several rows.
+  const centerY = computeMedian(
+    line.words.map((word) => computeCenter(word, pageSize)).map(({ x, y }) => y - x * skew),
+  );
+  return splitAtWideGaps(line, pageSize).map((words) => {
+    const text = formatLineText({ words });
+    const shiftX = centerY * skew;
+    return {
+      words,
+      text,
+      isNumeric: (text.match(/\p{Nd}/gu)?.length ?? 0) * 3 >= text.length,
+      startX: Math.min(...words.map(({ x }) => x)) * pageSize.width + shiftX,
+      endX: Math.max(...words.map(({ x, width }) => x + width)) * pageSize.width + shiftX,
+      centerY,
+      height: computeMedian(words.map(({ height }) => height)) * pageSize.height,
+    };
+  });
 }
 
 export function splitIntoFragments(lines: TextLine[], pageSize: Size): Fragment[] {
   const skew = estimateSkew(lines, pageSize);
-  return lines
-    .flatMap((line) => splitAtWideGaps(line, pageSize))
-    .map((words) => createFragment(words, pageSize, skew));
+  return lines.flatMap((line) => splitLine(line, pageSize, skew));
 }
 
 export function mirrorFragment(fragment: Fragment): Fragment {

@@ -1,75 +1,38 @@
-import {
-  isAddress,
-  isLabel,
-  isNumeric,
-  isProse,
-  isTrueForMost,
-  startsWithLabel,
-} from './blockKinds';
-import type { Fragment } from './fragments';
+import { isAddress, isLabel, isProse, isTrueForMost, startsWithLabel } from './blockKinds';
 import type { Row } from './rows';
+import {
+  isSameParagraph,
+  listSides,
+  listSplitRuns,
+  splitIntoParagraphs,
+  splitRowAt,
+  type SplitRow,
+} from './splitRows';
 
-/** A vertical line at `x` between two independent blocks. Both row indexes are inclusive. */
-export interface Gutter {
-  x: number;
-  firstRowIndex: number;
-  lastRowIndex: number;
-}
+/** The consecutive rows in which white space separates two independent blocks. */
+type Gutter = SplitRow[];
 
-/** A row that a vertical line passes without touching text, and the fragments beside that line. */
-interface SplitRow {
-  rowIndex: number;
-  row: Row;
-  before: Fragment | undefined;
-  after: Fragment | undefined;
-}
-
-/** The vertical lines that are tried across the text: one every 2 mm on an A4 page. */
+/** The x positions that are tried across the text: one every 2 mm on an A4 page. */
 const PROBE_COUNT = 90;
 const MIN_BLOCK_LINE_COUNT = 2;
+const MIN_NARROW_GUTTER_ROW_COUNT = 4;
 /** Both in text heights. */
-const MAX_PARAGRAPH_LINE_PITCH = 2.2;
+const MIN_WIDE_GUTTER_WIDTH = 1.3;
 const MAX_ALIGNED_OFFSET = 0.25;
-
-function listSides(splitRows: SplitRow[]): [before: Fragment[], after: Fragment[]] {
-  return [
-    splitRows.flatMap(({ before }) => before ?? []),
-    splitRows.flatMap(({ after }) => after ?? []),
-  ];
-}
-
-function groupAdjacentRows(
-  splitRows: SplitRow[],
-  isAdjacent: (upper: SplitRow, lower: SplitRow) => boolean,
-): SplitRow[][] {
-  const groups: SplitRow[][] = [];
-  splitRows.forEach((splitRow, index) => {
-    if (index === 0 || !isAdjacent(splitRows[index - 1], splitRow)) groups.push([]);
-    groups[groups.length - 1].push(splitRow);
-  });
-  return groups;
-}
-
-/** The runs of consecutive rows that have no text at `x`. */
-function listUncrossedRuns(rows: Row[], x: number): SplitRow[][] {
-  const splitRows: SplitRow[] = [];
-  rows.forEach((row, rowIndex) => {
-    let afterIndex = 0;
-    while (afterIndex < row.length && row[afterIndex].endX < x) afterIndex++;
-    if (afterIndex === row.length || row[afterIndex].startX > x) {
-      splitRows.push({ rowIndex, row, before: row[afterIndex - 1], after: row[afterIndex] });
-    }
-  });
-  return groupAdjacentRows(splitRows, (upper, lower) => lower.rowIndex === upper.rowIndex + 1);
-}
-
-function isSameParagraph({ row: [upper] }: SplitRow, { row: [lower] }: SplitRow): boolean {
-  const maxPitch = MAX_PARAGRAPH_LINE_PITCH * Math.max(upper.height, lower.height);
-  return lower.centerY - upper.centerY <= maxPitch;
-}
 
 function hasTwoSides(splitRows: SplitRow[]): boolean {
   return listSides(splitRows).every((side) => side.length >= MIN_BLOCK_LINE_COUNT);
+}
+
+/** Wide word spaces that happen to lie above one another in a few lines. */
+function isCoincidental(gutter: Gutter): boolean {
+  return (
+    gutter.length < MIN_NARROW_GUTTER_ROW_COUNT &&
+    gutter.some(
+      ({ before, after }) =>
+        before && after && after.startX - before.endX < MIN_WIDE_GUTTER_WIDTH * before.height,
+    )
+  );
 }
 
 function isAligned({ before, after }: SplitRow): boolean {
@@ -78,25 +41,39 @@ function isAligned({ before, after }: SplitRow): boolean {
   return Math.abs(before.centerY - after.centerY) <= maxOffset;
 }
 
-function containsProse(paragraph: SplitRow[]): boolean {
-  return (
-    listSides(paragraph).some(isProse) &&
-    !isTrueForMost(paragraph, ({ row }) => row.some(isNumeric))
-  );
+function isNumericTable(splitRows: SplitRow[]): boolean {
+  const numericRows = splitRows.filter(({ row }) => row.some(({ isNumeric }) => isNumeric));
+  return numericRows.length * 3 >= splitRows.length;
 }
 
 /** The rows with prose on both sides, without a header or footer. Empty when there are none. */
-function findProseColumns(paragraphs: SplitRow[][]): SplitRow[] {
-  const proseFlags = paragraphs.map(containsProse);
+function findProseColumns(paragraphs: SplitRow[][]): Gutter {
+  const proseFlags = paragraphs.map(
+    (paragraph) => !isNumericTable(paragraph) && listSides(paragraph).some(isProse),
+  );
   const body = paragraphs.slice(proseFlags.indexOf(true), proseFlags.lastIndexOf(true) + 1).flat();
-  return hasTwoSides(body) && listSides(body).every(isProse) ? body : [];
+  return hasTwoSides(body) && !isNumericTable(body) && listSides(body).every(isProse) ? body : [];
+}
+
+/** The rows beyond `end` into which its gutter continues, as it does around an inset picture. */
+function followGutter(rows: Row[], end: SplitRow, step: -1 | 1): SplitRow[] {
+  const rowIndex = end.rowIndex + step;
+  const row = rows[rowIndex];
+  if (!row || !isSameParagraph(end.row, row)) return [];
+  const gapCenters = row
+    .slice(1)
+    .map((fragment, index) => (row[index].endX + fragment.startX) / 2)
+    .filter((x) => end.before && end.after && x > end.before.endX && x < end.after.startX);
+  const next = [end.x, ...gapCenters].map((x) => splitRowAt(rows, rowIndex, x)).find(Boolean);
+  return next ? [next, ...followGutter(rows, next, step)] : [];
 }
 
 /** Separating a value from its label is the worse error, so a table is assumed without evidence. */
 function hasIndependentBlocks(paragraph: SplitRow[]): boolean {
   if (!hasTwoSides(paragraph)) return false;
   const [before, after] = listSides(paragraph);
-  if (isTrueForMost(before, isLabel) || isTrueForMost(after, isNumeric)) return false;
+  if (isTrueForMost(after, ({ isNumeric }) => isNumeric)) return false;
+  if (isTrueForMost(before, isLabel)) return false;
   const alignedRowCount = paragraph.filter(isAligned).length;
   return (
     alignedRowCount * 2 < Math.min(before.length, after.length) ||
@@ -105,34 +82,30 @@ function hasIndependentBlocks(paragraph: SplitRow[]): boolean {
   );
 }
 
-function listGuttersAt(rows: Row[], x: number): Gutter[] {
-  return listUncrossedRuns(rows, x)
-    .filter(hasTwoSides)
-    .flatMap((run) => {
-      const paragraphs = groupAdjacentRows(run, isSameParagraph);
-      const proseRows = findProseColumns(paragraphs);
-      return proseRows.length > 0 ? [proseRows] : paragraphs.filter(hasIndependentBlocks);
-    })
-    .map((splitRows) => ({
-      x,
-      firstRowIndex: splitRows[0].rowIndex,
-      lastRowIndex: splitRows[splitRows.length - 1].rowIndex,
-    }));
+function listGutters(rows: Row[], run: SplitRow[]): Gutter[] {
+  const paragraphs = splitIntoParagraphs(run);
+  const columns = findProseColumns(paragraphs);
+  if (columns.length === 0) return paragraphs.filter(hasIndependentBlocks);
+  const rowsAbove = followGutter(rows, columns[0], -1).reverse();
+  const rowsBelow = followGutter(rows, columns[columns.length - 1], 1);
+  return [[...rowsAbove, ...columns, ...rowsBelow]];
 }
 
-function countRows({ firstRowIndex, lastRowIndex }: Gutter): number {
-  return lastRowIndex - firstRowIndex + 1;
-}
+/** Empty when there is no gutter. The gaps between a table's columns are not gutters. */
+export function findLongestGutter(rows: Row[]): Gutter {
+  // A gutter has text on both sides.
+  const minX = Math.min(...rows.map((row) => row[0].endX));
+  const maxX = Math.max(...rows.map((row) => row[row.length - 1].startX));
+  if (minX >= maxX) return [];
 
-/** The gutter that spans the most rows. The gaps between a table's columns are not gutters. */
-export function findLongestGutter(rows: Row[]): Gutter | null {
-  const startX = Math.min(...rows.map((row) => row[0].startX));
-  const endX = Math.max(...rows.map((row) => row[row.length - 1].endX));
-  let longestGutter: Gutter | null = null;
+  let longestGutter: Gutter = [];
   for (let probeIndex = 1; probeIndex < PROBE_COUNT; probeIndex++) {
-    const x = startX + ((endX - startX) * probeIndex) / PROBE_COUNT;
-    for (const gutter of listGuttersAt(rows, x)) {
-      if (!longestGutter || countRows(gutter) > countRows(longestGutter)) longestGutter = gutter;
+    const x = minX + ((maxX - minX) * probeIndex) / PROBE_COUNT;
+    for (const run of listSplitRuns(rows, x)) {
+      if (run.length <= longestGutter.length || !hasTwoSides(run)) continue;
+      for (const gutter of listGutters(rows, run)) {
+        if (gutter.length > longestGutter.length && !isCoincidental(gutter)) longestGutter = gutter;
+      }
     }
   }
   return longestGutter;

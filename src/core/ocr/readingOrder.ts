@@ -23,13 +23,12 @@ function isVertical(line: TextLine, pageSize: Size): boolean {
 function arrangeRows(fragments: Fragment[]): Row[] {
   const rows = groupIntoRows(fragments);
   const gutter = findLongestGutter(rows);
-  if (!gutter) return rows;
-  const besideGutter = rows.slice(gutter.firstRowIndex, gutter.lastRowIndex + 1).flat();
+  if (gutter.length === 0) return rows;
   return [
-    rows.slice(0, gutter.firstRowIndex).flat(),
-    besideGutter.filter((fragment) => fragment.endX < gutter.x),
-    besideGutter.filter((fragment) => fragment.endX >= gutter.x),
-    rows.slice(gutter.lastRowIndex + 1).flat(),
+    rows.slice(0, gutter[0].rowIndex).flat(),
+    gutter.flatMap(({ row, x }) => row.filter(({ endX }) => endX < x)),
+    gutter.flatMap(({ row, x }) => row.filter(({ endX }) => endX >= x)),
+    rows.slice(gutter[0].rowIndex + gutter.length).flat(),
   ].flatMap(arrangeRows);
 }
 

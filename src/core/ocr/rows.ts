@@ -7,6 +7,8 @@ export type Row = Fragment[];
 /** Both in text heights. */
 const MAX_BASELINE_OFFSET = 0.55;
 const MAX_HORIZONTAL_OVERLAP = 1;
+/** dy/dx: about 6 degrees. */
+const MAX_SLOPE = 0.1;
 
 function computeCenterX({ startX, endX }: Fragment): number {
   return (startX + endX) / 2;
@@ -58,13 +60,12 @@ function listNeighborSlopes(row: Row): number[] {
     );
 }
 
-const MIN_SLOPE_SAMPLE_COUNT = 3;
-const MAX_SLOPE = 0.1;
-
-/** Rows from top to bottom. A second pass follows the slope that the first one reveals. */
+/** Rows from top to bottom. They follow the cells' median slope when that joins more of them. */
 export function groupIntoRows(fragments: Fragment[]): Row[] {
-  const rows = groupAlongSlope(fragments, 0);
-  const slopes = rows.flatMap(listNeighborSlopes).filter((slope) => Math.abs(slope) <= MAX_SLOPE);
-  const slope = slopes.length >= MIN_SLOPE_SAMPLE_COUNT ? computeMedian(slopes) : 0;
-  return slope === 0 ? rows : groupAlongSlope(fragments, slope);
+  const levelRows = groupAlongSlope(fragments, 0);
+  const slopes = levelRows.flatMap(listNeighborSlopes);
+  const medianSlope = computeMedian(slopes.filter((slope) => Math.abs(slope) <= MAX_SLOPE));
+  if (medianSlope === 0) return levelRows;
+  const slopedRows = groupAlongSlope(fragments, medianSlope);
+  return slopedRows.length < levelRows.length ? slopedRows : levelRows;
 }
