@@ -12,7 +12,7 @@ export function runReaderProcess<Result>(
 ): Result {
   const stdout = execFileSync(
     process.execPath,
-    ['--import', 'tsx', path.join(__dirname, scriptName), JSON.stringify(options)],
+    ['--require', 'tsx/cjs', path.join(__dirname, scriptName), JSON.stringify(options)],
     { cwd: __dirname, input: pdfBytes, encoding: 'utf8', maxBuffer: Infinity, stdio: 'pipe' },
   );
   return JSON.parse(stdout, (_, value) =>
