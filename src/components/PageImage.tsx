@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Size } from '../core/model/geometry';
 import { useServices } from '../services/ServicesContext';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
+import { IsZoomableContext } from './zoom/ZoomableView';
 
 interface PageImageProps {
   /** A file in private storage. Null shows an empty sheet. */
@@ -26,6 +27,7 @@ export function PageImage({
 }: PageImageProps): ReactNode {
   const { colors } = useTheme();
   const { fileStorage } = useServices();
+  const isZoomable = use(IsZoomableContext);
   return (
     <View
       style={[
@@ -40,6 +42,7 @@ export function PageImage({
           // A disk cache would keep a page's unredacted preview.
           cachePolicy="memory"
           contentFit="contain"
+          allowDownscaling={!isZoomable}
           draggable={false}
           accessible={accessibilityLabel !== ''}
           accessibilityLabel={accessibilityLabel}

@@ -1,7 +1,10 @@
 import { router, type Href } from 'expo-router';
+import type { PageMode } from '../core/model/page';
 
 /** Without `draftId`, Capture starts a new Draft. With `pageId`, it rescans that page. */
-export function openCapture(params: { draftId?: string; pageId?: string } = {}): void {
+export function openCapture(
+  params: { draftId?: string; pageId?: string; mode?: PageMode } = {},
+): void {
   router.push({ pathname: '/capture', params });
 }
 

@@ -11,6 +11,9 @@ export const MAX_CONTENT_WIDTH = 640;
 /** From this window width, editors show the page beside their controls. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 
+/** The width of the controls beside the page in that layout. */
+export const SIDE_PANEL_WIDTH = 400;
+
 export const shadows = {
   raised: '0 1px 3px rgba(15, 23, 42, 0.14)',
   floating: '0 12px 28px rgba(15, 23, 42, 0.16)',

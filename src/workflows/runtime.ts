@@ -4,14 +4,19 @@ import { createI18n } from '../i18n/i18n';
 import type { WorkflowServices } from '../services/services';
 import { createStores, type Stores } from '../store/stores';
 import { PageQueue } from './processing/PageQueue';
+import { SearchIndex } from './search/SearchIndex';
 
 /** Everything that lives for one launch of the app. Workflows take it as their first parameter. */
 export interface Runtime {
   services: WorkflowServices;
   stores: Stores;
   pageQueue: PageQueue;
-  /** Maps a page that is being imported, or whose deletion can be undone, to its Draft's id. */
-  detachedPages: Map<string, string>;
+  searchIndex: SearchIndex;
+  /**
+   * Maps a page that is being imported, or whose deletion can be undone, to its Draft's id. The id is
+   * null while that Draft does not exist yet.
+   */
+  detachedPages: Map<string, string | null>;
   /** A BCP 47 tag. */
   locale: string;
   i18n: i18n;
@@ -25,6 +30,7 @@ export function createRuntime(services: WorkflowServices, locale: string): Runti
     services,
     stores,
     pageQueue: new PageQueue(services, stores),
+    searchIndex: new SearchIndex(services.fileStorage),
     detachedPages: new Map(),
     locale,
     i18n: createI18n(locale),

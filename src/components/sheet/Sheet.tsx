@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -21,6 +22,8 @@ interface SheetProps extends SheetVisibility, SheetPanelProps {
 export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  // A screen that the system opens, such as Capture, would otherwise appear below the sheet.
+  const isFocused = useIsFocused();
 
   // Modal has no onDismiss event on Android.
   const wasVisibleRef = useRef(false);
@@ -33,7 +36,7 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
   return (
     <Modal
       aria-label={panelProps.title}
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -6,6 +6,9 @@ import { fitSize, type Size } from '../../core/model/geometry';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { spacing } from '../../theme/metrics';
 import { useZoomGestures, type StrokeHandlers } from './useZoomGestures';
+
+/** True inside a ZoomableView, where an image must keep its full resolution. */
+export const IsZoomableContext = createContext(false);
 
 interface ZoomableViewProps {
   /** Only its proportions matter: the content is fitted into the view. */
@@ -39,7 +42,9 @@ export function ZoomableView({
     <GestureDetector gesture={gesture}>
       <View testID="zoomable-view" collapsable={false} onLayout={onLayout} style={styles.viewport}>
         <Animated.View style={transformStyle}>
-          {contentSize.width > 0 && children(contentSize)}
+          <IsZoomableContext value={true}>
+            {contentSize.width > 0 && children(contentSize)}
+          </IsZoomableContext>
         </Animated.View>
       </View>
     </GestureDetector>

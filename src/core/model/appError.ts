@@ -9,6 +9,8 @@ const errorCodeSchema = z.enum([
   'fileMissing',
   'fileOffloaded',
   'noDestination',
+  'destinationExists',
+  'destinationRemoved',
   'invalidFileName',
   'invalidDirectory',
   'invalidPropertyValue',

@@ -23,5 +23,7 @@ export const filingSchema = z.object({
   ),
   total: z.object({ amount: z.number(), currency: z.string().nullable() }).nullable(),
   sender: senderSchema.nullable(),
+  /** Which files were no longer in the Destination when the Filing was last opened. */
+  missingFiles: z.array(z.enum(['attachment', 'note'])).optional(),
 });
 export type Filing = z.infer<typeof filingSchema>;

@@ -46,6 +46,8 @@ const pageOutputSchema = z.object({
   rotation: rotationSchema,
   byteCount: z.number(),
   wordCount: z.number(),
+  /** Redacted. It names the Draft on Home, which reads no Recognition. */
+  firstLine: z.string().nullable(),
   isBlank: z.boolean(),
 });
 

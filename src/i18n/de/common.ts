@@ -16,6 +16,9 @@ export const common: typeof english = {
   moreActions: 'Weitere Aktionen',
   clear: 'Leeren',
   loading: 'Wird geladen …',
+  yes: 'Ja',
+  no: 'Nein',
+  noText: 'Es wurde kein Text gefunden.',
   copyText: 'Text kopieren',
   textCopied: 'Text kopiert',
   pageCount_one: '{{count}} Seite',
@@ -24,6 +27,6 @@ export const common: typeof english = {
   pagePosition: 'Seite {{pageNumber}} von {{pageCount}}',
   modes: { document: 'Dokument', bw: 'Schwarzweiß', photo: 'Foto' },
   modeLabel: 'Modus',
-  untitled: { scan: 'Scan', markup: 'Foto' },
+  untitled: { scan: 'Scan', markup: 'Foto', diagram: 'Diagramm' },
   noteTextHeading: 'Text',
 };

@@ -11,6 +11,9 @@ export const errors: typeof english = {
   fileOffloaded:
     'Die Datei liegt gerade nur in deinem Cloud-Speicher. Lade sie herunter und versuche es noch einmal.',
   noDestination: 'Wähle einen Ordner zum Speichern.',
+  destinationExists:
+    '„{{displayName}}“ gehört schon zu deinen Ordnern. Wechsle dorthin oder wähle einen anderen.',
+  destinationRemoved: 'Der Ordner wurde aus Scan Notes entfernt. Die Dateien liegen noch darin.',
   invalidFileName: 'Dieser Dateiname ist nicht möglich. Gib einen anderen ein.',
   invalidDirectory: 'In diesem Ordner lässt sich nichts speichern. Wähle einen anderen.',
   invalidPropertyValue: '„{{value}}“ passt nicht zur Eigenschaft „{{key}}“.',

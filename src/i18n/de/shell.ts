@@ -1,6 +1,8 @@
 import type { shell as english } from '../en/shell';
 
 export const shell: typeof english = {
+  tabs: { index: 'Start', folders: 'Ordner', search: 'Suche', settings: 'Einstellungen' },
+  newScan: 'Neuer Scan',
   returnHome: 'Zurück zum Start',
   failure: {
     title: 'Etwas ist schiefgegangen',

@@ -14,6 +14,9 @@ export const common = {
   moreActions: 'More actions',
   clear: 'Clear',
   loading: 'Loading…',
+  yes: 'Yes',
+  no: 'No',
+  noText: 'No text was found.',
   copyText: 'Copy text',
   textCopied: 'Text copied',
   pageCount_one: '{{count}} page',
@@ -22,6 +25,6 @@ export const common = {
   pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
   modes: { document: 'Document', bw: 'Black & White', photo: 'Photo' },
   modeLabel: 'Mode',
-  untitled: { scan: 'Scan', markup: 'Photo' },
+  untitled: { scan: 'Scan', markup: 'Photo', diagram: 'Diagram' },
   noteTextHeading: 'Text',
 };

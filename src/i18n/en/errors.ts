@@ -8,6 +8,9 @@ export const errors: Record<ErrorCode, string> = {
   fileMissing: 'The file was moved or deleted.',
   fileOffloaded: 'The file is only in your cloud storage right now. Download it and try again.',
   noDestination: 'Choose a folder to save into.',
+  destinationExists:
+    '“{{displayName}}” is already one of your folders. Switch to it, or choose another one.',
+  destinationRemoved: 'Its folder was removed from Scan Notes. The files are still in that folder.',
   invalidFileName: 'This file name can’t be used. Enter another one.',
   invalidDirectory: 'Files can’t be saved in this folder. Choose another one.',
   invalidPropertyValue: '“{{value}}” doesn’t fit the property “{{key}}”.',

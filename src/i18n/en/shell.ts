@@ -1,4 +1,6 @@
 export const shell = {
+  tabs: { index: 'Home', folders: 'Folders', search: 'Search', settings: 'Settings' },
+  newScan: 'New scan',
   returnHome: 'Back to Home',
   failure: {
     title: 'Something went wrong',

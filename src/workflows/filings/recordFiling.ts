@@ -1,6 +1,11 @@
 import type { Filing } from '../../core/model/filing';
+import { createSearchEntry } from '../../core/search/searchEntries';
 import type { Runtime } from '../runtime';
-import { buildFilingTextPath, buildFilingThumbnailPath } from '../storage/storagePaths';
+import {
+  buildFilingTextPath,
+  buildOwnerDirectory,
+  findFilingThumbnailPath,
+} from '../storage/storagePaths';
 
 interface FilingContent {
   /** Already redacted. */
@@ -11,12 +16,36 @@ interface FilingContent {
 
 /** Adds a finished save to Home and Search. The record is written last. */
 export async function recordFiling(
-  { services: { fileStorage }, stores }: Runtime,
+  { services: { fileStorage }, stores, searchIndex }: Runtime,
   filing: Filing,
   { text, thumbnailBytes }: FilingContent,
 ): Promise<void> {
+  const thumbnailPath = findFilingThumbnailPath(filing);
   await fileStorage.writeFile(buildFilingTextPath(filing.id), text);
-  if (thumbnailBytes)
-    await fileStorage.writeFile(buildFilingThumbnailPath(filing.id), thumbnailBytes);
+  if (thumbnailPath && thumbnailBytes) await fileStorage.writeFile(thumbnailPath, thumbnailBytes);
+  await searchIndex.updateEntry(filing.id, createSearchEntry(filing, text));
   await stores.filings.putRecord(filing);
+}
+
+/** Removes all that the app keeps of a Filing, and nothing in its Destination. */
+export async function removeFiling(
+  { services, stores, searchIndex }: Runtime,
+  filingId: string,
+): Promise<void> {
+  await stores.filings.removeRecord(filingId);
+  await services.fileStorage.removeEntry(buildOwnerDirectory('filings', filingId));
+  await searchIndex.updateEntry(filingId, null);
+}
+
+/** Resolves to the function that undoes the removal. */
+export async function removeFilingWithUndo(
+  runtime: Runtime,
+  filing: Filing,
+): Promise<() => Promise<void>> {
+  const { fileStorage } = runtime.services;
+  const thumbnailPath = findFilingThumbnailPath(filing);
+  const text = await fileStorage.readText(buildFilingTextPath(filing.id));
+  const thumbnailBytes = thumbnailPath ? await fileStorage.readBytes(thumbnailPath) : null;
+  await removeFiling(runtime, filing.id);
+  return () => recordFiling(runtime, filing, { text, thumbnailBytes });
 }

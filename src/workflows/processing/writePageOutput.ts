@@ -1,3 +1,4 @@
+import { findFirstLine } from '../../core/extraction/rules/findTitles';
 import { composePageImage } from '../../core/imaging/composePageImage';
 import { renderPreviews } from '../../core/imaging/renderPreviews';
 import { createId } from '../../core/model/id';
@@ -43,6 +44,7 @@ export async function writePageOutput(
       rotation: resolvePageGeometry(page).rotation,
       byteCount: encodedPage.length,
       wordCount: text.lines.reduce((count, { words }) => count + words.length, 0),
+      firstLine: findFirstLine({ pages: [text], paymentCodes: [] })[0]?.value ?? null,
       isBlank,
     },
   };

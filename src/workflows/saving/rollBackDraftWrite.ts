@@ -1,6 +1,7 @@
 import type { PendingWrite } from '../../core/model/pendingWrite';
 import { getVaultAccess } from '../destinations/destinationAccess';
 import type { RecordStore } from '../../store/RecordStore';
+import { removeFiling } from '../filings/recordFiling';
 import type { Runtime } from '../runtime';
 import { rollBackPendingWrite } from '../vault/rollBackPendingWrite';
 
@@ -18,7 +19,7 @@ export function storePendingWrite<Data extends SavableRecord>(
   return store.updateRecord(id, (record) => ({ ...record, pendingWrite }));
 }
 
-/** Removes what the record's unfinished save left in its Destination. */
+/** Removes what the record's unfinished save left in its Destination, and of its Filing. */
 export async function rollBackDraftWrite<Data extends SavableRecord>(
   runtime: Runtime,
   store: RecordStore<Data>,
@@ -28,6 +29,7 @@ export async function rollBackDraftWrite<Data extends SavableRecord>(
   const destination =
     pendingWrite && runtime.stores.destinations.findRecord(pendingWrite.destinationId);
   if (!pendingWrite || !destination) return;
+  await removeFiling(runtime, id);
   await rollBackPendingWrite(getVaultAccess(runtime, destination), pendingWrite, {
     fileStorage: runtime.services.fileStorage,
     storePendingWrite: (remainingWrite) => storePendingWrite(store, id, remainingWrite),

@@ -1,3 +1,4 @@
+import type { Filing } from '../../core/model/filing';
 import type { Page } from '../../core/model/page';
 
 /** Each of these directories of private storage has one subdirectory for each id. */
@@ -43,6 +44,6 @@ export function buildFilingTextPath(filingId: string): string {
   return `${buildOwnerDirectory('filings', filingId)}/text.txt`;
 }
 
-export function buildFilingThumbnailPath(filingId: string): string {
-  return `${buildOwnerDirectory('filings', filingId)}/thumbnail.jpg`;
+export function findFilingThumbnailPath({ id, attachmentPath }: Filing): string | null {
+  return attachmentPath === null ? null : `${buildOwnerDirectory('filings', id)}/thumbnail.jpg`;
 }

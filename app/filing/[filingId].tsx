@@ -1,0 +1,1 @@
+export { FilingScreen as default } from '../../src/screens/filing/FilingScreen';

@@ -1,0 +1,101 @@
+import type { Href } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { Failure } from '../../core/model/appError';
+import type { DiagramDraft } from '../../core/model/diagramDraft';
+import type { Draft } from '../../core/model/draft';
+import type { Markup } from '../../core/model/markup';
+import { getPageStatus, isPagePending } from '../../core/model/pageStatus';
+import { useRecords } from '../../hooks/useRecords';
+import { useRuntime } from '../../hooks/useRuntime';
+import { buildDraftHref } from '../../navigation/routes';
+import { discardDiagramDraft } from '../../workflows/diagram/discardDiagramDraft';
+import { discardDraft } from '../../workflows/drafts/discardDraft';
+import { discardMarkup } from '../../workflows/markup/discardMarkup';
+import type { Runtime } from '../../workflows/runtime';
+import { findOutputPath } from '../../workflows/storage/storagePaths';
+
+/** A Draft, Markup or DiagramDraft as Home lists it. */
+export interface UnfinishedWork {
+  id: string;
+  createdAt: string;
+  title: string;
+  details: string;
+  thumbnailPath: string | null;
+  status: 'reading' | 'ready' | 'saving' | 'failed' | 'pageFailed' | 'unfinished';
+  failure: Failure | null;
+  href: Href;
+  discardWork(runtime: Runtime, id: string): Promise<void>;
+}
+
+function getDraftStatus({ state, pages }: Draft): UnfinishedWork['status'] {
+  if (state === 'failed' || state === 'saving') return state;
+  const pageStatuses = pages.map(getPageStatus);
+  if (pageStatuses.includes('pending')) return 'reading';
+  return pageStatuses.includes('failed') ? 'pageFailed' : 'ready';
+}
+
+function describeDraft(t: TFunction, draft: Draft): UnfinishedWork {
+  const { id, createdAt, kind, state, pages, edits, failure } = draft;
+  // A pending page's output may predate a redaction.
+  const firstPage = isPagePending(pages[0]) ? null : pages[0];
+  return {
+    id,
+    createdAt,
+    title: edits.title || firstPage?.output?.firstLine || t(`common.untitled.${kind}`),
+    details:
+      kind === 'scan' ? t('common.pageCount', { count: pages.length }) : t('home.markedUpPhoto'),
+    thumbnailPath: firstPage && findOutputPath(firstPage, 'thumbnail'),
+    status: getDraftStatus(draft),
+    failure,
+    href: buildDraftHref(id, kind === 'scan' && state === 'editing' ? 'pages' : 'review'),
+    discardWork: discardDraft,
+  };
+}
+
+function describeMarkup(t: TFunction, { id, createdAt, photo }: Markup): UnfinishedWork {
+  return {
+    id,
+    createdAt,
+    title: t('home.markedUpPhoto'),
+    details: t('common.untitled.markup'),
+    thumbnailPath: photo.path,
+    status: 'unfinished',
+    failure: null,
+    href: { pathname: '/markup', params: { markupId: id } },
+    discardWork: discardMarkup,
+  };
+}
+
+function describeDiagramDraft(
+  t: TFunction,
+  { id, createdAt, title, photo, failure }: DiagramDraft,
+): UnfinishedWork {
+  return {
+    id,
+    createdAt,
+    title: title || t('common.untitled.diagram'),
+    details: t('common.untitled.diagram'),
+    thumbnailPath: photo?.path ?? null,
+    status: failure ? 'failed' : 'unfinished',
+    failure,
+    href: { pathname: '/diagram', params: { diagramId: id } },
+    discardWork: discardDiagramDraft,
+  };
+}
+
+/** Newest first. */
+export function useUnfinishedWork(): UnfinishedWork[] {
+  const { t } = useTranslation();
+  const { stores } = useRuntime();
+  const drafts = useRecords(stores.drafts).filter(
+    ({ state }) => state !== 'capturing' && state !== 'saved',
+  );
+  const markups = useRecords(stores.markups);
+  const diagramDrafts = useRecords(stores.diagramDrafts);
+  return [
+    ...drafts.filter(({ pages }) => pages.length > 0).map((draft) => describeDraft(t, draft)),
+    ...markups.map((markup) => describeMarkup(t, markup)),
+    ...diagramDrafts.map((diagramDraft) => describeDiagramDraft(t, diagramDraft)),
+  ].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+}
