@@ -14,7 +14,7 @@ const SIGNATURE_SIZE: Size = { width: 64, height: 64 };
 /** A cleaned page stays above this. A crop that moves the words off their boxes falls below. */
 const MIN_CORRELATION = 0.9;
 
-interface SampleMatch extends PageContent {
+export interface SampleMatch extends PageContent {
   uprightRotation: Rotation;
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { SkCanvas, SkPaint, SkTypeface } from '@shopify/react-native-skia';
+import { FontHinting } from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import type { Size } from '../../src/core/model/geometry';
 import type { TextLine } from '../../src/core/model/recognition';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
@@ -48,6 +49,7 @@ export function drawText(
   pageSize: Size,
 ): TextLine {
   const font = skia.Font(loadTypeface(skia, isBold ? BOLD_FONT : REGULAR_FONT), fontSize);
+  font.setHinting(FontHinting.None);
   font.setLinearMetrics(true);
   font.setSubpixel(true);
   const measureWidth = (part: string): number => (part ? font.getTextWidth(part) : 0);

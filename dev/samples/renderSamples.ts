@@ -7,7 +7,7 @@ import { listSampleFileNames, SAMPLE_IDS, SAMPLE_PDF_NAME, SAMPLES } from './sam
 import { SampleIndex } from './SampleIndex';
 
 export interface RenderedSamples {
-  bytesByFileName: Record<string, Uint8Array>;
+  bytesByFileName: Map<string, Uint8Array>;
   index: SampleIndex;
 }
 
@@ -21,7 +21,7 @@ async function assemblePdf(jpegs: Uint8Array[]): Promise<Uint8Array> {
 }
 
 export async function renderSamples(skia: SkiaApi): Promise<RenderedSamples> {
-  const bytesByFileName: Record<string, Uint8Array> = {};
+  const files: Record<string, Uint8Array> = {};
   const index = new SampleIndex(skia);
   for (const sampleId of SAMPLE_IDS) {
     const { pages, isPhotographed } = SAMPLES[sampleId];
@@ -32,10 +32,10 @@ export async function renderSamples(skia: SkiaApi): Promise<RenderedSamples> {
         page = photographPage(skia, page);
         index.addPage(page);
       }
-      bytesByFileName[fileName] = consumeImage(page.image, encodeJpeg);
+      files[fileName] = consumeImage(page.image, encodeJpeg);
     }
   }
-  const billJpegs = listSampleFileNames('bill').map((fileName) => bytesByFileName[fileName]);
-  bytesByFileName[SAMPLE_PDF_NAME] = await assemblePdf(billJpegs);
-  return { bytesByFileName, index };
+  const billJpegs = listSampleFileNames('bill').map((fileName) => files[fileName]);
+  files[SAMPLE_PDF_NAME] = await assemblePdf(billJpegs);
+  return { bytesByFileName: new Map(Object.entries(files)), index };
 }
