@@ -1,3 +1,4 @@
+import { isValidIBAN } from 'ibantools';
 import { foldToAlphanumeric } from '../../text/foldText';
 import { parseCurrency } from '../parsing/currencySymbols';
 import { detectDateOrder } from '../parsing/dateOrder';
@@ -45,19 +46,27 @@ export const locateDate: LocateValue = (text, rows, locale) => {
   );
 };
 
-export const locateNumber: LocateValue = (text, rows, locale) => {
-  const numbers = [parseNumber(text, locale), matchAmounts(text)[0]?.value];
-  const listWordNumbers = ({ words, wordOffsets }: TextRow): (TextRange & { value: number })[] =>
-    words.flatMap((word, index) => {
-      const value = /\d/.test(word.text) ? parseNumber(word.text, locale) : null;
-      const start = wordOffsets[index];
-      return value === null ? [] : { value, start, end: start + word.text.length };
-    });
-  const isAnswer = ({ value }: { value: number }): boolean => numbers.includes(value);
-  return (
-    findMention(rows, (row) => matchAmounts(row.text).find(isAnswer)) ??
-    findMention(rows, (row) => listWordNumbers(row).find(isAnswer))
+/** The sign is the printed one. */
+export const locateAmount: LocateValue = (text, rows, locale) => {
+  const amount = matchAmounts(text)[0]?.value ?? parseNumber(text, locale);
+  if (amount === null) return null;
+  return findMention(rows, (row) =>
+    matchAmounts(row.text).find(({ value }) => Math.abs(value) === Math.abs(amount)),
   );
+};
+
+/** Any number, such as the 312 of "312 kWh". */
+export const locateNumber: LocateValue = (text, rows, locale) => {
+  const value = parseNumber(text.replace(/\D+$/, ''), locale);
+  const findWord = ({
+    words,
+    wordOffsets,
+  }: TextRow): (TextRange & { value: number }) | undefined => {
+    const index = words.findIndex((word) => parseNumber(word.text, locale) === value);
+    if (value === null || index < 0) return undefined;
+    return { value, start: wordOffsets[index], end: wordOffsets[index] + words[index].text.length };
+  };
+  return locateAmount(text, rows, locale) ?? findMention(rows, findWord);
 };
 
 export const locateCurrency: LocateValue = (text, rows, locale) => {
@@ -83,4 +92,9 @@ export const locateText: LocateValue = (text, rows) => {
     }
     return undefined;
   });
+};
+
+export const locateIban: LocateValue = (text, rows, locale) => {
+  const iban = text.replace(/ /g, '').toUpperCase();
+  return isValidIBAN(iban) ? locateText(iban, rows, locale) : null;
 };

@@ -10,8 +10,10 @@ import type { TextRow } from '../text/textRows';
 import { computeSpanRegion } from '../text/textSpan';
 import { listRequestedProperties } from './listRequestedProperties';
 import {
+  locateAmount,
   locateCurrency,
   locateDate,
+  locateIban,
   locateNumber,
   locateText,
   type LocateValue,
@@ -29,9 +31,9 @@ export interface ModelSuggestion {
 const FIELD_LOCATORS: Partial<Record<FieldName, LocateValue>> = {
   date: locateDate,
   dueDate: locateDate,
-  totalAmount: locateNumber,
+  totalAmount: locateAmount,
   currency: locateCurrency,
-  iban: (text, rows, locale) => locateText(text.replace(/ /g, '').toUpperCase(), rows, locale),
+  iban: locateIban,
 };
 
 /** Null for a value that the model may word itself, such as a category. */
@@ -71,7 +73,7 @@ function validateValue(
   return [{ value: input.value, source: 'model', region: mention && computeSpanRegion(mention) }];
 }
 
-/** Keeps the values of `answer` that the document confirms. Null unless it holds a JSON object. */
+/** Keeps the values of `answer` that the document confirms. Null unless it answers a key. */
 export function parseModelSuggestion(
   answer: string | null,
   document: RedactedDocument,
@@ -79,7 +81,10 @@ export function parseModelSuggestion(
   { locale }: { locale: string },
 ): ModelSuggestion | null {
   const textsByKey = answer === null ? null : parseAnswerTexts(answer);
-  if (!textsByKey) return null;
+  const requestedProperties = listRequestedProperties(definitions);
+  const requestedKeys = ['title', 'date', ...requestedProperties.map(({ key }) => key)];
+  if (!textsByKey || !requestedKeys.some((key) => textsByKey.has(key))) return null;
+
   const rows = buildOuterRows(document);
   const title = textsByKey.get('title');
   const isTitleValid =
@@ -89,7 +94,7 @@ export function parseModelSuggestion(
     title: isTitleValid ? title : null,
     date: date && String(date.value),
     candidatesByKey: new Map(
-      listRequestedProperties(definitions).map((definition) => {
+      requestedProperties.map((definition) => {
         const text = textsByKey.get(definition.key);
         return [definition.key, text ? validateValue(text, definition, rows, locale) : []];
       }),

@@ -1,5 +1,5 @@
 import type { TextRange } from '../text/textSpan';
-import { CURRENCY_SOURCE } from './currencySymbols';
+import { CURRENCY_SOURCE, isLikelyWord } from './currencySymbols';
 import { composeNumber } from './parseNumber';
 import { repairDigits } from './repairDigits';
 
@@ -32,12 +32,12 @@ const NUMBER_PATTERN = new RegExp(
 const CONTEXT_LENGTH = 12;
 /** The optional digit shows that another number is adjacent to the same symbol. */
 const LEADING_CURRENCY_PATTERN = new RegExp(
-  String.raw`(\d ?)?(${CURRENCY_SOURCE})[\s:*]*[-−]?$`,
+  String.raw`(\d ?)?(${CURRENCY_SOURCE})[\s:*)]*[-−]?$`,
   'i',
 );
 const TRAILING_CURRENCY_PATTERN = new RegExp(String.raw`^-?\s?(${CURRENCY_SOURCE})( ?-?\d)?`, 'i');
 const LEADING_MINUS_PATTERN = new RegExp(
-  String.raw`(?<![-\d])[-−–](?:${CURRENCY_SOURCE} ?)?$`,
+  String.raw`(?<![-\d])[-−–](?:${CURRENCY_SOURCE}\s?)?$`,
   'i',
 );
 const TRAILING_MINUS_PATTERN = /^-(?![-\w])/;
@@ -48,6 +48,14 @@ function findCurrencySymbol(before: string, after: string, hasFraction: boolean)
   if (leadingSymbol && (hasFraction || !previousDigit)) return leadingSymbol;
   const [, trailingSymbol, nextDigit] = TRAILING_CURRENCY_PATTERN.exec(after) ?? [];
   return trailingSymbol && (hasFraction || !nextDigit) ? trailingSymbol : null;
+}
+
+function isAmount(fractionText: string, currencySymbol: string | null, after: string): boolean {
+  // In German opening hours, "Fr." is Friday: "Fr. 8.00 - 12.30 Uhr".
+  const isTime =
+    /^ ?Uhr\b/.test(after) || (currencySymbol === 'Fr.' && /^ ?(?:[-–]|bis) ?\d/.test(after));
+  const hasCents = /\d\d|[-–—]/.test(fractionText);
+  return !isTime && (hasCents || (currencySymbol !== null && !isLikelyWord(currencySymbol)));
 }
 
 /** The numbers in `text` that have two decimals or an adjacent currency, from left to right. */
@@ -62,7 +70,7 @@ export function matchAmounts(text: string): AmountMatch[] {
     const currencySymbol = fractionText.startsWith('€')
       ? '€'
       : findCurrencySymbol(before, after, fractionText !== '');
-    if (!currencySymbol && !/\d\d|[-–—]/.test(fractionText)) continue;
+    if (!isAmount(fractionText, currencySymbol, after)) continue;
 
     const isNegative = LEADING_MINUS_PATTERN.test(before) || TRAILING_MINUS_PATTERN.test(after);
     const value = composeNumber(integerText, fractionText, isNegative);

@@ -1,6 +1,6 @@
 const MISREAD_DIGIT_PATTERN = /\d[.,/-]?[OoIl]|[OoIl][.,/-]?\d/;
 /** A final "l" is the unit litre. */
-const NUMERIC_WORD_PATTERN = /\b[\dOoIl][\dOoIl.,/-]{2,}[\dOoI]\b/g;
+const NUMERIC_WORD_PATTERN = /\b[\dOoIl](?:[\dOoIl/-]|[.,] ?){2,}[\dOoI]\b/g;
 
 /** Replaces the letters that OCR reads for 0 and 1 inside numbers. The length stays the same. */
 export function repairDigits(text: string): string {

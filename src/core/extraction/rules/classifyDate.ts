@@ -46,7 +46,7 @@ function classifyLabel(labelText: string, date: TextSpan): DateKind | null {
     return previousRole === null ? 'qualifiedDate' : 'date';
   }
   if (hasRole(nearPhrases, 'otherDate')) return 'otherDate';
-  if (lastRole === 'deadline' && isInPaymentSentence(date)) return 'deadline';
+  if (lastRole === 'deadline') return isInPaymentSentence(date) ? 'deadline' : 'otherDate';
   return lastRole === 'datePreposition' && phrases[0].role === 'document' ? 'date' : null;
 }
 
@@ -66,8 +66,9 @@ function classifyByLeftText(date: TextSpan, labelStart: number): DateKind | null
 /** German puts the label last: "ist am 18.03.2025 fällig". */
 function classifyByRightText(date: TextSpan): DateKind | null {
   const [clause] = date.row.text.slice(date.end, expandToCell(date).end).split(/[.,] /);
-  const nearPhrases = listLabelPhrases(clause).slice(0, LABEL_PHRASE_COUNT + 1);
-  return !/[\d:]/.test(clause) && hasRole(nearPhrases, 'dueDate') ? 'deadline' : null;
+  const lastPhrase = listLabelPhrases(clause).pop();
+  if (lastPhrase?.role !== 'dueDate' || containsDate(clause)) return null;
+  return /[\d:]/.test(clause.slice(lastPhrase.end)) ? null : 'deadline';
 }
 
 /** A heading over a column of several dates labels none of them. */

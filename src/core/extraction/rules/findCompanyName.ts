@@ -11,11 +11,12 @@ const FEATURE_SCORES: Record<keyof NameFeatures, number> = {
   matchesDomain: 1.5,
   isAfterClosing: 1.5,
   isInFooter: 1.5,
+  hasTradeWord: 1.5,
   hasAddressBelow: 1,
   hasContactBelow: 1,
-  hasTradeWord: 1,
-  isInLargeType: 0.5,
-  isBank: -2,
+  isFirst: 1,
+  isInLargeType: 1,
+  isBankOrStreet: -2,
   hasRecipientLabel: -8,
 };
 

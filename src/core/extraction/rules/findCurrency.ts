@@ -1,16 +1,16 @@
 import type { FieldCandidate } from '../documentFields';
-import { CURRENCY_SOURCE, parseCurrency } from '../parsing/currencySymbols';
+import { CURRENCY_SOURCE, isLikelyWord, parseCurrency } from '../parsing/currencySymbols';
 import type { TextRow } from '../text/textRows';
+import { getSpanText } from '../text/textSpan';
 import type { LabelledAmount } from './labelAmounts';
 import { rankCandidates, type Mention } from './rankCandidates';
 
 const SCORES = { besideTotal: 2, besideAmount: 1, elsewhere: 0 };
 const CURRENCY_PATTERN = new RegExp(CURRENCY_SOURCE, 'gi');
 
-/** Away from an amount, a lower-case match is an ordinary word, such as "try". */
 export function listCurrencyMentions(row: TextRow, locale: string): Mention<string>[] {
   return [...row.text.matchAll(CURRENCY_PATTERN)].flatMap(({ 0: symbol, index: start }) => {
-    const value = /^Euro|^[^a-z]+$/.test(symbol) ? parseCurrency(symbol, locale) : null;
+    const value = isLikelyWord(symbol) ? null : parseCurrency(symbol, locale);
     return value ? { value, row, start, end: start + symbol.length } : [];
   });
 }
@@ -21,12 +21,14 @@ export function findCurrency(
   amounts: LabelledAmount[],
   { totalAmount, locale }: { totalAmount: number | undefined; locale: string },
 ): FieldCandidate<string>[] {
+  if (amounts.length === 0) return [];
+  const mentions = rows.flatMap((row) => listCurrencyMentions(row, locale));
+  const namedCodes = [...new Set(mentions.map(getSpanText))];
   const adjacentMentions = amounts.flatMap((amount) => {
-    const value = amount.currencySymbol && parseCurrency(amount.currencySymbol, locale);
+    const value = amount.currencySymbol && parseCurrency(amount.currencySymbol, locale, namedCodes);
     const score = amount.value === totalAmount ? SCORES.besideTotal : SCORES.besideAmount;
     return value ? { ...amount, value, score } : [];
   });
-  if (adjacentMentions.length > 0 || amounts.length === 0) return rankCandidates(adjacentMentions);
-  const otherMentions = rows.flatMap((row) => listCurrencyMentions(row, locale));
-  return rankCandidates(otherMentions.map((mention) => ({ ...mention, score: SCORES.elsewhere })));
+  if (adjacentMentions.length > 0) return rankCandidates(adjacentMentions);
+  return rankCandidates(mentions.map((mention) => ({ ...mention, score: SCORES.elsewhere })));
 }

@@ -17,7 +17,7 @@ const SENTENCE_PART_PATTERN = /^\p{Ll}|[,:!]$|\p{Ll}{3}\.$|(?: \S+){9}/u;
 const matchSubjectPhrases = createPhraseMatcher(SUBJECT_WORDS);
 
 function readLabelledSubject(row: TextRow): ScoredMention<string> | null {
-  const [labelledText, label, value] = /^([^:\t]{2,12}):\s?([^\t]+)/.exec(row.text) ?? [];
+  const [labelledText, label, value] = /^([^:\t]{2,12})[:\t][\s:]*([^\t]+)/.exec(row.text) ?? [];
   if (!labelledText) return null;
   const phrases = matchSubjectPhrases(label);
   if (phrases.length !== 1 || phrases[0].role !== 'subjectLabel') return null;

@@ -2,7 +2,7 @@ import { CURRENCY_SOURCE } from '../parsing/currencySymbols';
 import { containsAmount, matchAmounts, type AmountMatch } from '../parsing/matchAmounts';
 import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import { CELL_SEPARATOR, type TextRow } from '../text/textRows';
-import { readStackedText, type TextSpan } from '../text/textSpan';
+import { findStackedCell, getSpanText, readStackedText, type TextSpan } from '../text/textSpan';
 import { AMOUNT_LABELS } from '../vocabulary/amountLabels';
 
 type LabelPhrase = Phrase<keyof typeof AMOUNT_LABELS>;
@@ -77,11 +77,22 @@ function parseLabel(text: string, isAbove: boolean): AmountLabel | null {
   return kind && { kind, unknownWordCount, isAbove };
 }
 
+/** On a narrow receipt, a long label pushes its amount into the next row. */
+function readWrappedLabelText({ row }: TextSpan): string {
+  const hasWords = /\p{L}/u.test(row.text.replace(CURRENCY_PATTERN, ''));
+  return hasWords ? '' : (row.above?.text ?? '');
+}
+
+function isTopOfColumn(amount: TextSpan): boolean {
+  const cell = findStackedCell(amount, 'below');
+  return cell !== null && containsAmount(getSpanText(cell)) && !parseLabel(cell.row.text, false);
+}
+
 /** A heading over a column of several amounts labels none of them. */
 function readLabelAbove(amount: TextSpan): AmountLabel | null {
-  const textAbove = readStackedText(amount, 'above');
+  const textAbove = readStackedText(amount, 'above') || readWrappedLabelText(amount);
   const label = containsAmount(textAbove) ? null : parseLabel(textAbove, true);
-  return label && !containsAmount(readStackedText(amount, 'below')) ? label : null;
+  return label && !isTopOfColumn(amount) ? label : null;
 }
 
 /** The label on the left wins, unless it is a word in a sentence and a plain one is above. */

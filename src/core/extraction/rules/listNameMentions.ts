@@ -90,7 +90,7 @@ function isPlausibleName({ row, end, value, phrases, hasLegalForm }: NameMention
 
 /** True when `lower` cannot be a name by itself, as "GmbH & Co. KG", or `upper` ends in "&". */
 function isContinuation(upper: NameMention, lower: NameMention): boolean {
-  if (upper.hasLegalForm) return false;
+  if (upper.hasLegalForm || /\d/.test(lower.value)) return false;
   const phrases = matchCompanyPhrases(lower.value.replace(/\(.*?\)/g, ''));
   const isGeneric = phrases.every(({ role }) => role === 'legalForm' || role === 'trade');
   return (

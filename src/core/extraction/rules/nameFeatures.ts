@@ -10,15 +10,16 @@ import { containsPostalCode } from './postalAddress';
 export interface NameFeatures {
   hasSenderLabel: boolean;
   hasRecipientLabel: boolean;
-  /** At the top of the page, above the end of the first address. */
+  /** At the top of the page, above the first address. */
   isInLetterhead: boolean;
+  isFirst: boolean;
   isInFooter: boolean;
   /** Below "Yours sincerely". */
   isAfterClosing: boolean;
   isInLargeType: boolean;
   hasLegalForm: boolean;
   hasTradeWord: boolean;
-  isBank: boolean;
+  isBankOrStreet: boolean;
   /** As in the return address above a letter's address window. */
   hasAddressInRow: boolean;
   hasAddressBelow: boolean;
@@ -50,7 +51,7 @@ function listLetterheadRows(firstNameRow: TextRow, pageRows: TextRow[]): TextRow
   if (startIndex > MAX_LETTERHEAD_START_ROW) return [];
   const rows = pageRows.slice(startIndex, startIndex + MAX_LETTERHEAD_ROW_COUNT);
   const addressIndex = rows.findIndex(({ text }) => isAddressLine(text));
-  return addressIndex < 0 ? rows : rows.slice(0, addressIndex + 1);
+  return addressIndex < 0 ? rows : rows.slice(0, Math.max(1, addressIndex));
 }
 
 function isDomainOf(domainKey: string, nameKey: string): boolean {
@@ -76,12 +77,13 @@ export function listNameFeatures(names: NameMention[], pageRows: TextRow[]): Nam
       hasSenderLabel: partyLabel === 'senderLabel',
       hasRecipientLabel: partyLabel === 'recipientLabel',
       isInLetterhead: letterheadRows.includes(name.row),
+      isFirst: name === names[0],
       isInFooter: computeSpanBounds(name).y > FOOTER_TOP,
       isAfterClosing: hasRole(textsAbove.flatMap(matchCompanyPhrases), 'closing'),
       isInLargeType: isInLargeType(name),
       hasLegalForm: name.hasLegalForm,
       hasTradeWord: hasRole(name.phrases, 'trade'),
-      isBank: hasRole(name.phrases, 'bank'),
+      isBankOrStreet: hasRole(name.phrases, 'bank', 'street'),
       hasAddressInRow:
         cell.start === name.start && containsPostalCode(getSpanText({ ...cell, start: name.end })),
       hasAddressBelow: textsBelow.some(isAddressLine),

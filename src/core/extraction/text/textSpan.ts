@@ -3,7 +3,7 @@ import type { PageRegion } from '../../model/recognition';
 import { CELL_SEPARATOR, type TextRow } from './textRows';
 
 /** The vertical gap between two stacked cells that belong together, in line heights. */
-const MAX_STACKED_CELL_GAP = 2;
+const MAX_STACKED_CELL_GAP = 3;
 
 /** Indexes into a text. `end` is exclusive. */
 export interface TextRange {

@@ -43,7 +43,7 @@ export const CURRENCIES_BY_SYMBOL: Record<string, string | null> = {
 
 /** The symbols that several countries share, by the region of the user's locale. */
 export const REGIONAL_CURRENCIES_BY_SYMBOL: Record<string, Record<string, string> | undefined> = {
-  $: { CA: 'CAD', AU: 'AUD', NZ: 'NZD', SG: 'SGD', HK: 'HKD', MX: 'MXN', AR: 'ARS', CL: 'CLP' },
+  $: { US: 'USD', CA: 'CAD', AU: 'AUD', NZ: 'NZD', SG: 'SGD', HK: 'HKD', MX: 'MXN' },
   '¥': { CN: 'CNY' },
   kr: { SE: 'SEK', NO: 'NOK', DK: 'DKK', IS: 'ISK' },
   'kr.': { SE: 'SEK', NO: 'NOK', DK: 'DKK', IS: 'ISK' },

@@ -26,7 +26,7 @@ export const DATE_LABELS = {
   otherDate: [
     'order, ordered, delivery, delivered, ship, shipped, shipping, service, period, birth, born',
     'dob, start, end, expiry, expires, expiration, exp, valid, arrival, departure, check in',
-    'check out, previous, last, next, reading, effective, renewal, your letter, since',
+    'check out, previous, last, next, reading, effective, renewal, your letter, since, return, returns',
     'bestelldatum, bestellung, auftragsdatum, auftrag, lieferdatum, lieferung, lieferschein',
     'liefertermin, leistungsdatum, *zeitraum, geburtsdatum',
     'geboren, geb, gültig, *beginn, ablauf, anreise, abreise, ihr schreiben',

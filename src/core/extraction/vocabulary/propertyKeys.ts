@@ -1,4 +1,4 @@
-/** The words of template keys. Roles other than the last three are names of DocumentFields. */
+/** The words of template keys. Each role but the last two is a FieldName. */
 export const PROPERTY_KEYS = {
   title: ['title, titel, titre, título, titolo'],
   subject: ['subject, betreff, objet, onderwerp, betreft, asunto, oggetto'],
@@ -51,7 +51,7 @@ export const PROPERTY_KEYS = {
   qualifier: [
     'invoice, bill, receipt, document, doc, purchase, transaction, expense, name, of, on, in, at',
     'rechnung, beleg, dokument, am, facture, nom, de, du, la, factuur, naam, factura, nombre, del',
-    'documento, fattura, nome, di',
+    'documento, fattura, nome, di, eur, usd, gbp, chf',
   ],
   /** Keys whose value describes one document only, and is not reused for the sender's next. */
   documentSpecific: [
