@@ -37,7 +37,8 @@ export function formatFrontMatter(
 ): string {
   const values = new Map(defaultValues);
   for (const property of properties) {
-    if (defaultValues.has(property.key) && isDefaultKept(property)) continue;
+    const hasDefault = (defaultValues.get(property.key) ?? null) !== null;
+    if (hasDefault && isDefaultKept(property)) continue;
     values.set(property.key, formatValue(property));
   }
   if (values.size === 0) return '';

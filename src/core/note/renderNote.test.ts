@@ -66,6 +66,15 @@ describe('properties', () => {
     );
   });
 
+  test('writes a fallback value for a key without a default', () => {
+    expect(renderProperty({ value: 'Scan', source: 'template' })).toBe('Scan');
+  });
+
+  test('appends a property that the template lacks', () => {
+    const properties: NoteProperty[] = [{ key: 'a', type: 'number', value: 1, source: 'user' }];
+    expect(renderNoteFixture('---\nb: 2\n---', { properties })).toContain('---\nb: 2\na: 1\n---');
+  });
+
   test('keeps nested values and substitutes placeholders in them', () => {
     const noteText = renderNoteFixture('---\na:\n  b: {{title}}\n  c:\n    - d: 007\n---');
     expect(readNote(noteText).properties).toEqual({ a: { b: 'My bill', c: [{ d: '007' }] } });

@@ -6,7 +6,7 @@ import { formatCodeBlock } from './codeBlock';
 import { formatFrontMatter, type NoteProperty } from './frontMatter';
 import { normalizeText, splitPluginSyntax, splitScriptDelimiters } from './inertText';
 
-export interface NoteLabels {
+interface NoteLabels {
   textHeading: string;
   /** `pageNumber` starts at 1. */
   formatPageLabel(pageNumber: number): string;

@@ -8,7 +8,7 @@ import {
 } from './placeholderTokens';
 import type { Placeholder } from './template';
 
-export interface TokenizedTemplate {
+interface TokenizedTemplate {
   lines: string[];
   placeholders: Placeholder[];
   /** The source text of each placeholder, with its delimiters. */

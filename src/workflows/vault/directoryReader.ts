@@ -5,7 +5,7 @@ import type { VaultEntry } from '../../services/vaultStore';
 import type { VaultAccess } from './vaultAccess';
 
 /** The entries of one directory, with look-ups that ignore case and Unicode form. */
-export class DirectoryListing {
+class DirectoryListing {
   readonly directoryNames: string[];
   private nameKeys: Set<string> | undefined;
 
