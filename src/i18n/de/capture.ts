@@ -1,3 +1,94 @@
 import type { capture as english } from '../en/capture';
 
-export const capture: typeof english = {};
+export const capture: typeof english = {
+  titles: {
+    newDraft: 'Scannen',
+    addPages: 'Seiten hinzufügen',
+    rescan: 'Seite {{pageNumber}} neu scannen',
+  },
+  scan: 'Scannen',
+  import: 'Importieren',
+  importInstead: 'Stattdessen importieren',
+  ready: 'Bereit zum Scannen',
+  modeDescriptions: {
+    document: 'Saubere weiße Seiten. Stempel, Unterschriften und Bilder bleiben farbig.',
+    bw: 'Der schärfste Text in der kleinsten Datei. Ideal für Briefe und Belege.',
+    photo: 'Fotos bleiben, wie sie sind.',
+  },
+  framingHint: 'Nimm die ganze Seite auf. Sie wird zugeschnitten.',
+  scanFailed: {
+    title: 'Der Scan hat nicht geklappt',
+    message: 'Versuch es noch einmal oder importiere Seiten, die du schon hast.',
+  },
+  camera: {
+    takePhoto: 'Foto aufnehmen',
+    turnTorchOn: 'Licht einschalten',
+    turnTorchOff: 'Licht ausschalten',
+    openSettings: 'Einstellungen öffnen',
+    settingsUnavailable: 'Öffne die Einstellungen deines Geräts und erlaube Scan Notes die Kamera.',
+    denied: {
+      title: 'Die Kamera ist ausgeschaltet',
+      scanMessage:
+        'Erlaube den Kamerazugriff in den Einstellungen oder importiere Seiten, die du schon hast.',
+      photoMessage:
+        'Erlaube den Kamerazugriff in den Einstellungen oder wähle ein Foto, das du schon hast.',
+    },
+    failed: {
+      title: 'Die Kamera startet nicht',
+      message: 'Vielleicht nutzt sie gerade eine andere App.',
+    },
+  },
+  photoSource: {
+    title: 'Foto hinzufügen',
+    camera: 'Kamera',
+    cameraHint: 'Ein neues Foto aufnehmen',
+    libraryHint: 'Ein vorhandenes Foto verwenden',
+    choosePhoto: 'Foto auswählen',
+  },
+  sources: {
+    library: 'Fotomediathek',
+    libraryHint: 'Fotos werden in der gewählten Reihenfolge zu Seiten',
+    files: 'Dateien',
+    filesHint: 'PDFs und Bilder',
+  },
+  grouping: {
+    title: 'Ein Dokument oder mehrere?',
+    subtitle: 'Du hast {{fileCount}} Dateien gewählt.',
+    combined: 'Ein Dokument',
+    combinedHint: 'Alle Seiten zusammen, in der gewählten Reihenfolge',
+    separate: 'Einzelne Dokumente',
+    separateHint: 'Jedes PDF wird mit eigener Notiz abgelegt',
+    result_one: '{{count}} Dokument wurde importiert.',
+    result_other: '{{count}} Dokumente wurden importiert.',
+  },
+  password: {
+    title: 'Dieses PDF ist geschützt',
+    label: 'Passwort',
+    hint: 'Das Passwort wird nicht gespeichert, und das abgelegte PDF braucht keins.',
+    incorrect: 'Das Passwort stimmt nicht. Versuch es noch einmal.',
+    unlock: 'Entsperren',
+    skip: 'Datei überspringen',
+  },
+  progress: {
+    title: 'Seiten werden hinzugefügt',
+    opening: 'Wird geöffnet …',
+    stopped_one: 'Nach {{count}} Seite abgebrochen.',
+    stopped_other: 'Nach {{count}} Seiten abgebrochen.',
+  },
+  failures: {
+    noneTitle: 'Nichts hinzugefügt',
+    partialTitle: 'Nicht alles hinzugefügt',
+    added_one: '{{count}} Seite wurde hinzugefügt.',
+    added_other: '{{count}} Seiten wurden hinzugefügt.',
+    continue: 'Weiter',
+  },
+  share: {
+    unsupportedTitle: 'Das lässt sich nicht importieren',
+    unsupportedMessage: 'Scan Notes nimmt Bilder und PDFs an. Teile stattdessen eines davon.',
+    emptyTitle: 'Es ist nichts angekommen',
+    emptyMessage: 'Teile die Bilder oder PDFs noch einmal mit Scan Notes.',
+    notImportedTitle: 'Es wurde nichts importiert',
+    skipped_one: '{{count}} Element wurde ausgelassen, weil es weder Bild noch PDF ist.',
+    skipped_other: '{{count}} Elemente wurden ausgelassen, weil sie weder Bilder noch PDFs sind.',
+  },
+};

@@ -1,1 +1,87 @@
-export const capture = {};
+export const capture = {
+  titles: { newDraft: 'Scan', addPages: 'Add pages', rescan: 'Rescan page {{pageNumber}}' },
+  scan: 'Scan',
+  import: 'Import',
+  importInstead: 'Import instead',
+  ready: 'Ready to scan',
+  modeDescriptions: {
+    document: 'Clean white pages that keep stamps, signatures and pictures in colour.',
+    bw: 'The sharpest text in the smallest file. Best for letters and receipts.',
+    photo: 'Photos are kept as they are.',
+  },
+  framingHint: 'Fit the whole page in view. It’s cropped for you.',
+  scanFailed: {
+    title: 'The scan didn’t work',
+    message: 'Try again, or import pages that you already have.',
+  },
+  camera: {
+    takePhoto: 'Take photo',
+    turnTorchOn: 'Turn light on',
+    turnTorchOff: 'Turn light off',
+    openSettings: 'Open Settings',
+    settingsUnavailable: 'Open your device’s settings and allow the camera for Scan Notes.',
+    denied: {
+      title: 'The camera is turned off',
+      scanMessage:
+        'Allow camera access in Settings to scan, or import pages that you already have.',
+      photoMessage: 'Allow camera access in Settings, or choose a photo that you already have.',
+    },
+    failed: {
+      title: 'The camera didn’t start',
+      message: 'Another app may be using it.',
+    },
+  },
+  photoSource: {
+    title: 'Add a photo',
+    camera: 'Camera',
+    cameraHint: 'Take a new photo',
+    libraryHint: 'Use one that you already have',
+    choosePhoto: 'Choose a photo',
+  },
+  sources: {
+    library: 'Photo library',
+    libraryHint: 'Photos become pages in the order you pick them',
+    files: 'Files',
+    filesHint: 'PDFs and images',
+  },
+  grouping: {
+    title: 'One document or several?',
+    subtitle: 'You chose {{fileCount}} files.',
+    combined: 'One document',
+    combinedHint: 'All pages together, in the order you picked',
+    separate: 'Separate documents',
+    separateHint: 'Each PDF is filed with its own note',
+    result_one: '{{count}} document was imported.',
+    result_other: '{{count}} documents were imported.',
+  },
+  password: {
+    title: 'This PDF is locked',
+    label: 'Password',
+    hint: 'The password isn’t kept, and the filed PDF opens without one.',
+    incorrect: 'That isn’t the password. Try again.',
+    unlock: 'Unlock',
+    skip: 'Skip this file',
+  },
+  progress: {
+    title: 'Adding pages',
+    opening: 'Opening…',
+    stopped_one: 'Stopped after {{count}} page.',
+    stopped_other: 'Stopped after {{count}} pages.',
+  },
+  failures: {
+    noneTitle: 'Nothing was added',
+    partialTitle: 'Not everything was added',
+    added_one: '{{count}} page was added.',
+    added_other: '{{count}} pages were added.',
+    continue: 'Continue',
+  },
+  share: {
+    unsupportedTitle: 'This can’t be imported',
+    unsupportedMessage: 'Scan Notes takes images and PDFs. Share one of those instead.',
+    emptyTitle: 'Nothing arrived',
+    emptyMessage: 'Share the images or PDFs with Scan Notes again.',
+    notImportedTitle: 'Nothing was imported',
+    skipped_one: '{{count}} item was left out, because it isn’t an image or a PDF.',
+    skipped_other: '{{count}} items were left out, because they aren’t images or PDFs.',
+  },
+};

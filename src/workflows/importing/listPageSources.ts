@@ -14,6 +14,9 @@ export type RequestPassword = (request: {
   isRetry: boolean;
 }) => Promise<string | null>;
 
+/** Senders that do not know a file's type use the last two, so such a file may be an image. */
+const IMAGE_MIME_TYPE_PATTERN = /^(image\/|\*\/\*|application\/octet-stream)/i;
+
 export function isPdfFile({ name, mimeType }: InputFile): boolean {
   return mimeType === 'application/pdf' || /\.pdf$/i.test(name);
 }
@@ -55,8 +58,13 @@ export async function listPageSources(
       `byteCount ${file.byteCount} exceeds MAX_INPUT_BYTE_COUNT ${MAX_INPUT_BYTE_COUNT}`,
     );
   }
-  if (!isPdfFile(file)) return [(targetUri) => imageDecoder.normalizeImage(file.uri, targetUri)];
-  const writers = await listPdfPageSources(pdfRasterizer, file, null, requestPassword);
-  if (writers.length === 0) throw new AppError('emptyFile', 'pageCount is 0');
-  return writers;
+  if (isPdfFile(file)) {
+    const writers = await listPdfPageSources(pdfRasterizer, file, null, requestPassword);
+    if (writers.length === 0) throw new AppError('emptyFile', 'pageCount is 0');
+    return writers;
+  }
+  if (file.mimeType && !IMAGE_MIME_TYPE_PATTERN.test(file.mimeType)) {
+    throw new AppError('unsupportedFile', `mimeType ${file.mimeType} is not an image or a PDF`);
+  }
+  return [(targetUri) => imageDecoder.normalizeImage(file.uri, targetUri)];
 }

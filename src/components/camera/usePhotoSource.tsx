@@ -1,0 +1,96 @@
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { hasErrorCode } from '../../core/model/appError';
+import { useShowError } from '../../hooks/useShowError';
+import { describeFailure } from '../../i18n/describeFailure';
+import type { InputFile } from '../../services/inputFile';
+import { useServices } from '../../services/ServicesContext';
+import { ThemeContext } from '../../theme/ThemeContext';
+import { convertToFileFailure } from '../../workflows/importing/decodePages';
+import { ActionSheet } from '../sheet/ActionSheet';
+import { useSheet } from '../sheet/useSheet';
+import { useShowToast } from '../toast/ToastProvider';
+import { SinglePhotoCamera } from './SinglePhotoCamera';
+
+interface PhotoSource {
+  /** Asks for the camera or the photo library, and then opens it. */
+  openPhotoSourceSheet(): void;
+  takePhoto(): void;
+  pickPhoto(): void;
+  /** Keep this mounted. */
+  photoSourceSheets: ReactNode;
+}
+
+/** Takes or picks one photo. `onPhoto` must store it: its cache copy is removed afterwards. */
+export function usePhotoSource(onPhoto: (file: InputFile) => Promise<void>): PhotoSource {
+  const { t } = useTranslation();
+  const { pickers, fileStorage } = useServices();
+  const showError = useShowError();
+  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  const sourceSheet = useSheet();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const openCamera = (): void => setIsCameraOpen(true);
+  const closeCamera = (): void => setIsCameraOpen(false);
+
+  async function deliverPhoto(file: InputFile): Promise<void> {
+    closeCamera();
+    await onPhoto(file).catch((error: unknown) => {
+      if (hasErrorCode(error, 'cancelled')) return;
+      showToast({ message: describeFailure(t, convertToFileFailure(error, file)), isError: true });
+    });
+    await fileStorage.removeCacheCopy(file.uri);
+  }
+
+  function pickPhoto(): void {
+    pickers
+      .pickPhotos({ allowsMultiple: false })
+      .then(([file]) => file && deliverPhoto(file))
+      .catch(showError);
+  }
+
+  const photoSourceSheets = (
+    <>
+      <ActionSheet
+        {...sourceSheet.visibility}
+        title={t('capture.photoSource.title')}
+        actions={[
+          {
+            icon: 'camera-outline',
+            title: t('capture.photoSource.camera'),
+            subtitle: t('capture.photoSource.cameraHint'),
+            onPress: openCamera,
+          },
+          {
+            icon: 'images-outline',
+            title: t('capture.sources.library'),
+            subtitle: t('capture.photoSource.libraryHint'),
+            onPress: pickPhoto,
+          },
+        ]}
+      />
+      <Modal
+        aria-label={t('capture.photoSource.camera')}
+        visible={isCameraOpen && isFocused}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="slide"
+        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+        onRequestClose={closeCamera}
+      >
+        <ThemeContext value="dark">
+          <SinglePhotoCamera onPhoto={deliverPhoto} onPickPhoto={pickPhoto} onClose={closeCamera} />
+        </ThemeContext>
+      </Modal>
+    </>
+  );
+  return {
+    openPhotoSourceSheet: () => sourceSheet.openSheet(),
+    takePhoto: openCamera,
+    pickPhoto,
+    photoSourceSheets,
+  };
+}

@@ -1,0 +1,64 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShowError } from '../../hooks/useShowError';
+import type { InputFile } from '../../services/inputFile';
+import { useServices } from '../../services/ServicesContext';
+import { ActionSheet } from '../sheet/ActionSheet';
+import { useSheet } from '../sheet/useSheet';
+
+export interface ImportSources {
+  /** Asks for the photo library or the files browser, and then opens it. */
+  openImportSheet(): void;
+  importPhotos(): void;
+  importFiles(): void;
+}
+
+/** `onFiles` gets the files in the order picked, and is not called on cancel. */
+export function useImportSources(
+  onFiles: (files: InputFile[]) => Promise<void>,
+): ImportSources & { sourceSheet: ReactNode } {
+  const { t } = useTranslation();
+  const { pickers } = useServices();
+  const showError = useShowError();
+  const { openSheet, visibility } = useSheet();
+  // The screen takes taps while a closed picker is still copying its files.
+  const isBusyRef = useRef(false);
+
+  async function importFromPicker(pickFiles: () => Promise<InputFile[]>): Promise<void> {
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
+    try {
+      const files = await pickFiles();
+      if (files.length > 0) await onFiles(files);
+    } catch (error) {
+      showError(error);
+    }
+    isBusyRef.current = false;
+  }
+
+  const importPhotos = (): void =>
+    void importFromPicker(() => pickers.pickPhotos({ allowsMultiple: true }));
+  const importFiles = (): void => void importFromPicker(() => pickers.pickFiles());
+
+  const sourceSheet = (
+    <ActionSheet
+      {...visibility}
+      title={t('capture.import')}
+      actions={[
+        {
+          icon: 'images-outline',
+          title: t('capture.sources.library'),
+          subtitle: t('capture.sources.libraryHint'),
+          onPress: importPhotos,
+        },
+        {
+          icon: 'folder-open-outline',
+          title: t('capture.sources.files'),
+          subtitle: t('capture.sources.filesHint'),
+          onPress: importFiles,
+        },
+      ]}
+    />
+  );
+  return { openImportSheet: () => openSheet(), importPhotos, importFiles, sourceSheet };
+}

@@ -1,0 +1,116 @@
+import { convertToFailure, hasErrorCode, type Failure } from '../../core/model/appError';
+import type { Page, PageMode } from '../../core/model/page';
+import type { InputFile } from '../../services/inputFile';
+import type { Runtime } from '../runtime';
+import { createDetachedPage, removeDetachedPage } from './detachedPage';
+import {
+  isPdfFile,
+  listPageSources,
+  type PageSourceWriter,
+  type RequestPassword,
+} from './listPageSources';
+
+export interface ImportProgress {
+  /** The page that is being decoded, starting at 1. */
+  pageNumber: number;
+  pageCount: number;
+}
+
+export interface ImportRequest {
+  /** Without it, the first readable page starts a new Draft. */
+  draftId?: string;
+  files: InputFile[];
+  mode: PageMode;
+  /** True for the document scanner's pages. PDF pages always count as cropped. */
+  isCropped?: boolean;
+  requestPassword?: RequestPassword;
+  onProgress?(progress: ImportProgress): void;
+  signal?: AbortSignal;
+}
+
+interface PageSource {
+  file: InputFile;
+  writeSource: PageSourceWriter;
+}
+
+interface PageSink {
+  /** How many more pages fit. */
+  getCapacity(): number;
+  addPage(page: Page): Promise<void>;
+}
+
+/** The Failure to show for `file`. A code whose message names no file becomes `unreadableFile`. */
+export function convertToFileFailure(error: unknown, file: InputFile): Failure {
+  const { code } = convertToFailure(error);
+  const isGeneric = code === 'unexpected' || code === 'fileMissing';
+  return { code: isGeneric ? 'unreadableFile' : code, parameters: { fileName: file.name } };
+}
+
+/** Opening all files first gives the page count, and asks for passwords before the long work. */
+async function openFiles(
+  { services }: Runtime,
+  { files, requestPassword, signal }: ImportRequest,
+): Promise<{ sources: PageSource[]; failures: Failure[] }> {
+  const sources: PageSource[] = [];
+  const failures: Failure[] = [];
+  for (const file of files) {
+    if (signal?.aborted) break;
+    try {
+      const writers = await listPageSources(services, file, requestPassword);
+      for (const writeSource of writers) sources.push({ file, writeSource });
+    } catch (error) {
+      failures.push(convertToFileFailure(error, file));
+    }
+  }
+  return { sources, failures };
+}
+
+async function decodeSources(
+  runtime: Runtime,
+  request: ImportRequest,
+  sources: PageSource[],
+  { getCapacity, addPage }: PageSink,
+): Promise<Failure[]> {
+  const { draftId = null, mode, isCropped = false, onProgress, signal } = request;
+  const isStopped = (): boolean =>
+    signal?.aborted === true || (draftId !== null && !runtime.stores.drafts.findRecord(draftId));
+  const failuresByFile = new Map<InputFile, Failure>();
+  const pageCount = Math.min(sources.length, getCapacity());
+  let addedPageCount = 0;
+
+  for (const [sourceIndex, { file, writeSource }] of sources.entries()) {
+    if (isStopped()) break;
+    if (getCapacity() <= 0) {
+      const parameters = { omittedPageCount: sources.length - sourceIndex };
+      return [...failuresByFile.values(), { code: 'pageLimitExceeded', parameters }];
+    }
+    onProgress?.({ pageNumber: addedPageCount + 1, pageCount });
+    try {
+      const fields = { mode, isSourceCropped: isCropped || isPdfFile(file) };
+      const page = await createDetachedPage(runtime, draftId, writeSource, fields);
+      addedPageCount++;
+      await (isStopped() ? removeDetachedPage(runtime, page.id) : addPage(page));
+    } catch (error) {
+      failuresByFile.set(file, convertToFileFailure(error, file));
+      if (hasErrorCode(error, 'diskFull')) break;
+    }
+  }
+  return [...failuresByFile.values()];
+}
+
+/**
+ * Decodes the pages of `request.files` one at a time into `sink`, and removes the files' cache
+ * copies. Resolves to one Failure for each unreadable file, and one for pages that did not fit.
+ */
+export async function decodePages(
+  runtime: Runtime,
+  request: ImportRequest,
+  sink: PageSink,
+): Promise<Failure[]> {
+  try {
+    const { sources, failures } = await openFiles(runtime, request);
+    return [...failures, ...(await decodeSources(runtime, request, sources, sink))];
+  } finally {
+    for (const { uri } of request.files) await runtime.services.fileStorage.removeCacheCopy(uri);
+  }
+}

@@ -1,0 +1,46 @@
+import type { InputFile } from '../../services/inputFile';
+import type { Runtime } from '../runtime';
+import type { ImportRequest } from './decodePages';
+import { importPages, type ImportResult } from './importPages';
+import { isPdfFile } from './listPageSources';
+import { replacePage } from './replacePage';
+
+export type FileGrouping = 'combined' | 'separate';
+
+export interface DocumentImportRequest extends ImportRequest {
+  /** The page of `draftId` to replace. Without it, pages are appended. */
+  pageId?: string;
+  /** Called when several PDFs would start one new Draft. Null counts as `combined`. */
+  requestGrouping?(): Promise<FileGrouping | null>;
+}
+
+/** Each PDF is one document, and all images together are one more. */
+function splitIntoDocuments(files: InputFile[]): InputFile[][] {
+  const imageFiles = files.filter((file) => !isPdfFile(file));
+  const pdfDocuments = files.filter(isPdfFile).map((file) => [file]);
+  return imageFiles.length > 0 ? [...pdfDocuments, imageFiles] : pdfDocuments;
+}
+
+/** Imports `request.files` in place of a page, at the end of a Draft, or as new Drafts. */
+export async function importDocuments(
+  runtime: Runtime,
+  { pageId, requestGrouping, ...request }: DocumentImportRequest,
+): Promise<ImportResult> {
+  const { draftId, files } = request;
+  if (draftId !== undefined && pageId !== undefined) {
+    return replacePage(runtime, { ...request, draftId }, pageId);
+  }
+  const canSeparate = draftId === undefined && files.filter(isPdfFile).length > 1;
+  const shouldSeparate = canSeparate && (await requestGrouping?.()) === 'separate';
+  if (!shouldSeparate) return importPages(runtime, request);
+
+  const results: ImportResult[] = [];
+  for (const documentFiles of splitIntoDocuments(files)) {
+    results.push(await importPages(runtime, { ...request, files: documentFiles }));
+  }
+  return {
+    draftIds: results.flatMap(({ draftIds }) => draftIds),
+    importedPageCount: results.reduce((count, result) => count + result.importedPageCount, 0),
+    failures: results.flatMap(({ failures }) => failures),
+  };
+}
