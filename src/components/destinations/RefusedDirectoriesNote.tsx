@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 /** Android's picker disables these directories, and tells the app only that the user cancelled. */
 export function RefusedDirectoriesNote(): ReactNode {
   const { t } = useTranslation();
-  if (Platform.OS !== 'android') return null;
+  if (Platform.OS === 'ios') return null;
   return (
     <AppText variant="secondary" color="textSecondary" style={styles.note}>
       {t('destinations.refusedDirectories')}

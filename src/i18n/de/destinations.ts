@@ -21,7 +21,9 @@ export const destinations: typeof english = {
   reconnect: {
     title: 'Ordner neu verbinden',
     lost: '{{displayName}} lässt sich nicht öffnen.',
-    hint: 'Falls er verschoben wurde',
+    chooseAgain: 'Ordner erneut wählen',
+    hint: 'Nach Verschieben oder Umbenennen',
+    done: 'Der Ordner ist verbunden.',
   },
   browser: {
     filter: 'Nach Namen filtern',
@@ -54,6 +56,7 @@ export const destinations: typeof english = {
   },
   details: {
     open: 'Ablage-Einstellungen',
+    openLabel: 'Ablage-Einstellungen von {{displayName}}',
     activate: 'In diesem Ordner ablegen',
     locationsLabel: 'Speicherorte',
     vaultFootnote:
@@ -66,7 +69,6 @@ export const destinations: typeof english = {
     overridden: 'Geändert',
     useDetected: 'Wie im Vault',
     otherDirectory: 'Anderer Ordner …',
-    rootDirectory: 'Oberste Ebene',
     unreadableSettings: {
       title: 'Einige Vault-Einstellungen sind nicht lesbar',
       message: 'Stattdessen gelten Standardwerte. Prüfe unten die Ordner und Links.',
@@ -85,7 +87,8 @@ export const destinations: typeof english = {
     lastUsedDirectory: 'Zuletzt verwendeter Ordner',
     besideNote: 'Neben der Notiz',
     belowNote: '„{{directory}}“ neben der Notiz',
-    noTemplateDirectory: 'Kein Ordner gefunden',
+    rootDirectory: 'Oberste Ebene',
+    noTemplates: 'Kein Vorlagenordner',
     automatic: 'Automatisch',
     linkStyle: { wiki: 'Wiki-Links', markdown: 'Markdown-Links' },
     linkPathFormat: {

@@ -19,7 +19,9 @@ export const destinations = {
   reconnect: {
     title: 'Reconnect folder',
     lost: '{{displayName}} can’t be opened.',
-    hint: 'Choose it again if it has moved',
+    chooseAgain: 'Choose the folder again',
+    hint: 'If you have moved or renamed it',
+    done: 'The folder is connected.',
   },
   browser: {
     filter: 'Filter by name',
@@ -46,6 +48,7 @@ export const destinations = {
   },
   details: {
     open: 'Filing settings',
+    openLabel: 'Filing settings of {{displayName}}',
     activate: 'File into this folder',
     locationsLabel: 'Where files go',
     vaultFootnote:
@@ -58,7 +61,6 @@ export const destinations = {
     overridden: 'Changed',
     useDetected: 'As in the vault',
     otherDirectory: 'Another folder…',
-    rootDirectory: 'Top level',
     unreadableSettings: {
       title: 'Some vault settings can’t be read',
       message: 'Defaults are used instead. Check the folders and links below.',
@@ -77,7 +79,8 @@ export const destinations = {
     lastUsedDirectory: 'The folder used last',
     besideNote: 'Next to the note',
     belowNote: '“{{directory}}” next to the note',
-    noTemplateDirectory: 'No folder found',
+    rootDirectory: 'Top level',
+    noTemplates: 'No template folder',
     automatic: 'Automatic',
     linkStyle: { wiki: 'Wiki links', markdown: 'Markdown links' },
     linkPathFormat: {

@@ -1,0 +1,1 @@
+export { DestinationListScreen as default } from '../../src/screens/destinations/DestinationListScreen';

@@ -1,0 +1,53 @@
+import type licenseTexts from './licenseTexts.json';
+
+export interface OpenSourceComponent {
+  name: string;
+  /** An SPDX identifier. */
+  license: keyof typeof licenseTexts;
+  copyrightHolder: string;
+  /** Matches the dependencies in package.json that bring the component into the app. */
+  dependencyPattern: RegExp;
+}
+
+// prettier-ignore
+const COMPONENT_ROWS: [string, OpenSourceComponent['license'], string, RegExp][] = [
+  ['Apple Targets', 'MIT', 'Evan Bacon', /^@bacons\/apple-targets$/],
+  ['Async Storage', 'MIT', 'Facebook, Inc.', /^@react-native-async-storage\//],
+  ['date-fns', 'MIT', 'Sasha Koss and Lesha Koss', /^date-fns$/],
+  ['DateTimePicker', 'MIT', 'React Native Community', /^@react-native-community\/datetimepicker$/],
+  ['Exodus Bytes', 'MIT', 'Exodus Movement', /^@exodus\/bytes$/],
+  ['Expo', 'MIT', '650 Industries, Inc.', /^(expo$|expo-|@expo\/(?!vector-icons))/],
+  ['FlashList', 'MIT', 'Shopify Inc.', /^@shopify\/flash-list$/],
+  ['Gesture Handler, Reanimated, Screens and Worklets', 'MIT', 'Software Mansion',
+    /^react-native-(gesture-handler|reanimated|screens|worklets)$/],
+  ['i18next', 'MIT', 'i18next', /^(react-)?i18next$/],
+  ['IBANTools', 'MIT', 'Saša Jovanić', /^ibantools$/],
+  ['Inter', 'OFL-1.1', 'The Inter Project Authors', /^@expo-google-fonts\/inter$/],
+  ['Ionicons', 'MIT', 'Ionic', /^@expo\/vector-icons$/],
+  ['JetBrains Mono', 'OFL-1.1', 'The JetBrains Mono Project Authors',
+    /^@expo-google-fonts\/jetbrains-mono$/],
+  ['Keyboard Controller', 'MIT', 'Kiryl Ziusko', /^react-native-keyboard-controller$/],
+  ['Mermaid', 'MIT', 'Knut Sveidqvist', /^@mermaid-js\//],
+  ['pako', 'MIT', 'Vitaly Puzrin and Andrei Tuputcyn', /^pdf-lib$/],
+  ['pdf-lib', 'MIT', 'Andrew Dillon', /^pdf-lib$/],
+  ['React, React Native and Hermes', 'MIT', 'Meta Platforms, Inc. and affiliates',
+    /^react(-native)?$/],
+  ['React Native Skia', 'MIT', 'William Candillon', /^@shopify\/react-native-skia$/],
+  ['React Native SVG', 'MIT', 'Horcrux', /^react-native-svg$/],
+  ['Safe Area Context', 'MIT', 'Th3rd Wave', /^react-native-safe-area-context$/],
+  ['Skia', 'BSD-3-Clause', 'Google Inc.', /^@shopify\/react-native-skia$/],
+  ['Sortables', 'MIT', 'Mateusz Łopaciński', /^react-native-sortables$/],
+  ['Vector Icons', 'MIT', 'Joel Arvidsson', /^@expo\/vector-icons$/],
+  ['yaml', 'ISC', 'Eemeli Aro', /^yaml$/],
+  ['Zod', 'MIT', 'Colin McDonnell', /^zod$/],
+  ['Zustand', 'MIT', 'Paul Henschel', /^zustand$/],
+];
+
+export const OPEN_SOURCE_COMPONENTS: OpenSourceComponent[] = COMPONENT_ROWS.map(
+  ([name, license, copyrightHolder, dependencyPattern]) => ({
+    name,
+    license,
+    copyrightHolder,
+    dependencyPattern,
+  }),
+);

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon';
+import { useSheet } from '../../components/sheet/useSheet';
+import { VaultBrowserSheet } from '../../components/vaultBrowser/VaultBrowserSheet';
+import { OverrideRow, type OverrideRowProps } from './OverrideRow';
+
+type DirectorySettingName = 'noteDirectory' | 'attachmentDirectory' | 'templateDirectories';
+
+interface DirectoryOverrideRowProps extends OverrideRowProps<DirectorySettingName> {
+  onSelect(path: string): void;
+}
+
+/** An OverrideRow that also offers every directory of the vault. */
+export function DirectoryOverrideRow({
+  onSelect,
+  ...rowProps
+}: DirectoryOverrideRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet, visibility } = useSheet();
+  return (
+    <>
+      <OverrideRow
+        {...rowProps}
+        extraActions={[
+          {
+            title: t('destinations.details.otherDirectory'),
+            trailing: <Icon name="chevron-forward" size={18} color="textSecondary" />,
+            onPress: openSheet,
+          },
+        ]}
+      />
+      <VaultBrowserSheet
+        {...visibility}
+        title={t(`destinations.settingNames.${rowProps.name}`)}
+        destination={rowProps.destination}
+        mode="directory"
+        initialDirectory=""
+        onSelect={onSelect}
+      />
+    </>
+  );
+}
