@@ -10,28 +10,21 @@ interface MessageScreenProps {
   subtitle?: string;
   /** The default navigates back. */
   onClose?(): void;
+  trailing?: ReactNode;
   controls: ReactNode;
   children: ReactNode;
 }
 
 /** The plain camera's frame, with scrolling content in place of the live view. */
 export function MessageScreen({
-  title,
-  subtitle,
   onClose,
   controls,
   children,
+  ...headerProps
 }: MessageScreenProps): ReactNode {
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          leadingAction="close"
-          onLeadingPress={onClose}
-        />
-      }
+      header={<ScreenHeader {...headerProps} leadingAction="close" onLeadingPress={onClose} />}
     >
       <ControlLayout controls={controls}>
         <ScrollColumn contentStyle={styles.content}>{children}</ScrollColumn>

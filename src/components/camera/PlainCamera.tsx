@@ -18,19 +18,18 @@ import { Viewfinder } from './Viewfinder';
 
 interface PlainCameraProps extends CameraControls {
   title: string;
-  subtitle?: string;
   hint?: string;
   /** The live view starts once this is true. */
   hasAccess: boolean;
   /** The shutter is busy until this settles. */
   onPhoto(file: InputFile): Promise<void>;
-  onClose(): void;
+  /** The default navigates back. */
+  onClose?(): void;
 }
 
 /** A whole screen with the live view, a shutter and a torch. Render it under the dark theme. */
 export function PlainCamera({
   title,
-  subtitle,
   hint,
   hasAccess,
   onPhoto,
@@ -68,7 +67,6 @@ export function PlainCamera({
       header={
         <ScreenHeader
           title={title}
-          subtitle={subtitle}
           leadingAction="close"
           onLeadingPress={onClose}
           trailing={torchButton}

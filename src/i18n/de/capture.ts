@@ -71,6 +71,7 @@ export const capture: typeof english = {
   },
   progress: {
     title: 'Seiten werden hinzugefügt',
+    message: 'Alles bleibt auf diesem Gerät.',
     opening: 'Wird geöffnet …',
     stopped_one: 'Nach {{count}} Seite abgebrochen.',
     stopped_other: 'Nach {{count}} Seiten abgebrochen.',
@@ -83,11 +84,14 @@ export const capture: typeof english = {
     continue: 'Weiter',
   },
   share: {
-    unsupportedTitle: 'Das lässt sich nicht importieren',
-    unsupportedMessage: 'Scan Notes nimmt Bilder und PDFs an. Teile stattdessen eines davon.',
-    emptyTitle: 'Es ist nichts angekommen',
-    emptyMessage: 'Teile die Bilder oder PDFs noch einmal mit Scan Notes.',
-    notImportedTitle: 'Es wurde nichts importiert',
+    unsupported: {
+      title: 'Das lässt sich nicht importieren',
+      message: 'Scan Notes nimmt Bilder und PDFs an. Teile stattdessen eines davon.',
+    },
+    empty: {
+      title: 'Es ist nichts angekommen',
+      message: 'Teile die Bilder oder PDFs noch einmal mit Scan Notes.',
+    },
     skipped_one: '{{count}} Element wurde ausgelassen, weil es weder Bild noch PDF ist.',
     skipped_other: '{{count}} Elemente wurden ausgelassen, weil sie weder Bilder noch PDFs sind.',
   },

@@ -64,6 +64,7 @@ export const capture = {
   },
   progress: {
     title: 'Adding pages',
+    message: 'Everything stays on this device.',
     opening: 'Opening…',
     stopped_one: 'Stopped after {{count}} page.',
     stopped_other: 'Stopped after {{count}} pages.',
@@ -76,11 +77,14 @@ export const capture = {
     continue: 'Continue',
   },
   share: {
-    unsupportedTitle: 'This can’t be imported',
-    unsupportedMessage: 'Scan Notes takes images and PDFs. Share one of those instead.',
-    emptyTitle: 'Nothing arrived',
-    emptyMessage: 'Share the images or PDFs with Scan Notes again.',
-    notImportedTitle: 'Nothing was imported',
+    unsupported: {
+      title: 'This can’t be imported',
+      message: 'Scan Notes takes images and PDFs. Share one of those instead.',
+    },
+    empty: {
+      title: 'Nothing arrived',
+      message: 'Share the images or PDFs with Scan Notes again.',
+    },
     skipped_one: '{{count}} item was left out, because it isn’t an image or a PDF.',
     skipped_other: '{{count}} items were left out, because they aren’t images or PDFs.',
   },

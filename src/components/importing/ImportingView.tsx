@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import type { ImportProgress } from '../../workflows/importing/decodePages';
+import { Button } from '../Button';
+import { MessageScreen } from '../camera/MessageScreen';
+import { EmptyState } from '../EmptyState';
+import { ImportProgressBar } from './ImportProgressBar';
+
+interface ImportingViewProps {
+  title: string;
+  progress: ImportProgress | null;
+  onCancel(): void;
+}
+
+/** An import's progress as a whole screen. Closing the screen lets the import finish. */
+export function ImportingView({ title, progress, onCancel }: ImportingViewProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <MessageScreen
+      title={title}
+      controls={<Button label={t('common.cancel')} tone="neutral" onPress={onCancel} />}
+    >
+      <EmptyState
+        icon="documents-outline"
+        title={t('capture.progress.title')}
+        message={t('capture.progress.message')}
+      >
+        <View style={styles.progress}>
+          <ImportProgressBar progress={progress} />
+        </View>
+      </EmptyState>
+    </MessageScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: '100%', maxWidth: 260, marginTop: spacing.sm },
+});
