@@ -23,7 +23,11 @@ const appProject = {
   testMatch: ['**/*.test.tsx'],
   testPathIgnorePatterns: ignoredPaths,
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/react-native-skia/jestSetup.js',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|@exodus|@mermaid-js|standard-navigation|yaml))',

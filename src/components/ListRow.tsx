@@ -18,7 +18,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   onPress?(): void;
   isDisabled?: boolean;
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
 }
 

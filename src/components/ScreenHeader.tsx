@@ -7,13 +7,17 @@ import { navigateBack } from '../navigation/routes';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   leadingAction?: 'back' | 'close';
   onLeadingPress?(): void;
+  /** Makes the subtitle a selector. */
+  onTitlePress?(): void;
   trailing?: ReactNode;
   hasDivider?: boolean;
 }
@@ -23,6 +27,7 @@ export function ScreenHeader({
   subtitle,
   leadingAction = 'back',
   onLeadingPress = navigateBack,
+  onTitlePress,
   trailing,
   hasDivider = false,
 }: ScreenHeaderProps): ReactNode {
@@ -30,6 +35,26 @@ export function ScreenHeader({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const sideInsets = useSideInsets(spacing.lg);
+  const titles = (
+    <>
+      <AppText role="heading" variant="bar" isCentered numberOfLines={1}>
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <View style={styles.subtitleRow}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+          {onTitlePress && <Icon name="chevron-down" size={12} color="textSecondary" />}
+        </View>
+      )}
+    </>
+  );
   return (
     <View
       style={[
@@ -43,16 +68,13 @@ export function ScreenHeader({
         accessibilityLabel={t(`common.${leadingAction}`)}
         onPress={onLeadingPress}
       />
-      <View style={styles.titles}>
-        <AppText role="heading" variant="bar" isCentered numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="textSecondary" isCentered numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      {onTitlePress ? (
+        <Touchable onPress={() => onTitlePress()} style={styles.titles}>
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       <View style={styles.trailing}>{trailing}</View>
     </View>
   );
@@ -66,6 +88,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  subtitleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  subtitle: { flexShrink: 1 },
   trailing: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.sm },
 });

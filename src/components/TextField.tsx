@@ -12,8 +12,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   label: string;
   value: string;
   onChangeText(text: string): void;
-  /** With an icon, as in a search field, the label is only read by screen readers. */
   icon?: IconName;
+  /** Leaves the label to screen readers, where an icon or the sheet's title names the field. */
+  isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
 }
@@ -21,6 +22,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({
   label,
   icon,
+  isLabelHidden = icon !== undefined,
   hint,
   errorMessage,
   ...inputProps
@@ -33,7 +35,7 @@ export function TextField({
   const footnote = errorMessage ?? hint;
   return (
     <View style={styles.field}>
-      {!icon && <AppText variant="secondaryMedium">{label}</AppText>}
+      {!isLabelHidden && <AppText variant="secondaryMedium">{label}</AppText>}
       <View
         style={[
           styles.frame,

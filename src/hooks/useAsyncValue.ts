@@ -13,27 +13,28 @@ export interface AsyncValue<Value> {
 
 interface Settled<Value> extends Pick<AsyncValue<Value>, 'value' | 'failure'> {
   loadValue: Loader<Value>;
-  attemptIndex: number;
+  attemptKey: string;
 }
 
-/** Calls `loadValue` whenever its identity changes, so wrap it in useCallback. */
-export function useAsyncValue<Value>(loadValue: Loader<Value>): AsyncValue<Value> {
+/** Calls `loadValue` whenever its identity or `reloadKey` changes, so wrap it in useCallback. */
+export function useAsyncValue<Value>(loadValue: Loader<Value>, reloadKey = ''): AsyncValue<Value> {
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [settled, setSettled] = useState<Settled<Value> | null>(null);
+  const attemptKey = `${attemptIndex}|${reloadKey}`;
 
   useEffect(() => {
     const controller = new AbortController();
     const settleLoad = (value: Value | null, failure: Failure | null): void => {
-      if (!controller.signal.aborted) setSettled({ value, failure, loadValue, attemptIndex });
+      if (!controller.signal.aborted) setSettled({ value, failure, loadValue, attemptKey });
     };
     loadValue(controller.signal).then(
       (value) => settleLoad(value, null),
       (error: unknown) => settleLoad(null, convertToFailure(error)),
     );
     return () => controller.abort();
-  }, [loadValue, attemptIndex]);
+  }, [loadValue, attemptKey]);
 
-  const isLoading = settled?.loadValue !== loadValue || settled.attemptIndex !== attemptIndex;
+  const isLoading = settled?.loadValue !== loadValue || settled.attemptKey !== attemptKey;
   return {
     value: settled?.value ?? null,
     failure: isLoading ? null : settled.failure,

@@ -4,6 +4,7 @@ import { returnToHome } from '../navigation/routes';
 import { useTheme } from '../theme/ThemeContext';
 import { FailureView } from './FailureView';
 import { useAppActivity } from './useAppActivity';
+import { useScanRequests } from './useScanRequests';
 
 // These screens use horizontal drags, or must not be left by accident, so swiping back is off.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
@@ -23,6 +24,7 @@ function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
   useAppActivity();
+  useScanRequests();
   return (
     <Stack
       unstable_screenErrorBoundary={ScreenErrorBoundary}

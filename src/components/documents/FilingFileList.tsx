@@ -16,7 +16,7 @@ interface FileRowProps {
 
 function FileRow({ path, icon, details, isMissing }: FileRowProps): ReactNode {
   const { t } = useTranslation();
-  const directory = getParentPath(path) || t('filing.rootDirectory');
+  const directory = getParentPath(path) || t('destinations.values.rootDirectory');
   return (
     <ListRow
       title={getEntryName(path)}

@@ -12,7 +12,6 @@ export const filing: typeof english = {
   propertyCount_other: '{{count}} Eigenschaften',
   savedIn: 'Gespeichert in {{name}}',
   location: 'Speicherort',
-  rootDirectory: 'Hauptordner',
   showMore: 'Mehr anzeigen',
   previousPage: 'Vorherige Seite',
   nextPage: 'Nächste Seite',

@@ -10,7 +10,6 @@ export const filing = {
   propertyCount_other: '{{count}} properties',
   savedIn: 'Saved in {{name}}',
   location: 'Location',
-  rootDirectory: 'Main folder',
   showMore: 'Show more',
   previousPage: 'Previous page',
   nextPage: 'Next page',

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -18,7 +18,7 @@ import { useSheet } from '../../components/sheet/useSheet';
 import type { Filing } from '../../core/model/filing';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useRecord } from '../../hooks/useRecords';
+import { useLastKnownRecord, useRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeFailure } from '../../i18n/describeFailure';
 import { navigateBack } from '../../navigation/routes';
@@ -112,10 +112,7 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
 
 export function FilingScreen(): ReactNode {
   const { filingId } = useLocalSearchParams<{ filingId: string }>();
-  const storedFiling = useRecord(useRuntime().stores.filings, filingId);
-  // A removed Filing stays visible while the screen slides away.
-  const [initialFiling] = useState(storedFiling);
-  const filing = storedFiling ?? initialFiling;
+  const filing = useLastKnownRecord(useRuntime().stores.filings, filingId);
   return filing ? <FilingView filing={filing} /> : <NotFoundScreen />;
 }
 

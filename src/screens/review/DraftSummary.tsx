@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PageThumbnail } from '../../components/PageThumbnail';
+import { Touchable } from '../../components/Touchable';
+import type { Draft } from '../../core/model/draft';
+import type { Page } from '../../core/model/page';
+import { isPagePending } from '../../core/model/pageStatus';
+import { estimatePdfByteCount } from '../../core/pdf/estimatePdfByteCount';
+import { useRuntime } from '../../hooks/useRuntime';
+import { buildDraftHref } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+
+const THUMBNAIL_BOUNDS = { width: 56, height: 78 };
+const MAX_THUMBNAIL_COUNT = 3;
+
+function describeText(t: TFunction, pages: Page[]): string {
+  const pendingCount = pages.filter(isPagePending).length;
+  if (pendingCount > 0)
+    return t('review.progress.reading', {
+      pageNumber: pages.length - pendingCount + 1,
+      pageCount: pages.length,
+    });
+  const redactionCount = pages.flatMap(({ redactions }) => redactions).length;
+  return [
+    pages.some(({ output }) => output?.wordCount)
+      ? t('review.summary.searchable')
+      : t('review.summary.noText'),
+    ...(redactionCount > 0 ? [t('review.summary.redactionCount', { count: redactionCount })] : []),
+  ].join(' · ');
+}
+
+interface DraftSummaryProps {
+  draft: Draft;
+  hasThumbnails: boolean;
+}
+
+export function DraftSummary({
+  draft: { id, kind, pages },
+  hasThumbnails,
+}: DraftSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatters } = useRuntime();
+  const byteCount = estimatePdfByteCount(pages.map(({ output }) => output?.byteCount ?? 0));
+  const sizeDetails = pages.some(isPagePending) ? [] : [formatters.formatByteCount(byteCount)];
+  const content = (
+    <>
+      {hasThumbnails &&
+        pages
+          .slice(0, MAX_THUMBNAIL_COUNT)
+          .map((page) => <PageThumbnail key={page.id} page={page} bounds={THUMBNAIL_BOUNDS} />)}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">
+          {kind === 'scan'
+            ? [t('common.pageCount', { count: pages.length }), ...sizeDetails].join(' · ')
+            : t('home.markedUpPhoto')}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {describeText(t, pages)}
+        </AppText>
+      </View>
+    </>
+  );
+  if (kind !== 'scan') return <View style={styles.summary}>{content}</View>;
+  return (
+    <Touchable
+      accessibilityHint={t('review.editPages')}
+      onPress={() => router.dismissTo(buildDraftHref(id, 'pages'))}
+      style={styles.summary}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, paddingLeft: spacing.xs },
+});
