@@ -19,11 +19,7 @@ async function startWorker(languageCodes: string[]): Promise<Worker> {
       { langPath, cacheMethod: 'none', errorHandler: () => {} },
       'debug_file /dev/null',
     );
-    await worker.setParameters({
-      tessedit_pageseg_mode: PSM.AUTO,
-      // Sideways text has to read poorly, so that its rotation can be detected.
-      textord_tabfind_vertical_text: '0',
-    });
+    await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
     return worker;
   } finally {
     await rm(langPath, { recursive: true });

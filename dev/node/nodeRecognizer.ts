@@ -39,6 +39,11 @@ function isNoise(word: Word): boolean {
   return !word.text.trim() || (isShortWord(word) && word.confidence < MIN_SHORT_WORD_CONFIDENCE);
 }
 
+/** Tesseract also reads text that runs downwards, which must not count as upright. */
+function isReliable({ confidence, bbox }: Word): boolean {
+  return confidence >= MIN_RELIABLE_CONFIDENCE && bbox.x1 - bbox.x0 > bbox.y1 - bbox.y0;
+}
+
 function countCharacters(words: Word[]): number {
   return words.reduce((count, word) => count + word.text.length, 0);
 }
@@ -77,9 +82,7 @@ export function createNodeRecognizer(skia: SkiaApi): NodeRecognizer {
       .map((line) => convertLine(line, size))
       .filter(({ words }) => words.length > 0);
     const words = engineLines.flatMap((line) => line.words).filter((word) => !isShortWord(word));
-    const reliableCharacterCount = countCharacters(
-      words.filter((word) => word.confidence >= MIN_RELIABLE_CONFIDENCE),
-    );
+    const reliableCharacterCount = countCharacters(words.filter(isReliable));
     return {
       lines: mapLines(lines, ROTATION_MAPPINGS[invertRotation(rotation)]),
       uprightRotation: rotation,
