@@ -12,21 +12,20 @@ import type { RenderedPage } from './renderSamplePage';
 
 const SIGNATURE_SIZE: Size = { width: 64, height: 64 };
 /** A cleaned page stays above this. A crop that moves the words off their boxes falls below. */
-const MIN_CORRELATION = 0.9;
+const MIN_CORRELATION = 0.65;
 
 export interface SampleMatch extends PageContent {
   uprightRotation: Rotation;
 }
 
-/** A thumbnail's green channel with a mean of 0 and a length of 1, so that lighting cancels out. */
+/** The vertical gradient of a thumbnail, which lighting barely affects, as a vector of length 1. */
 function computeSignature(skia: SkiaApi, image: SkImage, rotation: Rotation): number[] {
   const thumbnail = transformImage(skia, image, { size: SIGNATURE_SIZE, rotation });
   const { data } = consumeImage(thumbnail, readRgbaPixels);
   const values = [...data.filter((_, index) => index % 4 === 1)];
-  const mean = values.reduce((sum, value) => sum + value) / values.length;
-  const deviations = values.map((value) => value - mean);
-  const length = Math.hypot(...deviations);
-  return deviations.map((deviation) => deviation / length);
+  const gradients = values.slice(SIGNATURE_SIZE.width).map((value, index) => value - values[index]);
+  const length = Math.hypot(...gradients);
+  return gradients.map((gradient) => gradient / length);
 }
 
 function computeCorrelation(first: number[], second: number[]): number {

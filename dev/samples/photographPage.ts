@@ -14,7 +14,7 @@ import { drawShape, type RenderedPage } from './renderSamplePage';
 
 const PHOTO_SIZE: Size = { width: 1200, height: 1600 };
 /** A row-major homography from normalized page coordinates to the photo's pixels. */
-const PAGE_TO_PHOTO = [757.1, -177.7, 290, 62.9, 905.3, 230, -0.0087, -0.14, 1];
+const PAGE_TO_PHOTO = [747.6, -237.6, 318.5, 53, 856.3, 200.7, -0.0137, -0.2215, 1];
 const LAMP_COLOR = '#F3EADA';
 
 function mapPageToPhoto({ x, y }: Point): Point {
