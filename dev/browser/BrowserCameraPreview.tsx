@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   unlitPage: { opacity: 0.86 },
   button: {
     position: 'absolute',
+    bottom: '20%',
     height: 44,
     justifyContent: 'center',
     paddingHorizontal: 18,

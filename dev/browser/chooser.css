@@ -57,7 +57,7 @@
   display: grid;
   grid-template: 1fr 1fr / 44px 1fr;
   column-gap: 12px;
-  padding: 8px 12px;
+  padding: 6px;
   background: light-dark(#f1f5f9, #334155);
   color: inherit;
   text-align: left;
@@ -70,11 +70,11 @@
 .dev-chooser :is(img, i) {
   grid-row: span 2;
   width: 44px;
-  height: 56px;
+  height: 44px;
 }
 
 .dev-chooser img {
-  border-radius: 4px;
+  border-radius: 7px;
   outline: 1px solid rgb(15 23 42 / 15%);
   object-fit: cover;
   object-position: top;
@@ -82,7 +82,7 @@
 
 .dev-chooser i {
   background: #3b82f6;
-  clip-path: path('M4 17q0-4 4-4h9l4 4h15q4 0 4 4v18q0 4-4 4h-28q-4 0-4-4z');
+  clip-path: path('M4 11q0-4 4-4h9l4 4h15q4 0 4 4v18q0 4-4 4h-28q-4 0-4-4z');
 }
 
 .dev-chooser .cancel {

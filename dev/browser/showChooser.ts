@@ -20,7 +20,7 @@ function createNode<Tag extends keyof HTMLElementTagNameMap>(
 function createRow({ title, description, imageUrl }: Choice): HTMLButtonElement {
   return createNode(
     'button',
-    { className: 'choice', value: title, ariaLabel: title },
+    { className: 'choice', value: title },
     imageUrl ? createNode('img', { src: imageUrl, alt: '' }) : createNode('i', {}),
     createNode('strong', {}, title),
     createNode('small', {}, description),
@@ -36,9 +36,9 @@ export function showChooser<Item extends Choice>(
     'form',
     { method: 'dialog', tabIndex: -1, autofocus: true },
     createNode('h2', {}, heading),
-    createNode('small', {}, 'On a phone, the system’s own screen opens here.'),
+    createNode('small', {}, 'A phone shows its own screen here.'),
     ...choices.map(createRow),
-    createNode('button', { className: 'cancel' }, 'Cancel'),
+    createNode('button', { className: 'cancel', value: 'Cancel' }, 'Cancel'),
   );
   const dialog = createNode('dialog', { className: 'dev-chooser', ariaLabel: heading }, form);
   document.body.append(dialog);

@@ -63,8 +63,8 @@ export class StandIns {
     await this.page.evaluate((type) => window.dispatchEvent(new Event(type)), SCAN_REQUEST_EVENT);
   }
 
-  private clickChoice(name: string): Promise<void> {
-    return this.page.locator('.dev-chooser').getByRole('button', { name, exact: true }).click();
+  private clickChoice(title: string): Promise<void> {
+    return this.page.locator(`.dev-chooser button[value="${title}"]`).click();
   }
 
   private async storeItem(key: string, value: string): Promise<void> {
