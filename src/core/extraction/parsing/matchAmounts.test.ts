@@ -40,6 +40,7 @@ describe('matchAmounts', () => {
     '10:30',
     '1234',
     'FORM 12',
+    '$ 35a EStG',
     '0,345 €',
     'try 3 times',
     'Mo.-Fr. 8-18 Uhr',

@@ -45,7 +45,9 @@ const TRAILING_MINUS_PATTERN = /^-(?![-\w])/;
 /** A symbol between two numbers belongs to the one with a fraction: "2 € 12,50" is one amount. */
 function findCurrencySymbol(before: string, after: string, hasFraction: boolean): string | null {
   const [, previousDigit, leadingSymbol] = LEADING_CURRENCY_PATTERN.exec(before) ?? [];
-  if (leadingSymbol && (hasFraction || !previousDigit)) return leadingSymbol;
+  // "$ 35a" is a misread "§ 35a", and "$5M" is not 5.
+  const isWholeAmount = !previousDigit && !/^[a-z]/i.test(after);
+  if (leadingSymbol && (hasFraction || isWholeAmount)) return leadingSymbol;
   const [, trailingSymbol, nextDigit] = TRAILING_CURRENCY_PATTERN.exec(after) ?? [];
   return trailingSymbol && (hasFraction || !nextDigit) ? trailingSymbol : null;
 }

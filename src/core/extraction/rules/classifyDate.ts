@@ -52,11 +52,15 @@ function classifyLabel(labelText: string, date: TextSpan): DateKind | null {
 
 function classifyByLeftText(date: TextSpan, labelStart: number): DateKind | null {
   const { text } = date.row;
-  const cellTexts = text.slice(labelStart, date.start).split(CELL_SEPARATOR);
-  const kind = classifyLabel(
-    cellTexts.filter((cellText) => /\p{L}/u.test(cellText)).pop() ?? '',
-    date,
-  );
+  const leftText = text.slice(labelStart, date.start);
+  const nearestText =
+    leftText
+      .split(CELL_SEPARATOR)
+      .filter((cellText) => /\p{L}/u.test(cellText))
+      .pop() ?? '';
+  // Wide spaces can split "Invoice 42 of" into cells.
+  const isSplit = listLabelPhrases(nearestText)[0]?.role === 'datePreposition';
+  const kind = classifyLabel(isSplit ? leftText : nearestText, date);
   const cell = expandToCell(date);
   const isDateline =
     cell.end === date.end && DATELINE_PATTERN.test(text.slice(cell.start, date.start));

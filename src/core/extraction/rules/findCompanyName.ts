@@ -1,4 +1,5 @@
 import type { FieldCandidate } from '../documentFields';
+import type { TextRow } from '../text/textRows';
 import { listNameMentions } from './listNameMentions';
 import { listNameFeatures, type NameFeatures } from './nameFeatures';
 import { rankCandidates } from './rankCandidates';

@@ -15,7 +15,7 @@ const MAX_HEADING_ROW_DISTANCE = 4;
 
 /** Punctuation, then a word with a digit, which may follow a short prefix as in "RE 2025-17". */
 const IDENTIFIER_PATTERN =
-  /^([\s:.#°º=–-]*)((?:[A-Z]{1,4} )?(?=[\w/.-]*\d)[A-Za-z\d](?:[\w/.-]*[A-Za-z\d])?)/;
+  /^([\s:;.#°º*'’=–-]*)((?:[A-Z]{1,4} )?(?=[\w/.-]*\d)[A-Za-z\d](?:[\w/.-]*[A-Za-z\d])?)/;
 
 const matchLabelPhrases = createPhraseMatcher(INVOICE_NUMBER_LABELS);
 
