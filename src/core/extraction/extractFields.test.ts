@@ -87,6 +87,21 @@ describe('totalAmount', () => {
     ]);
   });
 
+  it('does not take the word "amount" in a sentence as a label', () => {
+    expect(
+      listValues('The amount of your deductible is 150 €.\nRepair 1.200 €', 'totalAmount')[0],
+    ).toBe(1200);
+  });
+
+  it('is the total before a gift card is deducted', () => {
+    expect(
+      listValues(
+        'Total 50.00\nGift card 20.00\nBalance due 30.00\nCash 40.00\nChange 10.00',
+        'totalAmount',
+      )[0],
+    ).toBe(50);
+  });
+
   it('has the region of the printed number', () => {
     const [{ region }] = extractFixtureFields('Cover\f\nTotal     12.50').totalAmount;
     expect(region).toEqual({
@@ -125,6 +140,27 @@ describe('title', () => {
       'Electricity bill March',
       'Northfield Energy Ltd Electricity bill March',
     ]);
+  });
+});
+
+describe('invoiceNumber', () => {
+  it.each([
+    ['Invoice 42', '42'],
+    ['Invoice No.: 2025 0042', '2025 0042'],
+    ['Rechnung Nr. RE 2025-17', 'RE 2025-17'],
+    ['Rechnungsnummer: 2025.12', '2025.12'],
+  ])('is read from "%s" as "%s"', (text, expected) => {
+    expect(listValues(text, 'invoiceNumber')).toEqual([expected]);
+  });
+
+  it.each([
+    'Jahresabrechnung 2024',
+    'Invoice 1 of 2',
+    'Invoice 04.03.2025',
+    'INVOICE\nNo. 76, High Street',
+    'INVOICE\nCustomer No. 7',
+  ])('is not found in %j', (text) => {
+    expect(listValues(text, 'invoiceNumber')).toEqual([]);
   });
 });
 

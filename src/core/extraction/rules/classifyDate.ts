@@ -41,6 +41,7 @@ function classifyLabel(labelText: string, date: TextSpan): DateKind | null {
   const nearPhrases = phrases.slice(-LABEL_PHRASE_COUNT);
   const [lastRole, previousRole] = nearPhrases.map(({ role }) => role).reverse();
   if (lastRole === 'code' || lastRole === 'issueDate') return lastRole;
+  if (previousRole === 'issueDate' && lastRole === 'otherDate') return 'issueDate';
   if (hasRole(nearPhrases, 'dueDate')) return 'dueDate';
   if (lastRole === 'date' && previousRole !== 'otherDate') {
     return previousRole === null ? 'qualifiedDate' : 'date';

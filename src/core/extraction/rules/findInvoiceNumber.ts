@@ -13,23 +13,34 @@ const LABEL_SCORES = { invoiceNumber: 5, invoice: 3, documentNumber: 3, number: 
 const LABEL_ABOVE_PENALTY = 1.5;
 const MAX_HEADING_ROW_DISTANCE = 4;
 
-/** Punctuation, then a word with a digit, which may follow a short prefix as in "RE 2025-17". */
-const IDENTIFIER_PATTERN =
-  /^([\s:;.#°º*'’=–-]*)((?:[A-Z]{1,4} )?(?=[\w/.-]*\d)[A-Za-z\d](?:[\w/.-]*[A-Za-z\d])?)/;
+const IDENTIFIER_PATTERN = new RegExp(
+  [
+    String.raw`^([\s:;.#°º*'’=–-]*)`, // the label's punctuation
+    String.raw`((?:[A-Z]{1,4} )?`, // the prefix of "RE 2025-17"
+    String.raw`(?=[\w/.-]*\d)[A-Za-z\d](?:[\w/.-]*[A-Za-z\d])?`, // a word with a digit
+    String.raw`(?:(?: \d{3,})+(?=\t|$))?)`, // the further groups of "2025 0042"
+  ].join(''),
+);
+/** After the word "Invoice" alone, these are no invoice numbers: "2024", "1 of 2". */
+const YEAR_OR_PAGE_PATTERN = /^(?:(?:19|20)\d\d(?![\w/.-])|\d+ (?:of|von) \d+(?![\d./-]| \w))/;
 
 const matchLabelPhrases = createPhraseMatcher(INVOICE_NUMBER_LABELS);
 
-/** The identifier that starts at `offset`, unless it is a date or an amount. */
 function readIdentifier(row: TextRow, offset: number): Mention<string> | null {
   const [, punctuation, value] = IDENTIFIER_PATTERN.exec(row.text.slice(offset)) ?? [];
   if (!value) return null;
   const start = offset + punctuation.length;
-  const end = start + value.length;
-  const numberStart = start + value.indexOf(' ') + 1;
-  const isOtherValue = [...matchDates(row.text, 'dayFirst'), ...matchAmounts(row.text)].some(
-    (other) => other.start <= numberStart && other.end >= end,
+  return { value, row, start, end: start + value.length };
+}
+
+function isOtherKindOfNumber({ row, start, end, value }: Mention<string>): boolean {
+  const numberStart = start + value.search(/\d/);
+  return (
+    YEAR_OR_PAGE_PATTERN.test(row.text.slice(start)) ||
+    [...matchDates(row.text, 'dayFirst'), ...matchAmounts(row.text)].some(
+      (other) => other.start <= numberStart && other.end >= end,
+    )
   );
-  return isOtherValue ? null : { value, row, start, end };
 }
 
 function readIdentifierBelow(label: TextSpan): Mention<string> | null {
@@ -60,6 +71,11 @@ function listRowMentions(
     const kind =
       role === 'number' && phrases[index - 1]?.role === 'invoice' ? 'invoiceNumber' : role;
     if (kind === 'number' && !(isNearHeading && isAloneInCell(label, identifier))) return [];
+    const isExplicit =
+      kind === 'invoiceNumber' &&
+      identifier.row === row &&
+      identifier.start < expandToCell(label).end;
+    if (!isExplicit && isOtherKindOfNumber(identifier)) return [];
     const penalty = identifier.row === row ? 0 : LABEL_ABOVE_PENALTY;
     return { ...identifier, score: LABEL_SCORES[kind] - penalty };
   });

@@ -7,7 +7,7 @@ const LABEL_SCORES: Partial<Record<AmountKind, number>> = {
   payable: 10,
   total: 9,
   amount: 5,
-  card: 5,
+  payment: 5,
 };
 const BONUSES = { equalsCashLessChange: 7, equalsPayment: 4, equalsSubtotalPlusTax: 1 };
 const PENALTIES = { unknownWord: 1, labelAbove: 3, sharedLabel: 3, zero: 3 };
@@ -42,7 +42,8 @@ function listCents(amounts: LabelledAmount[], ...kinds: AmountKind[]): number[] 
 function scorePayment({ amount, after }: Calculation): number {
   const cents = convertToCents(amount);
   const [changeCents = 0] = listCents(after, 'change');
-  if (cents === 0 || !listCents(after, 'tendered', 'card').includes(cents + changeCents)) return 0;
+  if (cents === 0 || !listCents(after, 'tendered', 'payment').includes(cents + changeCents))
+    return 0;
   if (changeCents > 0) return BONUSES.equalsCashLessChange;
   return amount.label ? BONUSES.equalsPayment : 0;
 }
@@ -73,15 +74,13 @@ function isAfterPrepayment({ before, amount }: Calculation): boolean {
   const totalIndex = before.findIndex(
     (earlier) => hasKind(earlier, 'grandTotal', 'total') && earlier.value > amount.value,
   );
-  const payments = listCents(before.slice(totalIndex), 'prepayment', 'tendered', 'card');
+  const payments = listCents(before.slice(totalIndex), 'prepayment', 'tendered', 'payment');
   return totalIndex >= 0 && payments.some((cents) => cents > 0);
 }
 
 function scoreAmount(calculation: Calculation): number {
   const { value, label, isLabelShared } = calculation.amount;
-  // "Greeting card" is an article.
-  const isArticle = label?.kind === 'card' && label.unknownWordCount > 0;
-  const labelScore = label && !isArticle && LABEL_SCORES[label.kind];
+  const labelScore = label && LABEL_SCORES[label.kind];
   if (!labelScore) return scorePayment(calculation);
   if (isIntermediate(calculation) || isAfterPrepayment(calculation)) return MIN_LABELLED_SCORE;
 

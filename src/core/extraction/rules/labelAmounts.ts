@@ -18,7 +18,7 @@ const AMOUNT_KINDS = [
   'rounding',
   'prepayment',
   'payable',
-  'card',
+  'payment',
   'tendered',
   'grandTotal',
   'total',
@@ -45,6 +45,13 @@ const MIN_SENTENCE_WORD_COUNT = 3;
 
 const matchLabelPhrases = createPhraseMatcher(AMOUNT_LABELS);
 
+/** "Greeting card" is an article, and "the amount of your deductible" is not the amount to pay. */
+function isOrdinaryUse(kind: AmountKind, phrases: LabelPhrase[]): boolean {
+  const roles = phrases.map(({ role }) => role);
+  if (kind === 'payment') return roles.includes(null);
+  return kind === 'amount' && roles.lastIndexOf(null) > roles.lastIndexOf(kind);
+}
+
 function classifyLabel(phrases: LabelPhrase[]): AmountKind | null {
   if (hasRole(phrases, 'contained')) return 'unrelated';
   if (hasRole(phrases, 'grandTotal', 'payable', 'total', 'amount')) {
@@ -54,7 +61,8 @@ function classifyLabel(phrases: LabelPhrase[]): AmountKind | null {
       return hasRole(phrases, 'payable') ? 'payable' : 'grandTotal';
     }
   }
-  return AMOUNT_KINDS.find((kind) => hasRole(phrases, kind)) ?? null;
+  const kind = AMOUNT_KINDS.find((candidate) => hasRole(phrases, candidate));
+  return kind && !isOrdinaryUse(kind, phrases) ? kind : null;
 }
 
 /** In "Qty: 3 Total", the quantity has a number of its own and says nothing about the amount. */

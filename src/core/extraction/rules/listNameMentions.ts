@@ -14,7 +14,10 @@ export interface NameMention extends Mention<string> {
 }
 
 const MAX_NAME_WORD_COUNT = 9;
-const MAX_LOWER_CASE_WORD_COUNT = 1;
+/** Two longer lower-case words after the first word, or two of any length before a name. */
+const SENTENCE_PATTERN = / [a-zà-ü]{4}.* [a-zà-ü]{4}|^(?:[a-zà-ü]+ ){2,}[A-Z][a-z]+ /;
+/** What follows a field's label, or a town as in "Springfield, IL 62701". */
+const NON_NAME_SUFFIX_PATTERN = /^\s?:|^, [A-Z]{2} \d{5}/;
 /** What separates a name from its label or address. A comma before "Inc." does not. */
 const PART_SEPARATOR_PATTERN =
   /(\s*[·•|●▪∙]\s*| [-–—*/] |: ?|, (?!(?:Inc|LLC|LLP|Ltd|S\.? ?[AL])\b))/i;
@@ -70,14 +73,11 @@ function readName(part: TextSpan): NameMention {
 }
 
 function isPlausibleName({ row, end, value, phrases, hasLegalForm }: NameMention): boolean {
-  const lowerCaseWordCount = value.match(/ \p{Ll}{4}/gu)?.length ?? 0;
-  if (phrases.length > MAX_NAME_WORD_COUNT || lowerCaseWordCount > MAX_LOWER_CASE_WORD_COUNT)
-    return false;
+  if (phrases.length > MAX_NAME_WORD_COUNT || SENTENCE_PATTERN.test(value)) return false;
   if (hasLegalForm) return phrases[0].role !== 'legalForm';
   const letterCount = value.match(/\p{L}/gu)?.length ?? 0;
-  const isLabel = /^\s?:/.test(row.text.slice(end));
   return (
-    !isLabel &&
+    !NON_NAME_SUFFIX_PATTERN.test(row.text.slice(end)) &&
     phrases.some(({ role }) => role === null || role === 'trade' || role === 'bank') &&
     letterCount >= Math.max(2, value.length / 2) &&
     !/\d{4}|@\w/.test(value) &&

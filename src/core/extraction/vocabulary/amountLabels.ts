@@ -11,14 +11,14 @@ export const AMOUNT_LABELS = {
   ],
   /** What remains after prepayments. Without any, it is the grand total. */
   payable: [
-    'amount due, total due, balance due, payable, to pay, to be paid, please pay, payment due, due',
+    'amount due, total due, balance due, payable, to pay, to be paid, please pay, payment due',
     'zu zahlen, zu zahlender, zahlbetrag, zahlungsbetrag, fälliger betrag, restbetrag',
     'offener betrag, überweisungsbetrag, nachzahlung, à payer, net à payer, à régler, montant dû',
     'solde dû, te betalen, te voldoen, a pagar, da pagare, netto a pagare, importo dovuto',
   ],
   total: ['total, totl, ttl, summe, gesamt, gesamtpreis, insgesamt, totaal, totale'],
   amount: [
-    'amount, amt, balance, sum, gross, betrag, brutto, in höhe von, *beitrag',
+    'amount, amt, due, balance, sum, gross, betrag, brutto, in höhe von, *beitrag',
     'montant, somme, bedrag, importe, importo',
   ],
   subtotal: [
@@ -68,7 +68,9 @@ export const AMOUNT_LABELS = {
     'bezahlt, gezahlt, erhalten, espèces, reçu, payé, contant, kontant, betaald, efectivo',
     'entregado, pagado, contanti, contante, pagato',
   ],
-  card: [
+  /** A payment of the exact amount. */
+  payment: [
+    'amount paid, total paid, you paid, gezahlter betrag, montant payé, importe pagado',
     'card, credit, debit, visa, mastercard, master, amex, maestro, karte, kartenzahlung, ec',
     'ec cash, girocard, kreditkarte, carte, cb, pin, pinnen, tarjeta, carta, bancomat',
     'pagamento elettronico',
@@ -84,7 +86,7 @@ export const AMOUNT_LABELS = {
     'quantité, poids, unitaire, aantal, cantidad, quantità',
   ],
   filler: [
-    'sales, sale, of, the, is, your, in, for, net, nett, now, der, den, von, beträgt, gesetzl, de',
+    'sales, sale, of, the, is, your, in, for, by, on, net, nett, now, der, den, von, beträgt, gesetzl, de',
     'du, la, est, van, het, es, el, di',
   ],
 };

@@ -68,7 +68,7 @@ export const COMPANY_WORDS = {
     'gutschrift, quittung, kassenbon, kassenzettel, beleg, kundenbeleg, mahnung, angebot, kopie',
     'seite, datum, summe, gesamt, betrag, betreff, rechnungsnummer, rechnungsdatum, kundennummer',
     'sehr geehrte, sehr geehrter, facture, avoir, devis, ticket, objet, factuur, kassabon, pagina',
-    'iban, bic, bankverbindung, cash sale, gst, vat, reg no, number, nummer, numéro',
+    'letter, memo, notes, minutes, protokoll, iban, bic, bankverbindung, cash sale, gst, vat, reg no, number, nummer, numéro',
     'totaal, factura, recibo, fecha, fattura, ricevuta, scontrino, documento commerciale, totale',
   ],
 };
