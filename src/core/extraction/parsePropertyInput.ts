@@ -53,7 +53,7 @@ function parseValue(type: PropertyType, text: string, locale: string): PropertyD
   }
 }
 
-/** Parses what a user typed for a property. Empty text is the value null; invalid text gives null. */
+/** Parses what a user typed. Empty text is the value null; invalid text gives null. */
 export function parsePropertyInput(
   type: PropertyType,
   text: string,

@@ -90,7 +90,7 @@ function resolveProperty(
     ? { value: inputs.edits.properties[key], source: 'user', region: null }
     : (suggestion ?? { value: defaultValue, source: 'template', region: null });
 
-  // A default is complete for a key such as `created`, but only a substitute for one such as `date`.
+  // A default is the intended value of a key such as `created`, but only a fallback for `date`.
   const isDefaultComplete = mapPropertyToField(definition) === null && !isEmptyValue(defaultValue);
   return {
     ...selected,
@@ -132,7 +132,7 @@ export function resolveProperties(
   );
 }
 
-/** The document's date as `YYYY-MM-DD`: the form's, or the suggested one if the form has no such row. */
+/** The date as `YYYY-MM-DD`: the form's, or the suggested one if the form has no such row. */
 export function resolveDocumentDate(
   properties: PropertyValue[],
   inputs: ValueInputs,

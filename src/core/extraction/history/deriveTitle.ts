@@ -61,7 +61,7 @@ function adaptCustomTitle(filing: SenderFiling, fields: DocumentFields, date: st
   return (title + shiftText(filing.title.slice(offset))).replace(/ +/g, ' ').trim();
 }
 
-/** The same kind of title as `filing` has, for the new document. Null leaves it to the suggestions. */
+/** The kind of title that `filing` has, for the new document. Null leaves it to the suggestions. */
 export function deriveTitle(
   filing: SenderFiling,
   fields: DocumentFields,

@@ -25,8 +25,12 @@ function hasNoDateOrAmount(text: string): boolean {
 }
 
 function listReusableProperties(properties: PropertyValue[]): Sender['reusableProperties'] {
+  // Accepted tags of the model count too, so that one sender's notes stay tagged alike.
   return properties
-    .filter(isChosenByUser)
+    .filter(
+      (property) =>
+        isChosenByUser(property) || (property.type === 'tags' && property.source === 'model'),
+    )
     .filter((property) => !mapPropertyToField(property) && !isDocumentSpecificKey(property.key))
     .flatMap(({ key, type, value }): Sender['reusableProperties'] => {
       if (Array.isArray(value)) return [{ key, type, value: value.filter(hasNoDateOrAmount) }];

@@ -18,7 +18,7 @@ const MONTH_NUMBER_PATTERN = new RegExp(
 const QUARTER_PATTERN = /\bQ([1-4])\b/g;
 const WORD_PATTERN = /\p{L}+/gu;
 /** A month name further than this from the document's month is a name, as in "August Weber". */
-const MAX_MONTH_DISTANCE = 2;
+const MAX_MONTH_DISTANCE = 3;
 
 /** Months are counted from January of the year 0. */
 function countMonths(date: string): number {
@@ -47,7 +47,7 @@ function findMonthName(
   return null;
 }
 
-/** How many months the period that `text` names lies from its document: -1 for last month's bill. */
+/** The months from `documentMonth` to the period that `text` names: -1 for last month's bill. */
 function findPeriodOffset(text: string, documentMonth: number, locale: string): number | undefined {
   const monthIndexes = [
     ...(text.match(WORD_PATTERN) ?? []).flatMap(
@@ -58,10 +58,9 @@ function findPeriodOffset(text: string, documentMonth: number, locale: string): 
       (quarter) => (Number(quarter[1]) - 1) * 3 + (documentMonth % 3),
     ),
   ];
-  const maxDistance = text.match(QUARTER_PATTERN) ? 3 : MAX_MONTH_DISTANCE;
   return monthIndexes
     .map((monthIndex) => measureMonthOffset(documentMonth, monthIndex))
-    .find((offset) => Math.abs(offset) <= maxDistance);
+    .find((offset) => Math.abs(offset) <= MAX_MONTH_DISTANCE);
 }
 
 function replaceMonth(

@@ -34,7 +34,7 @@ const TYPE_DESCRIPTIONS: Record<PropertyType, string> = {
   checkbox: 'yes or no',
 };
 
-/** The prompt for the on-device model, and the keys of the JSON object that it should answer with. */
+/** The prompt for the on-device model, and the keys of the JSON object that it asks for. */
 export function buildSuggestionPrompt(
   document: RedactedDocument,
   definitions: PropertyDefinition[],

@@ -6,7 +6,7 @@ import { isEmptyValue } from '../propertyData';
 const MAX_KEY_COUNT = 16;
 const MAX_KEY_LENGTH = 40;
 
-/** A template's own value, such as `type: bill`, stays. A checkbox cannot be checked on the page. */
+/** A template's own value, such as `type: bill`, stays. No page can confirm a checkbox. */
 function isRequested(definition: PropertyDefinition): boolean {
   const { key, type, defaultValue } = definition;
   const fieldName = mapPropertyToField(definition);

@@ -76,7 +76,7 @@ export const locateCurrency: LocateValue = (text, rows, locale) => {
   );
 };
 
-/** Ignores case, accents, spaces and punctuation, but matches only whole tokens: 123 is not in 1234. */
+/** Ignores case, accents and punctuation, but matches only whole tokens: 123 is not in 1234. */
 export const locateText: LocateValue = (text, rows) => {
   const expectedKey = foldToAlphanumeric(text);
   return findMention(rows, (row) => {

@@ -1,7 +1,8 @@
 import { foldToAlphanumeric } from '../../text/foldText';
+import { canonicalizeSpelling } from '../text/vocabularyIndex';
 import { matchCompanyPhrases } from './listNameMentions';
 
-/** Equal for spellings of a name that differ in case, accents, punctuation or legal form. */
+/** Equal for names that differ only in case, punctuation, legal form or look-alike letters. */
 export function computeCompanyKey(name: string): string {
   const phrases = matchCompanyPhrases(name);
   let end = name.length;
@@ -9,7 +10,5 @@ export function computeCompanyKey(name: string): string {
     end = phrases[index].start;
   }
   // Payment codes spell umlauts as "ae", "oe" and "ue".
-  return foldToAlphanumeric(name.slice(0, end))
-    .replace(/([aou])e/g, '$1')
-    .replace(/ß/g, 'ss');
+  return canonicalizeSpelling(foldToAlphanumeric(name.slice(0, end)).replace(/([aou])e/g, '$1'));
 }

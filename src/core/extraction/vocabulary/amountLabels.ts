@@ -49,9 +49,9 @@ export const AMOUNT_LABELS = {
     'livraison, fooi, verzendkosten, propina, envío, mancia, spedizione',
   ],
   discount: [
-    'discount, discounts, disc, saving, savings, saved, coupon, promotion, *rabatt, nachlass, skonto',
-    'abschläge, ersparnis, gespart, remise, remises, réduction, escompte, korting, voordeel',
-    'descuento, ahorro, sconto',
+    'discount, discounts, disc, saving, savings, saved, coupon, promotion, *rabatt, nachlass',
+    'skonto, abschläge, ersparnis, gespart, remise, remises, réduction, escompte, korting',
+    'voordeel, descuento, ahorro, sconto',
   ],
   rounding: [
     'rounding, round, rnd, adj, adjustment, rundung, arrondi, afronding, redondeo, arrotondamento',
@@ -86,7 +86,7 @@ export const AMOUNT_LABELS = {
     'quantité, poids, unitaire, aantal, cantidad, quantità',
   ],
   filler: [
-    'sales, sale, of, the, is, your, in, for, by, on, net, nett, now, der, den, von, beträgt, gesetzl, de',
-    'du, la, est, van, het, es, el, di',
+    'sales, sale, of, the, is, your, in, for, by, on, net, nett, now, der, den, von, beträgt',
+    'gesetzl, de, du, la, est, van, het, es, el, di',
   ],
 };

@@ -2,8 +2,8 @@ export const COMPANY_WORDS = {
   legalForm: [
     'ltd, limited, llc, llp, inc, incorporated, corp, corporation, co, company, plc, pty, pte, pvt',
     'sdn, bhd, berhad, s/b, plt, gmbh, ggmbh, mbh, ag, kg, kgaa, ohg, gbr, ug, haftungsbeschränkt',
-    'e.k., e.v., eg, se, vvag, partg, sa, sas, sasu, sarl, eurl, snc, sprl, scop, bv, nv, vof, bvba',
-    'sl, slu, sau, srl, srls, spa, aps, oy',
+    'e.k., e.v., eg, se, vvag, partg, sa, sas, sasu, sarl, eurl, snc, sprl, scop, bv, nv, vof',
+    'bvba, sl, slu, sau, srl, srls, spa, aps, oy',
   ],
   /** Words that occur in the names of businesses and authorities. */
   trade: [
@@ -21,10 +21,9 @@ export const COMPANY_WORDS = {
   senderLabel: [
     'from, bill from, seller, sold by, vendor, supplier, issued by, payable to, remit to, pay to',
     'make checks payable to, make all checks payable to, account name, beneficiary, verkäufer',
-    'lieferant, absender, rechnungssteller, rechnungsersteller',
-    'zahlungsempfänger, vendeur, fournisseur, émetteur',
-    'bénéficiaire, leverancier, afzender, verkoper, t.n.v., emisor, proveedor, vendedor, fornitore',
-    'mittente, cedente',
+    'lieferant, absender, rechnungssteller, rechnungsersteller, zahlungsempfänger, vendeur',
+    'fournisseur, émetteur, bénéficiaire, leverancier, afzender, verkoper, t.n.v., emisor',
+    'proveedor, vendedor, fornitore, mittente, cedente',
   ],
   recipientLabel: [
     'to, bill to, billed to, invoice to, sold to, ship to, deliver to, billing address, customer',
@@ -56,9 +55,9 @@ export const COMPANY_WORDS = {
   /** A bank is usually named for its account, not as the sender. */
   bank: ['*bank, *sparkasse, banque, banco, banca'],
   street: [
-    'street, st, road, rd, avenue, ave, lane, drive, boulevard, blvd, suite, floor, po box, jalan, jln',
-    '*straße, *str, *weg, *platz, *allee, *gasse, postfach, rue, chemin, *straat, *laan, postbus',
-    'calle, avenida, plaza, via, viale, piazza, corso',
+    'street, st, road, rd, avenue, ave, lane, drive, boulevard, blvd, suite, floor, po box, jalan',
+    'jln, *straße, *str, *weg, *platz, *allee, *gasse, postfach, rue, chemin, *straat, *laan',
+    'postbus, calle, avenida, plaza, via, viale, piazza, corso',
   ],
   contact: ['tel, telephone, phone, ph, fax, telefon, telefoon, teléfono, email, www, http, https'],
   /** Headings and field labels, which are no names. */
@@ -68,7 +67,8 @@ export const COMPANY_WORDS = {
     'gutschrift, quittung, kassenbon, kassenzettel, beleg, kundenbeleg, mahnung, angebot, kopie',
     'seite, datum, summe, gesamt, betrag, betreff, rechnungsnummer, rechnungsdatum, kundennummer',
     'sehr geehrte, sehr geehrter, facture, avoir, devis, ticket, objet, factuur, kassabon, pagina',
-    'letter, memo, notes, minutes, protokoll, iban, bic, bankverbindung, cash sale, gst, vat, reg no, number, nummer, numéro',
-    'totaal, factura, recibo, fecha, fattura, ricevuta, scontrino, documento commerciale, totale',
+    'letter, memo, notes, minutes, protokoll, iban, bic, bankverbindung, cash sale, gst, vat',
+    'reg no, number, nummer, numéro, totaal, factura, recibo, fecha, fattura, ricevuta, scontrino',
+    'documento commerciale, totale',
   ],
 };
