@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { BUTTON_HEIGHT, spacing } from '../../theme/metrics';
 import { ControlLayout } from './ControlLayout';
 
@@ -25,8 +26,10 @@ export function CameraLayout({
   isBusy,
   children,
 }: CameraLayoutProps): ReactNode {
+  const isLandscape = useIsLandscape();
   return (
     <ControlLayout
+      hasSidebar={isLandscape}
       controls={
         <View style={[styles.controls, isBusy && styles.busy]}>
           {modeControl}

@@ -1,24 +1,23 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { spacing } from '../../theme/metrics';
 import { BottomBar } from '../BottomBar';
 
 interface ControlLayoutProps {
   controls: ReactNode;
+  /** Puts `controls` beside `children` instead of below them. */
+  hasSidebar: boolean;
   children: ReactNode;
 }
 
-/** `controls` are below `children` in portrait and beside them in landscape. */
-export function ControlLayout({ controls, children }: ControlLayoutProps): ReactNode {
-  const isLandscape = useIsLandscape();
+export function ControlLayout({ controls, hasSidebar, children }: ControlLayoutProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const landscapeStyle = [styles.row, { paddingBottom: Math.max(bottom, spacing.lg) }];
+  const rowStyle = [styles.row, { paddingBottom: Math.max(bottom, spacing.lg) }];
   return (
-    <View style={[styles.fill, isLandscape && landscapeStyle]}>
+    <View style={[styles.fill, hasSidebar && rowStyle]}>
       <View style={styles.fill}>{children}</View>
-      {isLandscape ? (
+      {hasSidebar ? (
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.sidebar}

@@ -1,6 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShowError } from '../../hooks/useShowError';
 import type { InputFile } from '../../services/inputFile';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -22,9 +21,7 @@ export function SinglePhotoCamera({
   onClose,
 }: SinglePhotoCameraProps): ReactNode {
   const { t } = useTranslation();
-  const showError = useShowError();
-  const { access, requestAccess } = useCameraAccess();
-  useEffect(() => void requestAccess().catch(showError), [requestAccess, showError]);
+  const access = useCameraAccess();
 
   if (access === 'denied') {
     return (

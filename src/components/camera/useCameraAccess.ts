@@ -1,38 +1,46 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
-import { useShowError } from '../../hooks/useShowError';
 import { useServices } from '../../services/ServicesContext';
 
 export type CameraAccess = 'undetermined' | 'granted' | 'denied';
 
-/** After a denial, access is checked again each time that the user returns to the app. */
-export function useCameraAccess(): { access: CameraAccess; requestAccess(): Promise<boolean> } {
+/**
+ * Requests access once `canRequest` is true, and calls `onInitialGrant` if that request succeeds.
+ * After a denial, it checks again each time that the user returns to the app.
+ */
+export function useCameraAccess(canRequest = true, onInitialGrant?: () => void): CameraAccess {
   const { camera } = useServices();
-  const showError = useShowError();
   const [access, setAccess] = useState<CameraAccess>('undetermined');
-  const isRequestingRef = useRef(false);
 
-  const requestAccess = useCallback(async () => {
-    isRequestingRef.current = true;
-    try {
-      const isGranted = await camera.requestAccess();
-      setAccess(isGranted ? 'granted' : 'denied');
-      return isGranted;
-    } finally {
-      isRequestingRef.current = false;
-    }
-  }, [camera]);
+  const applyResult = useEffectEvent((isGranted: boolean) => {
+    setAccess(isGranted ? 'granted' : 'denied');
+    if (isGranted && access === 'undetermined') onInitialGrant?.();
+  });
 
   useEffect(() => {
-    if (access !== 'denied') return;
-    let hasLeftApp = false;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && hasLeftApp) requestAccess().catch(showError);
-      // A request itself pauses the activity on Android, which must not cause the next request.
-      hasLeftApp = appState !== 'active' && !isRequestingRef.current;
-    });
-    return () => subscription.remove();
-  }, [access, requestAccess, showError]);
+    if (!canRequest) return;
+    let isSubscribed = true;
+    let isDenied = false;
+    let hasLeftWhileDenied = false;
 
-  return { access, requestAccess };
+    async function requestAccess(): Promise<void> {
+      // A request itself pauses the activity on Android, which must not cause the next request.
+      isDenied = false;
+      const isGranted = await camera.requestAccess().catch(() => false);
+      isDenied = !isGranted;
+      if (isSubscribed) applyResult(isGranted);
+    }
+
+    void requestAccess();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && hasLeftWhileDenied) void requestAccess();
+      hasLeftWhileDenied = appState !== 'active' && isDenied;
+    });
+    return () => {
+      isSubscribed = false;
+      subscription.remove();
+    };
+  }, [camera, canRequest]);
+
+  return access;
 }

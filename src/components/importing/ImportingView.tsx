@@ -11,12 +11,20 @@ import { ImportProgressBar } from './ImportProgressBar';
 interface ImportingViewProps {
   title: string;
   progress: ImportProgress | null;
+  /** The import's sheet shows the progress instead, once a question has opened it. */
+  isSheetVisible: boolean;
   onCancel(): void;
 }
 
 /** An import's progress as a whole screen. Closing the screen lets the import finish. */
-export function ImportingView({ title, progress, onCancel }: ImportingViewProps): ReactNode {
+export function ImportingView({
+  title,
+  progress,
+  isSheetVisible,
+  onCancel,
+}: ImportingViewProps): ReactNode {
   const { t } = useTranslation();
+  if (isSheetVisible) return <MessageScreen title={title} />;
   return (
     <MessageScreen
       title={title}

@@ -27,6 +27,7 @@ interface Importer {
   runImport(request: ImporterRequest): Promise<string[]>;
   cancelImport(): void;
   progress: ImportProgress | null;
+  isSheetVisible: boolean;
   importSheet: ReactNode;
 }
 
@@ -102,5 +103,5 @@ export function useImporter(): Importer {
       onClose={cancelImport}
     />
   );
-  return { runImport, cancelImport, progress, importSheet };
+  return { runImport, cancelImport, progress, isSheetVisible: sheet.isVisible, importSheet };
 }

@@ -18,7 +18,8 @@ export const capture: typeof english = {
   framingHint: 'Nimm die ganze Seite auf. Sie wird zugeschnitten.',
   scanFailed: {
     title: 'Der Scan hat nicht geklappt',
-    message: 'Versuch es noch einmal oder importiere Seiten, die du schon hast.',
+    message:
+      'Der Scanner wurde unerwartet beendet. Versuch es noch einmal oder importiere vorhandene Seiten.',
   },
   camera: {
     takePhoto: 'Foto aufnehmen',
@@ -64,7 +65,7 @@ export const capture: typeof english = {
   password: {
     title: 'Dieses PDF ist geschützt',
     label: 'Passwort',
-    hint: 'Das Passwort wird nicht gespeichert, und das abgelegte PDF braucht keins.',
+    hint: 'Das abgelegte PDF öffnet sich ohne Passwort.',
     incorrect: 'Das Passwort stimmt nicht. Versuch es noch einmal.',
     unlock: 'Entsperren',
     skip: 'Datei überspringen',

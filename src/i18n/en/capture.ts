@@ -12,7 +12,7 @@ export const capture = {
   framingHint: 'Fit the whole page in view. It’s cropped for you.',
   scanFailed: {
     title: 'The scan didn’t work',
-    message: 'Try again, or import pages that you already have.',
+    message: 'The scanner stopped unexpectedly. Try again, or import pages that you already have.',
   },
   camera: {
     takePhoto: 'Take photo',
@@ -57,7 +57,7 @@ export const capture = {
   password: {
     title: 'This PDF is locked',
     label: 'Password',
-    hint: 'The password isn’t kept, and the filed PDF opens without one.',
+    hint: 'The filed PDF will open without a password.',
     incorrect: 'That isn’t the password. Try again.',
     unlock: 'Unlock',
     skip: 'Skip this file',

@@ -22,7 +22,7 @@ interface CaptureSessionProps {
 export function CaptureSession({ params, hasScreenEntered }: CaptureSessionProps): ReactNode {
   const { draftId, setDraftId, title, initialMode, addedPages } = useCaptureTarget(params);
   const [mode, setMode] = useState(initialMode);
-  const { runImport, cancelImport, progress, importSheet } = useImporter();
+  const { runImport, cancelImport, importSheet, ...importState } = useImporter();
   const runWhenFocused = useRunWhenFocused();
   const showNewDrafts = useShowNewDrafts('replace');
   const target = { draftId, pageId: params.pageId, mode };
@@ -36,7 +36,7 @@ export function CaptureSession({ params, hasScreenEntered }: CaptureSessionProps
 
   const scanner = useDocumentScanner({
     hasScreenEntered,
-    shouldOpenAtStart: initialMode !== 'photo' && !shouldOfferModeFirst(params),
+    shouldOpenAtStart: mode !== 'photo' && !shouldOfferModeFirst(params),
     onPages: (files) => runImport({ ...target, files, isCropped: true }).then(finishCapture),
   });
 
@@ -52,7 +52,7 @@ export function CaptureSession({ params, hasScreenEntered }: CaptureSessionProps
 
   function renderView(): ReactNode {
     if (scanner.status === 'importing') {
-      return <ImportingView title={title} progress={progress} onCancel={cancelImport} />;
+      return <ImportingView title={title} {...importState} onCancel={cancelImport} />;
     }
     const viewProps: CaptureViewProps = {
       title,

@@ -24,6 +24,7 @@ export function ScannerView({
   const isDenied = scanner.access === 'denied';
   const hasFailed = scanner.status === 'failed';
   const isScanning = scanner.status === 'scanning';
+  const isBusy = isScanning || scanner.access === 'undetermined';
   const hasPages = addedPages.length > 0;
 
   function renderContent(): ReactNode {
@@ -61,14 +62,14 @@ export function ScannerView({
             <Button
               label={t(hasFailed ? 'common.retry' : 'capture.scan')}
               icon={hasFailed ? 'refresh' : 'scan'}
-              isBusy={isScanning}
+              isBusy={isBusy}
               onPress={scanner.openScanner}
             />
           )}
           <Button
             label={t(isDenied || hasFailed ? 'capture.importInstead' : 'capture.import')}
             tone="quiet"
-            isDisabled={isScanning}
+            isDisabled={isBusy}
             onPress={onImport}
           />
         </>

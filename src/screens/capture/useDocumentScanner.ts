@@ -4,7 +4,6 @@ import { useCameraAccess, type CameraAccess } from '../../components/camera/useC
 import { useShowToast } from '../../components/toast/ToastProvider';
 import { hasErrorCode } from '../../core/model/appError';
 import { useIsMounted } from '../../hooks/useIsMounted';
-import { useShowError } from '../../hooks/useShowError';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
 import { joinDocumentScan } from '../../workflows/importing/joinDocumentScan';
@@ -34,15 +33,11 @@ export function useDocumentScanner({
   const { t } = useTranslation();
   const { camera } = useServices();
   const showToast = useShowToast();
-  const showError = useShowError();
   const isMounted = useIsMounted();
-  const { access, requestAccess } = useCameraAccess();
   const [isAvailable, setIsAvailable] = useState(() => camera.isDocumentScannerAvailable());
-  const [status, setStatus] = useState<ScannerStatus>(shouldOpenAtStart ? 'scanning' : 'idle');
+  const [status, setStatus] = useState<ScannerStatus>('idle');
 
   async function scanPages(): Promise<ScannerStatus> {
-    const isGranted = await requestAccess();
-    if (!isGranted || !isAvailable || !isMounted()) return 'idle';
     const files = await joinDocumentScan(camera);
     // After a new scan request, the pages belong to the session that replaced this one.
     if (files.length === 0 || !isMounted()) return 'idle';
@@ -57,25 +52,14 @@ export function useDocumentScanner({
     return 'idle';
   }
 
-  async function runScan(): Promise<void> {
-    setStatus(await scanPages().catch(handleError));
+  function openScanner(): void {
+    setStatus('scanning');
+    void scanPages().catch(handleError).then(setStatus);
   }
 
-  const startSession = useEffectEvent(() => {
-    if (shouldOpenAtStart) void runScan();
-    else requestAccess().catch(showError);
+  const access = useCameraAccess(hasScreenEntered, () => {
+    if (shouldOpenAtStart && isAvailable) openScanner();
   });
-  useEffect(() => {
-    if (hasScreenEntered) startSession();
-  }, [hasScreenEntered]);
 
-  return {
-    access,
-    isAvailable,
-    status,
-    openScanner: () => {
-      setStatus('scanning');
-      void runScan();
-    },
-  };
+  return { access, isAvailable, status, openScanner };
 }

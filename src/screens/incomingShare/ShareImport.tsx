@@ -24,7 +24,7 @@ export function ShareImport({ hasScreenEntered }: { hasScreenEntered: boolean })
   const showToast = useShowToast();
   const runWhenFocused = useRunWhenFocused();
   const showNewDrafts = useShowNewDrafts('replace');
-  const { runImport, cancelImport, progress, importSheet } = useImporter();
+  const { runImport, cancelImport, importSheet, ...importState } = useImporter();
   const [status, setStatus] = useState<'reading' | 'importing' | 'unsupported' | 'empty'>(
     'reading',
   );
@@ -71,7 +71,7 @@ export function ShareImport({ hasScreenEntered }: { hasScreenEntered: boolean })
     <>
       <ImportingView
         title={t('capture.import')}
-        progress={progress}
+        {...importState}
         onCancel={status === 'importing' ? cancelImport : navigateBack}
       />
       {importSheet}
