@@ -102,6 +102,12 @@ describe('totalAmount', () => {
     ).toBe(50);
   });
 
+  it('is the total before an early-payment discount', () => {
+    expect(
+      listValues('Gesamtbetrag 119,00\n2 % Skonto 2,38\nZahlbetrag 116,62', 'totalAmount')[0],
+    ).toBe(119);
+  });
+
   it('has the region of the printed number', () => {
     const [{ region }] = extractFixtureFields('Cover\f\nTotal     12.50').totalAmount;
     expect(region).toEqual({
@@ -140,6 +146,20 @@ describe('title', () => {
       'Electricity bill March',
       'Northfield Energy Ltd Electricity bill March',
     ]);
+  });
+});
+
+describe('companyName', () => {
+  it.each([
+    ['Northfield          Amount due $84.20', 'Northfield'],
+    ['Dupont SAS au capital de 10 000 €', 'Dupont SAS'],
+    ['Acme, Inc., 12 Main Street', 'Acme, Inc.'],
+  ])('is read from "%s" as "%s"', (text, expected) => {
+    expect(listValues(text, 'companyName')[0]).toBe(expected);
+  });
+
+  it('is not the first article of a receipt', () => {
+    expect(listValues('Coffee      3.50\nTotal       3.50', 'companyName')).toEqual([]);
   });
 });
 

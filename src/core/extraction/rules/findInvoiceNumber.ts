@@ -71,6 +71,7 @@ function listRowMentions(
     const kind =
       role === 'number' && phrases[index - 1]?.role === 'invoice' ? 'invoiceNumber' : role;
     if (kind === 'number' && !(isNearHeading && isAloneInCell(label, identifier))) return [];
+    // Directly after "Invoice No.", even "2025.12" is an invoice number.
     const isExplicit =
       kind === 'invoiceNumber' &&
       identifier.row === row &&

@@ -42,8 +42,8 @@ function listCents(amounts: LabelledAmount[], ...kinds: AmountKind[]): number[] 
 function scorePayment({ amount, after }: Calculation): number {
   const cents = convertToCents(amount);
   const [changeCents = 0] = listCents(after, 'change');
-  if (cents === 0 || !listCents(after, 'tendered', 'payment').includes(cents + changeCents))
-    return 0;
+  const paidCents = listCents(after, 'tendered', 'payment');
+  if (cents === 0 || !paidCents.includes(cents + changeCents)) return 0;
   if (changeCents > 0) return BONUSES.equalsCashLessChange;
   return amount.label ? BONUSES.equalsPayment : 0;
 }

@@ -6,7 +6,7 @@ import { findStackedCell, getSpanText, listCells, type TextSpan } from '../text/
 import { COMPANY_WORDS } from '../vocabulary/companyWords';
 import type { Mention } from './rankCandidates';
 
-export type CompanyPhrase = Phrase<keyof typeof COMPANY_WORDS>;
+type CompanyPhrase = Phrase<keyof typeof COMPANY_WORDS>;
 
 export interface NameMention extends Mention<string> {
   phrases: CompanyPhrase[];
@@ -16,8 +16,8 @@ export interface NameMention extends Mention<string> {
 const MAX_NAME_WORD_COUNT = 9;
 /** Two longer lower-case words after the first word, or two of any length before a name. */
 const SENTENCE_PATTERN = / [a-zà-ü]{4}.* [a-zà-ü]{4}|^(?:[a-zà-ü]+ ){2,}[A-Z][a-z]+ /;
-/** What follows a field's label, or a town as in "Springfield, IL 62701". */
-const NON_NAME_SUFFIX_PATTERN = /^\s?:|^, [A-Z]{2} \d{5}/;
+/** What follows a field's label, the town in "Springfield, IL 62701", or an article: its price. */
+const NON_NAME_SUFFIX_PATTERN = /^\s?:|^, [A-Z]{2} \d{5}|^[^A-Za-z.]*\d[.,]\d\d(?![.\d])/;
 /** What separates a name from its label or address. A comma before "Inc." does not. */
 const PART_SEPARATOR_PATTERN =
   /(\s*[·•|●▪∙]\s*| [-–—*/] |: ?|, (?!(?:Inc|LLC|LLP|Ltd|S\.? ?[AL])\b))/i;
@@ -38,13 +38,12 @@ function splitIntoParts(cell: TextSpan): TextSpan[] {
     });
 }
 
-/** The last legal form in `text`. In lower case, "sa" and "kg" are ordinary words. */
-function findLegalForm(text: string, phrases: CompanyPhrase[]): CompanyPhrase | undefined {
-  return phrases
-    .filter(
-      ({ role, start, end }) => role === 'legalForm' && !/^[a-z]{2}$/.test(text.slice(start, end)),
-    )
-    .pop();
+/** "sa" in lower case is an ordinary word, and so are "INC" and "KG" in a row with an amount. */
+function isOrdinaryWord(legalFormText: string, row: TextRow): boolean {
+  return (
+    /^[a-z]{2}$/.test(legalFormText) ||
+    (/^(?:inc|kg)$/i.test(legalFormText) && containsAmount(row.text))
+  );
 }
 
 /** A registration number or an address after the legal form is cut off, but a town is not. */
@@ -57,18 +56,19 @@ function findNameEnd(text: string, legalForm: CompanyPhrase): number {
 function readName(part: TextSpan): NameMention {
   const text = getSpanText(part);
   const phrases = matchCompanyPhrases(text);
-  // In a row with an amount, "INC" and "KG" mean "including" and "kilogram".
-  const legalForm = findLegalForm(text, phrases);
-  const hasLegalForm = legalForm !== undefined && !containsAmount(part.row.text);
+  const legalForm = phrases
+    .filter(({ role }) => role === 'legalForm')
+    .filter((phrase) => !isOrdinaryWord(text.slice(phrase.start, phrase.end), part.row))
+    .pop();
   const start = phrases[0]?.role === 'namePrefix' ? (phrases[1]?.start ?? 0) : 0;
-  const end = hasLegalForm ? findNameEnd(text, legalForm) : text.length;
+  const end = legalForm ? findNameEnd(text, legalForm) : text.length;
   return {
     row: part.row,
     start: part.start + start,
     end: part.start + end,
     value: text.slice(start, end).replace(DECORATION_PATTERN, ''),
     phrases: phrases.filter((phrase) => phrase.start >= start && phrase.end <= end),
-    hasLegalForm,
+    hasLegalForm: legalForm !== undefined,
   };
 }
 
@@ -83,14 +83,16 @@ function isPlausibleName({ row, end, value, phrases, hasLegalForm }: NameMention
     !/\d{4}|@\w/.test(value) &&
     !hasRole(phrases, 'heading', 'contact', 'closing', 'greeting') &&
     !(hasRole(phrases, 'street') && /\d/.test(value)) &&
-    !containsAmount(row.text) &&
+    !containsAmount(value) &&
     !containsDate(value)
   );
 }
 
 /** True when `lower` cannot be a name by itself, as "GmbH & Co. KG", or `upper` ends in "&". */
 function isContinuation(upper: NameMention, lower: NameMention): boolean {
-  if (upper.hasLegalForm || /\d/.test(lower.value)) return false;
+  // "Company No. 123" starts with a legal form, but is a label.
+  const isLabel = /^\.? ?\p{L}/u.test(lower.row.text.slice(lower.end));
+  if (upper.hasLegalForm || isLabel || /\d/.test(lower.value)) return false;
   const phrases = matchCompanyPhrases(lower.value.replace(/\(.*?\)/g, ''));
   const isGeneric = phrases.every(({ role }) => role === 'legalForm' || role === 'trade');
   return (
@@ -102,13 +104,7 @@ function isContinuation(upper: NameMention, lower: NameMention): boolean {
 function joinWrappedName(upper: NameMention, names: NameMention[]): NameMention {
   const cellBelow = findStackedCell(upper, 'below');
   const lower = names.find(({ row, start }) => row === cellBelow?.row && start === cellBelow.start);
-  // "Company No. 123" starts with a legal form, but is a label.
-  if (
-    !lower ||
-    /^\.? ?\p{L}/u.test(lower.row.text.slice(lower.end)) ||
-    !isContinuation(upper, lower)
-  )
-    return upper;
+  if (!lower || !isContinuation(upper, lower)) return upper;
   const value = `${upper.value} ${lower.value}`;
   return { ...upper, value, phrases: matchCompanyPhrases(value), hasLegalForm: lower.hasLegalForm };
 }

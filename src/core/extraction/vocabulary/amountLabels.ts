@@ -50,7 +50,7 @@ export const AMOUNT_LABELS = {
   ],
   discount: [
     'discount, discounts, disc, saving, savings, saved, coupon, promotion, *rabatt, nachlass',
-    'skonto, abschläge, ersparnis, gespart, remise, remises, réduction, escompte, korting',
+    'skonto, abschläge, ersparnis, gespart, remise, remises, réduction, korting',
     'voordeel, descuento, ahorro, sconto',
   ],
   rounding: [
@@ -79,8 +79,9 @@ export const AMOUNT_LABELS = {
     'change, change due, rückgeld, wechselgeld, zurück, rendu, monnaie, wisselgeld, terug, cambio',
     'resto',
   ],
-  /** Numbers that are not this document's charge. */
+  /** Numbers that are not this document's charge, or apply only on a condition. */
   unrelated: [
+    'early payment, skonto, skontobetrag, escompte, betalingskorting, pronto pago',
     'qty, quantity, count, points, weight, hours, previous, last, minimum, limit, suggested, unit',
     'year to date, late, menge, anzahl, punkte, gewicht, stunden, verbrauch, vorjahr, einzelpreis',
     'quantité, poids, unitaire, aantal, cantidad, quantità',
