@@ -1,1 +1,85 @@
-export const pages = {};
+export const pages = {
+  title: 'Pages',
+  approximateSize: 'about {{size}}',
+  reorderHint: 'Hold and drag a page to reorder.',
+  viewHint: 'Tap the selected page to enlarge it.',
+  saving: 'This document is being saved…',
+  empty: {
+    title: 'No pages left',
+    message: 'Add pages to go on. If you go back, this empty document is removed.',
+  },
+  status: {
+    waiting: 'Waiting',
+    reading: 'Reading…',
+    noText: 'No text',
+    blank: 'Blank',
+    textFailed: 'Not read',
+    failed: 'Failed',
+  },
+  redactionCount_one: '{{count}} redaction',
+  redactionCount_other: '{{count}} redactions',
+  blankNotice: 'Page {{pageNumber}} looks blank. It is saved unless you delete it.',
+  move: {
+    earlier: 'Move earlier',
+    later: 'Move later',
+    first: 'Move to the start',
+    last: 'Move to the end',
+    result: 'Now page {{pageNumber}} of {{pageCount}}',
+  },
+  tools: { rotate: 'Rotate', crop: 'Crop', redact: 'Redact', rescan: 'Rescan' },
+  deleted: 'Page {{pageNumber}} deleted',
+  mode: {
+    changed: 'Page {{pageNumber}}: {{mode}}',
+    applyToAll: 'Apply to all',
+    useForAll: 'Use {{mode}} for all pages',
+  },
+  rescan: {
+    title: 'Rescan page {{pageNumber}}?',
+    message:
+      'Its redactions will be dropped. The new scan shows everything until you redact it again.',
+    confirm: 'Rescan and drop redactions',
+  },
+  add: {
+    title: 'Add pages',
+    camera: 'Camera',
+    cameraHint: 'Scan more paper',
+    limitReached: 'A document can have up to {{pageCount}} pages',
+  },
+  split: {
+    title: 'Split here',
+    hint: 'Page {{pageNumber}} starts a new document',
+    firstPageHint: 'First select the page that starts the next document',
+    result_one: '{{count}} page moved to a new document on Home',
+    result_other: '{{count}} pages moved to a new document on Home',
+  },
+  discard: {
+    action: 'Discard document',
+    title: 'Discard this document?',
+  },
+  viewer: {
+    open: 'View page and text',
+    contentLabel: 'Show',
+    page: 'Page',
+    text: 'Text',
+    reading: 'Reading the text…',
+    noText: {
+      title: 'No text found',
+      message: 'If this page has text, turn it upright or rescan it in better light.',
+    },
+    blankTitle: 'Nothing on this page',
+    failedTitle: 'The text couldn’t be read',
+  },
+  crop: {
+    hint: 'Drag the dots to the page’s corners',
+    reset: 'Reset',
+    wholeImage: 'Whole image',
+    corners: {
+      topLeft: 'Top left corner',
+      topRight: 'Top right corner',
+      bottomRight: 'Bottom right corner',
+      bottomLeft: 'Bottom left corner',
+    },
+    cornerPosition: '{{corner}}, {{x}}% from the left, {{y}}% from the top',
+    move: { left: 'Move left', right: 'Move right', up: 'Move up', down: 'Move down' },
+  },
+};

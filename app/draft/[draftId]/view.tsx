@@ -1,0 +1,1 @@
+export { PageViewerScreen as default } from '../../../src/screens/pageViewer/PageViewerScreen';

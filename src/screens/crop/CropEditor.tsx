@@ -1,0 +1,101 @@
+import * as Haptics from 'expo-haptics';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ControlLayout } from '../../components/camera/ControlLayout';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { Draft } from '../../core/model/draft';
+import { getRectCorners } from '../../core/model/geometry';
+import { resolvePageGeometry, type Page } from '../../core/model/page';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useShowError } from '../../hooks/useShowError';
+import { navigateBack } from '../../navigation/routes';
+import { spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { cropPage } from '../../workflows/drafts/editPages';
+import { CropFrame } from './CropFrame';
+
+const WHOLE_IMAGE = getRectCorners({ x: 0, y: 0, width: 1, height: 1 });
+
+/** Only Done changes the page. */
+export function CropEditor({ draft, page }: { draft: Draft; page: Page }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const runtime = useRuntime();
+  const showError = useShowError();
+  const { size: canvasSize, onLayout } = useLayoutSize();
+  const [manualCorners, setManualCorners] = useState(page.manualCorners);
+  const corners = resolvePageGeometry({ ...page, manualCorners }).corners ?? WHOLE_IMAGE;
+
+  function applyCrop(): void {
+    cropPage(runtime, draft.id, page.id, manualCorners).catch(showError);
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    navigateBack();
+  }
+
+  const header = (
+    <ScreenHeader
+      title={t('pages.tools.crop')}
+      subtitle={t('common.pagePosition', {
+        pageNumber: draft.pages.indexOf(page) + 1,
+        pageCount: draft.pages.length,
+      })}
+      leadingAction="close"
+    />
+  );
+  const controls = (
+    <>
+      <AppText variant="secondary" color="textSecondary" isCentered>
+        {t('pages.crop.hint')}
+      </AppText>
+      <View style={styles.presets}>
+        <Button
+          label={t('pages.crop.reset')}
+          icon="arrow-undo-outline"
+          tone="quiet"
+          isDisabled={manualCorners === null}
+          onPress={() => setManualCorners(null)}
+          style={styles.preset}
+        />
+        <Button
+          label={t('pages.crop.wholeImage')}
+          icon="expand-outline"
+          tone="quiet"
+          onPress={() => setManualCorners(WHOLE_IMAGE)}
+          style={styles.preset}
+        />
+      </View>
+      <Button label={t('common.done')} onPress={applyCrop} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <ControlLayout controls={controls}>
+        <View
+          testID="crop-canvas"
+          onLayout={onLayout}
+          style={[styles.canvas, { backgroundColor: colors.canvas }]}
+        >
+          {canvasSize.width > 0 && (
+            <CropFrame
+              page={page}
+              canvasSize={canvasSize}
+              corners={corners}
+              onChange={setManualCorners}
+            />
+          )}
+        </View>
+      </ControlLayout>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  preset: { flexGrow: 1, minWidth: '45%' },
+});

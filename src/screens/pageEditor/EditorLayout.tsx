@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BottomBar } from '../../components/BottomBar';
+import { Screen } from '../../components/Screen';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useSideInsets } from '../../hooks/useSideInsets';
+import { SIDE_PANEL_WIDTH } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+
+/** In a lower window, controls below the grid would leave it less than one row. */
+const MIN_STACKED_HEIGHT = 500;
+const STACKED_GRID_RATIO = 0.45;
+const CONTROL_COLUMN_WIDTH = 344;
+
+interface EditorLayoutProps {
+  header: ReactNode;
+  /** The selected page, shown in the wide layout only. */
+  canvas: ReactNode;
+  controls: ReactNode;
+  renderGrid(width: number): ReactNode;
+}
+
+export function EditorLayout({
+  header,
+  canvas,
+  controls,
+  renderGrid,
+}: EditorLayoutProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const windowSize = useWindowDimensions();
+  const { paddingLeft, paddingRight } = useSideInsets();
+  const isWideLayout = useIsWideLayout();
+  const width = windowSize.width - paddingLeft - paddingRight;
+  const gridColor = isDark ? 'canvas' : 'surface';
+
+  if (!isWideLayout) {
+    return (
+      <Screen header={header} footer={<BottomBar>{controls}</BottomBar>} contentColor={gridColor}>
+        {renderGrid(width)}
+      </Screen>
+    );
+  }
+
+  const isStacked = windowSize.height >= MIN_STACKED_HEIGHT;
+  const gridWidth = isStacked
+    ? Math.max(SIDE_PANEL_WIDTH, STACKED_GRID_RATIO * width)
+    : (width - CONTROL_COLUMN_WIDTH) / 2;
+  const dividerStyle = { borderLeftWidth: 1, borderColor: colors.border };
+  return (
+    <Screen header={header}>
+      <View style={styles.row}>
+        {canvas}
+        <View style={[dividerStyle, { width: gridWidth }]}>
+          <View style={[styles.fill, { backgroundColor: colors[gridColor] }]}>
+            {renderGrid(gridWidth)}
+          </View>
+          {isStacked && <BottomBar>{controls}</BottomBar>}
+        </View>
+        {!isStacked && (
+          <ScrollView alwaysBounceVertical={false} style={[styles.controlColumn, dividerStyle]}>
+            <BottomBar hasDivider={false}>{controls}</BottomBar>
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  controlColumn: { width: CONTROL_COLUMN_WIDTH, flexGrow: 0, flexShrink: 0 },
+});

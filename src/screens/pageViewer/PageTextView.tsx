@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { ScrollColumn } from '../../components/ScrollColumn';
+import { describeFailure } from '../../i18n/describeFailure';
+import { spacing } from '../../theme/metrics';
+import { SelectableText } from './SelectableText';
+import type { PageTextState } from './usePageText';
+
+interface PageTextViewProps {
+  state: PageTextState;
+  pageNumber: number;
+}
+
+export function PageTextView({ state, pageNumber }: PageTextViewProps): ReactNode {
+  const { t } = useTranslation();
+
+  function renderState(): ReactNode {
+    switch (state.status) {
+      case 'ready':
+        return <SelectableText text={state.text} />;
+      case 'pending':
+        return <LoadingState message={t('pages.viewer.reading')} />;
+      case 'blank':
+        return (
+          <EmptyState
+            icon="document-outline"
+            title={t('pages.viewer.blankTitle')}
+            message={t('pages.blankNotice', { pageNumber })}
+          />
+        );
+      case 'noText':
+        return (
+          <EmptyState
+            icon="text-outline"
+            title={t('pages.viewer.noText.title')}
+            message={t('pages.viewer.noText.message')}
+          />
+        );
+      case 'failed':
+        return (
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="warning"
+            title={t('pages.viewer.failedTitle')}
+            message={describeFailure(t, state.failure)}
+          >
+            <Button
+              label={t('common.retry')}
+              icon="refresh"
+              tone="quiet"
+              onPress={state.retryReading}
+              style={styles.retryButton}
+            />
+          </EmptyState>
+        );
+    }
+  }
+
+  return (
+    <ScrollColumn
+      key={pageNumber}
+      contentStyle={state.status === 'ready' ? styles.text : styles.message}
+    >
+      {renderState()}
+    </ScrollColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingTop: spacing.lg },
+  message: { paddingTop: 0, paddingBottom: 0 },
+  retryButton: { paddingHorizontal: spacing.xl },
+});
