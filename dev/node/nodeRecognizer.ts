@@ -36,7 +36,7 @@ function isShortWord({ text }: Word): boolean {
 
 /** Specks, rules and QR modules come out as short words of low confidence. */
 function isNoise(word: Word): boolean {
-  return !word.text.trim() || (isShortWord(word) && word.confidence < MIN_SHORT_WORD_CONFIDENCE);
+  return isShortWord(word) && word.confidence < MIN_SHORT_WORD_CONFIDENCE;
 }
 
 /** Tesseract also reads text that runs downwards, which must not count as upright. */
