@@ -22,8 +22,10 @@ export interface SamplePage {
   elements: PageElement[];
 }
 
-export const LEFT_MARGIN = 50;
-export const RIGHT_MARGIN = 545;
+export const RECIPIENT_ADDRESS = ['Sample Customer', '12 Example Street', '10115 Berlin'];
+
+const LEFT_MARGIN = 50;
+const RIGHT_MARGIN = 545;
 export const BODY_STYLE = { x: LEFT_MARGIN, fontSize: 14 };
 export const RIGHT_ALIGNED = { x: RIGHT_MARGIN, alignment: 'right' } as const;
 

@@ -3,6 +3,7 @@ import {
   createHeading,
   createParagraph,
   createTable,
+  RECIPIENT_ADDRESS,
   RIGHT_ALIGNED,
 } from '../samplePage';
 
@@ -11,7 +12,7 @@ const BRAND_COLOR = '#166534';
 export const APPOINTMENT_PAGE = createA4Page('Linden Dental · 3 Example Square · 10117 Berlin', [
   { svgPath: 'M58 58h8v8h8v8h-8v8h-8v-8h-8v-8h8z', color: BRAND_COLOR },
   { text: 'Linden Dental', x: 86, y: 79, fontSize: 26, isBold: true, color: BRAND_COLOR },
-  ...createParagraph(150, ['Sample Customer', '12 Example Street', '10115 Berlin']),
+  ...createParagraph(150, RECIPIENT_ADDRESS),
   ...createParagraph(150, ['Date 18.02.2025'], RIGHT_ALIGNED),
   createHeading('Appointment confirmation', 272),
   ...createParagraph(320, [

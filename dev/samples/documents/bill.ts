@@ -4,6 +4,7 @@ import {
   createHeading,
   createParagraph,
   createTable,
+  RECIPIENT_ADDRESS,
   RIGHT_ALIGNED,
 } from '../samplePage';
 
@@ -15,7 +16,7 @@ const EPC_PAYLOAD =
 const summaryPage = createA4Page(FOOTER, [
   { svgPath: 'M51 70a10 10 0 1 0 20 0a10 10 0 1 0-20 0', color: BRAND_COLOR },
   { text: 'Northfield Energy', x: 84, y: 79, fontSize: 26, isBold: true, color: BRAND_COLOR },
-  ...createParagraph(140, ['Sample Customer', '12 Example Street', '10115 Berlin']),
+  ...createParagraph(140, RECIPIENT_ADDRESS),
   ...createParagraph(
     140,
     ['Date 04.03.2025', 'Invoice 2025-03-1187', 'Customer 40 221 907'],

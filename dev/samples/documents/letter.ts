@@ -1,4 +1,10 @@
-import { createA4Page, createHeading, createParagraph, RIGHT_ALIGNED } from '../samplePage';
+import {
+  createA4Page,
+  createHeading,
+  createParagraph,
+  RECIPIENT_ADDRESS,
+  RIGHT_ALIGNED,
+} from '../samplePage';
 
 const BRAND_COLOR = '#7C2D12';
 const SIGNATURE_PATH =
@@ -7,7 +13,7 @@ const SIGNATURE_PATH =
 export const LETTER_PAGE = createA4Page('Harbour Insurance Ltd · 8 Example Quay · 20457 Hamburg', [
   { svgPath: 'M50 56h24v16q0 10-12 15q-12-5-12-15z', color: BRAND_COLOR },
   { text: 'Harbour Insurance', x: 86, y: 79, fontSize: 26, isBold: true, color: BRAND_COLOR },
-  ...createParagraph(150, ['Sample Customer', '12 Example Street', '10115 Berlin']),
+  ...createParagraph(150, RECIPIENT_ADDRESS),
   ...createParagraph(150, ['Hamburg, 04.03.2025', 'Policy AB-10293'], RIGHT_ALIGNED),
   createHeading('Home insurance renewal', 272),
   ...createParagraph(320, ['Dear Sample Customer,']),
