@@ -153,8 +153,13 @@ describe('companyName', () => {
   it.each([
     ['Northfield          Amount due $84.20', 'Northfield'],
     ['Dupont SAS au capital de 10 000 €', 'Dupont SAS'],
+    ['Baker, Stone & Webb LLP', 'Baker, Stone & Webb LLP'],
+    ['SARL Dupont', 'SARL Dupont'],
+    ['Malerbetrieb Kurz Hauptstraße 1 12345 Ort', 'Malerbetrieb Kurz'],
+    ['Status: Open\nPine Works\n12 Oak Street', 'Pine Works'],
+    ['Buyer details      Seller details\nAcme Inc           Pine Works', 'Pine Works'],
     ['Acme, Inc., 12 Main Street', 'Acme, Inc.'],
-  ])('is read from "%s" as "%s"', (text, expected) => {
+  ])('is read from %j as "%s"', (text, expected) => {
     expect(listValues(text, 'companyName')[0]).toBe(expected);
   });
 

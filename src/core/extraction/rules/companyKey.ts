@@ -1,6 +1,6 @@
 import { foldToAlphanumeric } from '../../text/foldText';
 import { canonicalizeSpelling } from '../text/vocabularyIndex';
-import { matchCompanyPhrases } from './listNameMentions';
+import { matchCompanyPhrases } from './nameMention';
 
 /** Equal for names that differ only in case, punctuation, legal form or look-alike letters. */
 export function computeCompanyKey(name: string): string {

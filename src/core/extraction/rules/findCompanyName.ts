@@ -12,13 +12,13 @@ const FEATURE_SCORES: Record<keyof NameFeatures, number> = {
   matchesDomain: 1.5,
   isAfterClosing: 1.5,
   isInFooter: 1.5,
+  isFirst: 1.5,
   hasTradeWord: 1.5,
   hasAddressBelow: 1,
   hasContactBelow: 1,
-  isFirst: 1,
   isInLargeType: 1,
   isBankOrStreet: -2,
-  hasRecipientLabel: -8,
+  hasRecipientLabel: -Infinity,
 };
 
 /** The first line of a recipe or of meeting notes is no sender. */
@@ -28,6 +28,7 @@ function isLikelyName(features: NameFeatures, hasTotal: boolean): boolean {
     (hasTotal || features.hasAddressBelow || features.hasContactBelow || features.hasTradeWord);
   return (
     isInBusinessHeader ||
+    (features.hasAddressBelow && features.hasContactBelow) ||
     features.hasLegalForm ||
     features.hasSenderLabel ||
     features.hasAddressInRow ||

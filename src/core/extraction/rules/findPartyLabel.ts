@@ -1,6 +1,6 @@
 import { hasRole } from '../text/phraseMatcher';
 import { expandToCell, getSpanText, listStackedCells, type TextSpan } from '../text/textSpan';
-import { matchCompanyPhrases, type NameMention } from './listNameMentions';
+import { matchCompanyPhrases, type NameMention } from './nameMention';
 import { containsPostalCode } from './postalAddress';
 
 type PartyLabel = 'senderLabel' | 'recipientLabel';
@@ -10,7 +10,8 @@ const MAX_ROW_DISTANCE = 4;
 function parsePartyLabel(text: string): PartyLabel | null {
   const phrases = matchCompanyPhrases(text);
   const isOnlyLabel = (label: PartyLabel): boolean =>
-    phrases.length > 0 && phrases.every(({ role }) => role === label);
+    hasRole(phrases, label) &&
+    phrases.every(({ role }) => role === label || role === 'labelFiller' || role === 'nameLabel');
   return (['senderLabel', 'recipientLabel'] as const).find(isOnlyLabel) ?? null;
 }
 

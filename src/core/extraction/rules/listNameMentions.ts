@@ -1,31 +1,19 @@
 import { containsAmount } from '../parsing/matchAmounts';
-import { containsDate } from '../parsing/matchDates';
-import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
 import { findStackedCell, getSpanText, listCells, type TextSpan } from '../text/textSpan';
-import { COMPANY_WORDS } from '../vocabulary/companyWords';
-import type { Mention } from './rankCandidates';
+import { isPlausibleName } from './isPlausibleName';
+import { matchCompanyPhrases, type CompanyPhrase, type NameMention } from './nameMention';
+import { containsPostalCode } from './postalAddress';
 
-type CompanyPhrase = Phrase<keyof typeof COMPANY_WORDS>;
-
-export interface NameMention extends Mention<string> {
-  phrases: CompanyPhrase[];
-  hasLegalForm: boolean;
-}
-
-const MAX_NAME_WORD_COUNT = 9;
-/** Two longer lower-case words after the first word, or two of any length before a name. */
-const SENTENCE_PATTERN = / [a-zà-ü]{4}.* [a-zà-ü]{4}|^(?:[a-zà-ü]+ ){2,}[A-Z][a-z]+ /;
-/** What follows a field's label, the town in "Springfield, IL 62701", or an article: its price. */
-const NON_NAME_SUFFIX_PATTERN = /^\s?:|^, [A-Z]{2} \d{5}|^[^A-Za-z.]*\d[.,]\d\d(?![.\d])/;
-/** What separates a name from its label or address. A comma before "Inc." does not. */
+/**
+ * What separates a name from its label or address. A comma before "Inc." does not, and
+ * neither does the one in "Baker, Stone & Webb".
+ */
 const PART_SEPARATOR_PATTERN =
-  /(\s*[·•|●▪∙]\s*| [-–—*/] |: ?|, (?!(?:Inc|LLC|LLP|Ltd|S\.? ?[AL])\b))/i;
+  /(\s*[·•|●▪∙]\s*| [-–—*/] |: ?|, (?!(?:Inc|LLC|LLP|Ltd|S\.? ?[AL])\b|[a-z]+ (?:and|&) ))/i;
 
 /** Stars or dashes around a name, a branch number before it and a registration number after it. */
 const DECORATION_PATTERN = /^#\d+ |^[^\p{L}\d(&]+|[^\p{L}\d.)&]+$| ?\(\w*\d{4}.*$/gu;
-
-export const matchCompanyPhrases = createPhraseMatcher(COMPANY_WORDS);
 
 function splitIntoParts(cell: TextSpan): TextSpan[] {
   let start = cell.start;
@@ -46,8 +34,15 @@ function isOrdinaryWord(legalFormText: string, row: TextRow): boolean {
   );
 }
 
-/** A registration number or an address after the legal form is cut off, but a town is not. */
-function findNameEnd(text: string, legalForm: CompanyPhrase): number {
+/** Cuts off an address or a registration number, but keeps a town after the legal form. */
+function findNameEnd(text: string, phrases: CompanyPhrase[], legalForm?: CompanyPhrase): number {
+  if (!legalForm || legalForm === phrases[0]) {
+    // With fewer than two words before it, the street is all there is: "Berliner Straße 1".
+    const street = phrases.slice(2).find(({ role }) => role === 'street');
+    const isBeforeAddress =
+      street && !/\d/.test(text.slice(0, street.start)) && containsPostalCode(text);
+    return isBeforeAddress ? street.start - 1 : text.length;
+  }
   const remainingText = text.slice(legalForm.end);
   if (/^ \p{Lu}\p{Ll}+$/u.test(remainingText)) return text.length;
   return legalForm.end + (/^[.)]/.test(remainingText) ? 1 : 0);
@@ -61,7 +56,7 @@ function readName(part: TextSpan): NameMention {
     .filter((phrase) => !isOrdinaryWord(text.slice(phrase.start, phrase.end), part.row))
     .pop();
   const start = phrases[0]?.role === 'namePrefix' ? (phrases[1]?.start ?? 0) : 0;
-  const end = legalForm ? findNameEnd(text, legalForm) : text.length;
+  const end = findNameEnd(text, phrases, legalForm);
   return {
     row: part.row,
     start: part.start + start,
@@ -72,26 +67,9 @@ function readName(part: TextSpan): NameMention {
   };
 }
 
-function isPlausibleName({ row, end, value, phrases, hasLegalForm }: NameMention): boolean {
-  if (phrases.length > MAX_NAME_WORD_COUNT || SENTENCE_PATTERN.test(value)) return false;
-  if (hasLegalForm) return phrases[0].role !== 'legalForm';
-  const letterCount = value.match(/\p{L}/gu)?.length ?? 0;
-  return (
-    !NON_NAME_SUFFIX_PATTERN.test(row.text.slice(end)) &&
-    phrases.some(({ role }) => role === null || role === 'trade' || role === 'bank') &&
-    letterCount >= Math.max(2, value.length / 2) &&
-    !/\d{4}|@\w/.test(value) &&
-    !hasRole(phrases, 'heading', 'contact', 'closing', 'greeting') &&
-    !(hasRole(phrases, 'street') && /\d/.test(value)) &&
-    !containsAmount(value) &&
-    !containsDate(value)
-  );
-}
-
 /** True when `lower` cannot be a name by itself, as "GmbH & Co. KG", or `upper` ends in "&". */
 function isContinuation(upper: NameMention, lower: NameMention): boolean {
-  // "Company No. 123" starts with a legal form, but is a label.
-  const isLabel = /^\.? ?\p{L}/u.test(lower.row.text.slice(lower.end));
+  const isLabel = lower.row.text[lower.end] === ':';
   if (upper.hasLegalForm || isLabel || /\d/.test(lower.value)) return false;
   const phrases = matchCompanyPhrases(lower.value.replace(/\(.*?\)/g, ''));
   const isGeneric = phrases.every(({ role }) => role === 'legalForm' || role === 'trade');

@@ -4,7 +4,7 @@ import { computeSpanBounds, expandToCell, getSpanText, listStackedCells } from '
 import { createLargeTypeTest } from '../text/typeSize';
 import { computeCompanyKey } from './companyKey';
 import { findPartyLabel } from './findPartyLabel';
-import { matchCompanyPhrases, type NameMention } from './listNameMentions';
+import { matchCompanyPhrases, type NameMention } from './nameMention';
 import { containsPostalCode } from './postalAddress';
 
 export interface NameFeatures {

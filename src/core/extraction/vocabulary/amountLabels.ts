@@ -50,7 +50,7 @@ export const AMOUNT_LABELS = {
   ],
   discount: [
     'discount, discounts, disc, saving, savings, saved, coupon, promotion, *rabatt, nachlass',
-    'skonto, abschläge, ersparnis, gespart, remise, remises, réduction, korting',
+    'abschläge, ersparnis, gespart, remise, remises, réduction, korting',
     'voordeel, descuento, ahorro, sconto',
   ],
   rounding: [

@@ -19,6 +19,7 @@ export const COMPANY_WORDS = {
     'ayuntamiento, seguros, supermercado, ristorante, trattoria, comune, assicurazioni',
   ],
   senderLabel: [
+    'billed by, billed from, invoice from, prepared by, sender, issuer, service provider',
     'from, bill from, seller, sold by, vendor, supplier, issued by, payable to, remit to, pay to',
     'make checks payable to, make all checks payable to, account name, beneficiary, verkäufer',
     'lieferant, absender, rechnungssteller, rechnungsersteller, zahlungsempfänger, vendeur',
@@ -26,6 +27,7 @@ export const COMPANY_WORDS = {
     'proveedor, vendedor, fornitore, mittente, cedente',
   ],
   recipientLabel: [
+    'issued to, invoiced to, shipped to, prepared for, invoice for, attention, patient, tenant',
     'to, bill to, billed to, invoice to, sold to, ship to, deliver to, billing address, customer',
     'shipping address, delivery address, client, buyer, recipient, attn, mr, mrs, ms, an, käufer',
     'kunde, empfänger, rechnungsempfänger, leistungsempfänger, warenempfänger, rechnungsadresse',
@@ -34,6 +36,8 @@ export const COMPANY_WORDS = {
     'aan, klant, factuuradres, afleveradres, t.a.v., dhr, de heer, mevrouw, mevr, cliente',
     'facturar a, sr, sra, destinatario, spett.le, spettabile, sig, sig.ra, cessionario',
   ],
+  /** These can accompany the two labels above, as in "Seller details". */
+  labelFiller: ['information, info, details, address, adresse, anschrift, adresse du, datos del'],
   nameLabel: [
     'name, company name, firma, firmenname, nom, raison sociale, naam, nombre, razón social',
   ],
@@ -69,6 +73,6 @@ export const COMPANY_WORDS = {
     'sehr geehrte, sehr geehrter, facture, avoir, devis, ticket, objet, factuur, kassabon, pagina',
     'letter, memo, notes, minutes, protokoll, iban, bic, bankverbindung, cash sale, gst, vat',
     'reg no, number, nummer, numéro, totaal, factura, recibo, fecha, fattura, ricevuta, scontrino',
-    'documento commerciale, totale',
+    'documento commerciale, totale, paid, unpaid, overdue, draft, bezahlt, entwurf',
   ],
 };
