@@ -34,7 +34,7 @@ export class PdfiumApi {
     return this.readBytes(pointer, byteCount);
   }
 
-  /** Calls a function whose last parameters are a buffer for a NUL-terminated string and its size. */
+  /** Calls a function whose last parameters are a buffer for a C string and its size. */
   readString(encoding: BufferEncoding, functionName: string, ...parameters: number[]): string {
     const byteCount = this.call(functionName, ...parameters, 0, 0);
     const pointer = this.allocateBytes(new Uint8Array(byteCount));

@@ -14,6 +14,11 @@ function computeCenterX({ startX, endX }: Fragment): number {
   return (startX + endX) / 2;
 }
 
+/** The y at x = 0 of the line with `slope` through the fragment's center. */
+function computeIntercept(fragment: Fragment, slope: number): number {
+  return fragment.centerY - slope * computeCenterX(fragment);
+}
+
 /** Negative when the fragments overlap. */
 function computeGap(first: Fragment, second: Fragment): number {
   return Math.max(first.startX, second.startX) - Math.min(first.endX, second.endX);
@@ -30,11 +35,6 @@ function canJoinRow(row: Row, fragment: Fragment, slope: number): boolean {
     offset <= MAX_BASELINE_OFFSET * height &&
     -computeGap(neighbor, fragment) <= MAX_HORIZONTAL_OVERLAP * height
   );
-}
-
-/** The y at x = 0 of the line with `slope` through the fragment's center. */
-function computeIntercept(fragment: Fragment, slope: number): number {
-  return fragment.centerY - slope * computeCenterX(fragment);
 }
 
 function groupAlongSlope(fragments: Fragment[], slope: number): Row[] {

@@ -1,5 +1,5 @@
 /** The header, font, catalog, metadata and trailer. */
-const DOCUMENT_OVERHEAD_BYTE_COUNT = 1870;
+const DOCUMENT_OVERHEAD_BYTE_COUNT = 1770;
 /** A page's dictionaries and cross-references, less the parts of its file that are not copied. */
 const PAGE_OVERHEAD_BYTE_COUNT = 470;
 

@@ -55,7 +55,7 @@ export class ObjectWriter {
     return reference;
   }
 
-  /** Ends the file with the cross-reference table and the trailer (ISO 32000-1, 7.5.4 and 7.5.5). */
+  /** Ends the file with the cross-reference table and the trailer (ISO 32000-1, 7.5). */
   addTrailer(dictionary: Dictionary): void {
     const table = PDFCrossRefSection.create();
     this.offsets.forEach((offset, reference) => table.addEntry(reference, offset));

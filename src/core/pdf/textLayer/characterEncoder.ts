@@ -8,7 +8,7 @@ const REPLACEMENT_CHARACTER = 0xfffd;
 /** The limit for one `beginbfrange` or `beginbfchar` section (Adobe Technical Note 5014). */
 const MAX_SECTION_ENTRY_COUNT = 100;
 
-export interface EncodedText {
+interface EncodedText {
   /** A PDF literal string of two-byte CIDs, with one character for each byte. */
   literal: string;
   /** The number of characters that have a width. */

@@ -24,7 +24,7 @@ function createTextPdf(...pages: TextLine[][]) {
   return createScannedPdf(pages.map((lines) => createEncodedPage({ lines })));
 }
 
-/** The largest distance, in points, from an edge of `actual` to that of the normalized `expected`. */
+/** The largest distance between two edges, in points. `expected` is normalized. */
 function computeEdgeError(actual: Rect, expected: Rect, imageBounds = A4_BOUNDS) {
   const actualCorners = getRectCorners(actual);
   const errors = getRectCorners(expected).flatMap(({ x, y }, index) => [

@@ -9,12 +9,13 @@ export const GLYPH_WIDTH = 500;
 export const ASCENT = 875;
 export const DESCENT = ASCENT - UNITS_PER_EM;
 export const GLYPH_BOUNDS = [0, DESCENT, GLYPH_WIDTH, ASCENT];
-/** The glyph of every character. Glyph 0 is the empty `.notdef`. */
-export const GLYPH_ID = 1;
+/** The glyph of every character. Its two bytes are equal, so a CIDToGIDMap repeats one byte. */
+export const GLYPH_ID = 0x0101;
 
-const GLYPH_COUNT = 2;
+const GLYPH_COUNT = GLYPH_ID + 1;
 const VERSION_1 = 0x00010000;
 const CHECKSUM_TOTAL = 0xb1b0afba;
+const CHECKSUM_ADJUSTMENT_OFFSET = 8;
 
 /** A diagonal without area. It paints nothing, but gives viewers a box to select. */
 function createGlyph(): number[] {
@@ -28,8 +29,9 @@ function createGlyph(): number[] {
 }
 
 /** Sorted by tag, as the table directory requires. */
-function createTables(checksumAdjustment: number): Record<string, number[]> {
+function createTables(): Record<string, number[]> {
   const glyph = createGlyph();
+  const zeroPerGlyph = Array<number>(2 * GLYPH_COUNT).fill(0);
   const name = encodeUint16(...typedArrayFor(FONT_NAME));
   return {
     cmap: [
@@ -39,7 +41,7 @@ function createTables(checksumAdjustment: number): Record<string, number[]> {
     ],
     glyf: glyph,
     head: [
-      ...encodeUint32(VERSION_1, VERSION_1, checksumAdjustment, 0x5f0f3cf5), // up to magicNumber
+      ...encodeUint32(VERSION_1, VERSION_1, 0, 0x5f0f3cf5), // checksumAdjustment, magicNumber
       ...encodeUint16(3, UNITS_PER_EM), // flags: baseline and side bearing at 0
       ...encodeUint32(0, 0, 0, 0), // created, modified
       ...encodeUint16(...GLYPH_BOUNDS),
@@ -51,10 +53,10 @@ function createTables(checksumAdjustment: number): Record<string, number[]> {
       ...encodeUint16(ASCENT, DESCENT, 0), // lineGap
       ...encodeUint16(GLYPH_WIDTH, 0, 0, GLYPH_WIDTH), // advanceWidthMax to xMaxExtent
       ...encodeUint16(1, 0, 0), // caretSlopeRise, caretSlopeRun, caretOffset
-      ...encodeUint16(0, 0, 0, 0, 0, GLYPH_COUNT), // reserved, metricDataFormat, numberOfHMetrics
+      ...encodeUint16(0, 0, 0, 0, 0, 1), // reserved, metricDataFormat, numberOfHMetrics
     ],
-    hmtx: encodeUint16(GLYPH_WIDTH, 0, GLYPH_WIDTH, 0),
-    loca: encodeUint16(0, 0, glyph.length / 2),
+    hmtx: [...encodeUint16(GLYPH_WIDTH), ...zeroPerGlyph], // advanceWidth, left side bearings
+    loca: [...zeroPerGlyph, ...encodeUint16(glyph.length / 2)], // Only the last glyph has data
     maxp: [
       ...encodeUint32(VERSION_1),
       ...encodeUint16(GLYPH_COUNT, 2, 1), // numGlyphs, maxPoints, maxContours
@@ -75,7 +77,8 @@ function computeChecksum(bytes: number[]): number {
   return bytes.reduce((sum, byte, index) => (sum + (byte << (24 - 8 * (index % 4)))) >>> 0, 0);
 }
 
-function assembleFont(tables: Record<string, number[]>): number[] {
+export function createFontProgram(): Uint8Array {
+  const tables = createTables();
   const tableCount = Object.keys(tables).length;
   const entrySelector = Math.floor(Math.log2(tableCount));
   const searchRange = 16 * 2 ** entrySelector;
@@ -85,18 +88,19 @@ function assembleFont(tables: Record<string, number[]>): number[] {
   ];
   const dataOffset = directory.length + 16 * tableCount;
   const data: number[] = [];
+  let headOffset = 0;
   for (const [tag, table] of Object.entries(tables)) {
+    const offset = dataOffset + data.length;
+    if (tag === 'head') headOffset = offset;
     directory.push(
       ...typedArrayFor(tag),
-      ...encodeUint32(computeChecksum(table), dataOffset + data.length, table.length),
+      ...encodeUint32(computeChecksum(table), offset, table.length),
     );
     data.push(...table);
     while (data.length % 4 !== 0) data.push(0);
   }
-  return [...directory, ...data];
-}
-
-export function createFontProgram(): Uint8Array {
-  const checksum = computeChecksum(assembleFont(createTables(0)));
-  return new Uint8Array(assembleFont(createTables(CHECKSUM_TOTAL - checksum)));
+  const font = [...directory, ...data];
+  const adjustment = encodeUint32(CHECKSUM_TOTAL - computeChecksum(font));
+  font.splice(headOffset + CHECKSUM_ADJUSTMENT_OFFSET, adjustment.length, ...adjustment);
+  return new Uint8Array(font);
 }

@@ -1,4 +1,4 @@
-import { arrayAsString, Cache, PDFString, type PDFRef } from 'pdf-lib/cjs';
+import { arrayAsString, PDFString, type PDFRef } from 'pdf-lib/cjs';
 import { deflateBytes } from '../deflateBytes';
 import type { ObjectWriter } from '../objectWriter';
 import { ZERO_WIDTH_CIDS } from './characterEncoder';
@@ -13,24 +13,21 @@ import {
 } from './fontProgram';
 
 const CID_COUNT = 0x10000;
+/** Of RunLengthDecode, which stores a run as 257 - length and the byte (ISO 32000-1, 7.4.5). */
+const MAX_RUN_LENGTH = 128;
 /** FixedPitch and Symbolic (ISO 32000-1, 9.8.2). */
 const FONT_FLAGS = 0b101;
 
-/** The same in every PDF, so they are compressed once, on first use. */
-const fontStreams = Cache.populatedBy(() => {
-  const program = createFontProgram();
-  const cidToGidMap = new Uint8Array(2 * CID_COUNT);
-  for (let cid = 0; cid < CID_COUNT; cid++) cidToGidMap[2 * cid + 1] = GLYPH_ID;
-  return {
-    programByteCount: program.length,
-    program: deflateBytes(program),
-    cidToGidMap: deflateBytes(cidToGidMap),
-  };
-});
+/** Maps every CID to GLYPH_ID. Deflating these 128 kB directly would take 50 ms without a JIT. */
+function addCidToGidMap(writer: ObjectWriter): PDFRef {
+  const run = String.fromCharCode(257 - MAX_RUN_LENGTH, GLYPH_ID & 0xff);
+  const runs = run.repeat((2 * CID_COUNT) / MAX_RUN_LENGTH);
+  return writer.addStream({ Filter: ['FlateDecode', 'RunLengthDecode'] }, deflateBytes(runs));
+}
 
 /** ISO 32000-1, 9.7.4. */
 function addCidFont(writer: ObjectWriter): PDFRef {
-  const { program, programByteCount, cidToGidMap } = fontStreams.access();
+  const program = createFontProgram();
   const descriptor = writer.addDictionary({
     Type: 'FontDescriptor',
     FontName: FONT_NAME,
@@ -41,7 +38,10 @@ function addCidFont(writer: ObjectWriter): PDFRef {
     Descent: DESCENT,
     CapHeight: ASCENT,
     StemV: 0,
-    FontFile2: writer.addStream({ Filter: 'FlateDecode', Length1: programByteCount }, program),
+    FontFile2: writer.addStream(
+      { Filter: 'FlateDecode', Length1: program.length },
+      deflateBytes(program),
+    ),
   });
   return writer.addDictionary({
     Type: 'Font',
@@ -55,7 +55,7 @@ function addCidFont(writer: ObjectWriter): PDFRef {
     FontDescriptor: descriptor,
     DW: GLYPH_WIDTH,
     W: [ZERO_WIDTH_CIDS.first, ZERO_WIDTH_CIDS.last, 0],
-    CIDToGIDMap: writer.addStream({ Filter: 'FlateDecode' }, cidToGidMap),
+    CIDToGIDMap: addCidToGidMap(writer),
   });
 }
 

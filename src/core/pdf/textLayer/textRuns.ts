@@ -21,8 +21,8 @@ export interface TextRun {
 
 /** How far a run's top and bottom may be from those of its words. */
 const MAX_VERTICAL_ERROR = 2;
-/** pdf.js drops the space between words that touch. */
-const MIN_SPACE_WIDTH = 1.5;
+/** pdf.js and poppler drop the space between words that touch. */
+const MIN_SPACE_WIDTH = 1.75;
 const MIN_WORD_WIDTH = 0.5;
 
 function positionWord(
