@@ -1,3 +1,4 @@
+import { computeQuantile } from './computeQuantile';
 import type { RgbaPixels } from './skia/pixels';
 
 /** Red, green and blue, each 0..255. */
@@ -23,7 +24,10 @@ export function getPixelColor({ rgba }: RgbaPixels, pixelIndex: number): Color {
 /** The median of each channel. `colors` must not be empty. */
 export function computeMedianColor(colors: Color[]): Color {
   const computeChannelMedian = (channel: number): number =>
-    Uint8Array.from(colors, (color) => color[channel]).sort()[colors.length >> 1];
+    computeQuantile(
+      colors.map((color) => color[channel]),
+      0.5,
+    );
   return [computeChannelMedian(0), computeChannelMedian(1), computeChannelMedian(2)];
 }
 

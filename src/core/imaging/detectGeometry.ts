@@ -4,6 +4,7 @@ import type { SkiaApi } from '../model/skiaApi';
 import type { YieldIfDue } from '../model/timeSlice';
 import { detectCorners } from './corners/detectCorners';
 import { detectSkew } from './geometry/detectSkew';
+import { findDarkerPixels } from './geometry/findDarkerPixels';
 import { renderPageImage } from './page/renderPageImage';
 import { computePageSize } from './pageTransform';
 import { fitPixelCount, getImageSize } from './skia/imageSize';
@@ -29,7 +30,8 @@ export async function detectGeometry(
     const geometry = { ...IDENTITY_GEOMETRY, corners };
     const size = fitPixelCount(computePageSize(getImageSize(photo), geometry), SKEW_PIXEL_COUNT);
     const page = renderPageImage(scope, photo, geometry, size);
-    return { ...geometry, skewDegrees: await detectSkew(scope, page, yieldIfDue) };
+    const strokeMask = findDarkerPixels(scope, page, halveImage(scope, halveImage(scope, page)));
+    return { ...geometry, skewDegrees: await detectSkew(strokeMask, yieldIfDue) };
   } finally {
     scope.dispose();
   }

@@ -1,4 +1,5 @@
 import type { Size } from '../model/geometry';
+import type { YieldIfDue } from '../model/timeSlice';
 import type { GrayPixels, RgbaPixels } from './skia/pixels';
 
 /** The value of a mask's set pixels. The others are 0. */
@@ -45,7 +46,8 @@ export function listRuns({ width, values }: GrayPixels, value = MASK_SET): Run[]
 }
 
 /** The 4-connected components of `mask`, each as its runs from top to bottom. */
-export function findRegions(mask: GrayPixels): Run[][] {
+export async function findRegions(mask: GrayPixels, yieldIfDue: YieldIfDue): Promise<Run[][]> {
+  await yieldIfDue();
   const runs = listRuns(mask);
   const parents = runs.map((_, index) => index);
   const findRoot = (index: number): number => {
@@ -65,6 +67,7 @@ export function findRegions(mask: GrayPixels): Run[][] {
     }
   });
 
+  await yieldIfDue();
   const regions = new Map<number, Run[]>();
   runs.forEach((run, index) => {
     const root = findRoot(index);

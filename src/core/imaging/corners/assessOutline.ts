@@ -8,7 +8,7 @@ import {
 } from '../color';
 import { createSquareToQuad, mapPoint } from '../geometry/homography';
 import { createLineThrough, interpolatePoints, movePoint } from '../geometry/line';
-import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
+import { getPixelIndex, type GrayPixels, type RgbaPixels } from '../skia/pixels';
 
 const INTERIOR_GRID_SIDE = 6;
 const SAMPLES_PER_SIDE = 16;
@@ -19,16 +19,16 @@ const PAPER_HUE_TOLERANCE = 0.15;
 const MIN_SHADOW_RATIO = 0.45;
 /** The luma ratio across a side below which the inside is distinctly darker. */
 const MAX_DARKER_RATIO = 0.95;
-/** The stroke contrast, 0..255, of a pixel that holds text. */
-const MIN_TEXT_CONTRAST = 20;
+
 const MIN_TEXT_PIXELS_PER_RAY = 3;
-const MIN_TEXT_RAY_COUNT = 3;
+/** The relative difference in each channel up to which two samples show the same paper. */
+const SAME_COLOR_TOLERANCE = 0.06;
+const MIN_CROSSING_SHARE = 0.65;
 
 /** A reduced photo, split into its strokes and the surfaces behind them. */
 export interface PhotoLayers {
   surfaces: RgbaPixels;
-  /** The red channel holds the contrast of thin dark strokes. */
-  strokes: RgbaPixels;
+  strokeMask: GrayPixels;
 }
 
 interface OutlineSample {
@@ -80,12 +80,40 @@ export function measurePaperMargin({ surfaces }: PhotoLayers, corners: Quad): nu
   return sum / Math.max(1, count);
 }
 
-/** Whether paper with text continues beyond a side, as it does around a picture or a shadow. */
-export function hasTextOutside({ surfaces, strokes }: PhotoLayers, corners: Quad): boolean {
+function findBrightestColor(
+  surfaces: RgbaPixels,
+  { point, outward }: OutlineSample,
+  distances: number[],
+): Color | undefined {
+  return distances
+    .map((distance) => getColorAt(surfaces, movePoint(point, outward, distance)))
+    .filter((color) => color !== null)
+    .sort((first, second) => computeLuma(second) - computeLuma(first))[0];
+}
+
+/** Whether some side has the same paper inside and outside, as a printed rule or bar has. */
+export function crossesPaper({ surfaces }: PhotoLayers, corners: Quad): boolean {
+  const isCrossing = (sample: OutlineSample): boolean => {
+    const inside = findBrightestColor(surfaces, sample, [-SAMPLE_DISTANCE, -3 * SAMPLE_DISTANCE]);
+    const outside = findBrightestColor(surfaces, sample, [SAMPLE_DISTANCE, 2 * SAMPLE_DISTANCE]);
+    if (!inside || !outside) return false;
+    return inside.every(
+      (value, channel) => Math.abs(outside[channel] - value) <= SAME_COLOR_TOLERANCE * value,
+    );
+  };
+  return sampleSides(corners).some(
+    (samples) => samples.filter(isCrossing).length >= MIN_CROSSING_SHARE * samples.length,
+  );
+}
+
+/** How many rays from the outline outward reach text without leaving paper. */
+export function countTextRays({ surfaces, strokeMask }: PhotoLayers, corners: Quad): number {
   const paperColor = estimatePaperColor(surfaces, corners);
+  const paperLuma = computeLuma(paperColor);
+  // Around a picture, the real paper is brighter than the outline's interior.
   const isPaper = (color: Color): boolean =>
-    computeLuma(color) > computeLuma(paperColor) ||
-    (computeLuma(color) > MIN_SHADOW_RATIO * computeLuma(paperColor) &&
+    computeLuma(color) > paperLuma ||
+    (computeLuma(color) > MIN_SHADOW_RATIO * paperLuma &&
       isSameSurface(color, paperColor, PAPER_HUE_TOLERANCE));
 
   const reachesText = ({ point, outward }: OutlineSample): boolean => {
@@ -94,11 +122,9 @@ export function hasTextOutside({ surfaces, strokes }: PhotoLayers, corners: Quad
       const { x, y } = movePoint(point, outward, distance);
       const index = getPixelIndex(surfaces, x, y);
       if (index < 0 || !isPaper(getPixelColor(surfaces, index))) return false;
-      if (strokes.rgba[4 * index] >= MIN_TEXT_CONTRAST) textPixelCount++;
+      if (strokeMask.values[index] > 0) textPixelCount++;
     }
     return true;
   };
-  return sampleSides(corners).some(
-    (samples) => samples.filter(reachesText).length >= MIN_TEXT_RAY_COUNT,
-  );
+  return sampleSides(corners).flat().filter(reachesText).length;
 }

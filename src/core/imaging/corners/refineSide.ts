@@ -1,35 +1,69 @@
 import type { Point } from '../../model/geometry';
+import { computeQuantile } from '../computeQuantile';
 import { createLineThrough, interpolatePoints, movePoint, type Line } from '../geometry/line';
 import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
 
-const STATION_COUNT = 48;
-/** In pixels on either side of the coarse line. */
-const SEARCH_RADIUS = 16;
+const STATION_COUNT = 64;
+/** In pixels outward from the coarse side. A curled edge bulges well beyond it. */
+const MIN_OFFSET = -10;
+const MAX_OFFSET = 24;
 /** The color step, summed over the channels, that has half the maximum strength. */
 const HALF_STRENGTH_STEP = 30;
 /** The costs, in edge strength, of one pixel of sideways movement and of distance from the line. */
 const BEND_COST = 0.12;
-const DISTANCE_COST = 0.012;
+const DISTANCE_COST = 0.008;
 /** The share of the traced edge that the refined side leaves inside. */
-const ENCLOSED_SHARE = 0.75;
+const ENCLOSED_SHARE = 0.85;
 
-const OFFSETS = Array.from({ length: 2 * SEARCH_RADIUS + 1 }, (_, index) => index - SEARCH_RADIUS);
+/** In pixels from the coarse side: where the paper's and the table's color are compared. */
+const SURFACE_DISTANCE = 5;
+const CHANNEL_SELECTORS = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+];
 
-/** 0..1 for each of OFFSETS. */
-function measureEdgeStrengths(photo: RgbaPixels, { x, y }: Point, normal: Point): number[] {
+const OFFSETS = Array.from(
+  { length: MAX_OFFSET - MIN_OFFSET + 1 },
+  (_, index) => MIN_OFFSET + index,
+);
+
+/** The color at `inner` less that at `outer`, times `weights`. It is 0 outside the photo. */
+function measureStep(photo: RgbaPixels, inner: Point, outer: Point, weights: number[]): number {
   const { rgba } = photo;
-  const getByteOffset = (distance: number): number =>
-    4 * getPixelIndex(photo, x + distance * normal.x, y + distance * normal.y);
-  return OFFSETS.map((offset) => {
-    const inner = getByteOffset(offset - 1);
-    const outer = getByteOffset(offset + 1);
-    if (inner < 0 || outer < 0) return 0;
-    const step =
-      Math.abs(rgba[inner] - rgba[outer]) +
-      Math.abs(rgba[inner + 1] - rgba[outer + 1]) +
-      Math.abs(rgba[inner + 2] - rgba[outer + 2]);
-    return step / (step + HALF_STRENGTH_STEP);
-  });
+  const from = 4 * getPixelIndex(photo, inner.x, inner.y);
+  const to = 4 * getPixelIndex(photo, outer.x, outer.y);
+  if (from < 0 || to < 0) return 0;
+  return (
+    weights[0] * (rgba[from] - rgba[to]) +
+    weights[1] * (rgba[from + 1] - rgba[to + 1]) +
+    weights[2] * (rgba[from + 2] - rgba[to + 2])
+  );
+}
+
+/** 0..1 for each station and each of OFFSETS. Only a step from paper to table color counts. */
+function measureEdgeStrengths(photo: RgbaPixels, stations: Point[], normal: Point): number[][] {
+  const measureAcross = (point: Point, distance: number, weights: number[]): number =>
+    measureStep(
+      photo,
+      movePoint(point, normal, -distance),
+      movePoint(point, normal, distance),
+      weights,
+    );
+  const channelSigns = CHANNEL_SELECTORS.map((selector) =>
+    Math.sign(
+      computeQuantile(
+        stations.map((station) => measureAcross(station, SURFACE_DISTANCE, selector)),
+        0.5,
+      ),
+    ),
+  );
+  return stations.map((station) =>
+    OFFSETS.map((offset) => {
+      const step = Math.max(0, measureAcross(movePoint(station, normal, offset), 1, channelSigns));
+      return step / (step + HALF_STRENGTH_STEP);
+    }),
+  );
 }
 
 /** The offset at each station of the strongest continuous edge, by dynamic programming. */
@@ -72,20 +106,15 @@ export function refineSide(photo: RgbaPixels, start: Point, end: Point): Line {
     { length: STATION_COUNT },
     (_, index) => (index + 0.5) / STATION_COUNT - 0.5,
   );
-  const offsets = traceEdge(
-    positions.map((position) =>
-      measureEdgeStrengths(photo, interpolatePoints(start, end, position + 0.5), normal),
-    ),
-  );
+  const stations = positions.map((position) => interpolatePoints(start, end, position + 0.5));
+  const offsets = traceEdge(measureEdgeStrengths(photo, stations, normal));
 
-  const slope =
-    positions.reduce((sum, position, index) => sum + position * offsets[index], 0) /
-    positions.reduce((sum, position) => sum + position ** 2, 0);
-  const residuals = Float32Array.from(
-    offsets,
-    (offset, index) => offset - slope * positions[index],
-  );
-  const shift = residuals.sort()[Math.floor(ENCLOSED_SHARE * STATION_COUNT)];
+  // The median slope between stations half a side apart ignores a finger or a folded corner.
+  const halfCount = STATION_COUNT / 2;
+  const slopes = offsets.slice(halfCount).map((offset, index) => 2 * (offset - offsets[index]));
+  const slope = computeQuantile(slopes, 0.5);
+  const residuals = offsets.map((offset, index) => offset - slope * positions[index]);
+  const shift = computeQuantile(residuals, ENCLOSED_SHARE);
   return createLineThrough(
     movePoint(start, normal, shift - slope / 2),
     movePoint(end, normal, shift + slope / 2),

@@ -6,12 +6,12 @@ import {
   createTranslation,
   mapQuad,
 } from './homography';
-import { computeDistance } from './polygon';
+import { computeSideLengths } from './polygon';
 
 /** In image diagonals. A phone's main camera has the equivalent of about 28 mm. */
 const TYPICAL_FOCAL_LENGTH = 0.65;
 /** The standard deviation of the natural logarithm of the focal length. */
-const FOCAL_LENGTH_DEVIATION = 0.35;
+const FOCAL_LENGTH_DEVIATION = 0.3;
 /** The standard deviation of a corner's cosine that inexact corners and bent paper cause. */
 const COSINE_DEVIATION = 0.01;
 const LOG_FOCAL_RATIOS = Array.from({ length: 101 }, (_, index) => (index - 35) / 50);
@@ -31,7 +31,9 @@ function estimateAspectRatio(corners: Quad, diagonal: number): number {
     const width = Math.hypot(widthX, widthY, widthZ);
     const height = Math.hypot(heightX, heightY, heightZ);
     const cosine = (widthX * heightX + widthY * heightY + widthZ * heightZ) / (width * height);
-    const cost = (cosine / COSINE_DEVIATION) ** 2 + (logFocalRatio / FOCAL_LENGTH_DEVIATION) ** 2;
+    // The logarithm lets the prior win when no plausible focal length explains the corners.
+    const cost =
+      Math.log1p((cosine / COSINE_DEVIATION) ** 2) + (logFocalRatio / FOCAL_LENGTH_DEVIATION) ** 2;
     if (cost < best.cost) best = { cost, aspectRatio: width / height };
   }
   return best.aspectRatio;
@@ -41,9 +43,7 @@ function estimateAspectRatio(corners: Quad, diagonal: number): number {
 export function computeCropSize(sourceSize: Size, corners: Quad): Size {
   const centering = chainHomographies(createTranslation(-0.5, -0.5), createScaling(sourceSize));
   const pixelCorners = mapQuad(centering, corners);
-  const [top, right, bottom, left] = pixelCorners.map((corner, index) =>
-    computeDistance(corner, pixelCorners[(index + 1) % 4]),
-  );
+  const [top, right, bottom, left] = computeSideLengths(pixelCorners);
   const diagonal = Math.hypot(sourceSize.width, sourceSize.height);
   const aspectRatio = estimateAspectRatio(pixelCorners, diagonal);
   const width = Math.max(top, bottom, left * aspectRatio, right * aspectRatio);

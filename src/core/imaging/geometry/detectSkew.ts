@@ -1,123 +1,95 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import type { Point } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
-import { LUMA_SKSL } from '../color';
-import { listRuns, samplePixelIndices, thresholdRedChannel } from '../regions';
-import { getImageSize } from '../skia/imageSize';
-import { readPixels } from '../skia/pixels';
-import { renderShader } from '../skia/renderImage';
-import { halveImage } from '../skia/resizeImage';
-import { createRuntimeShader, sampleLinear, sampleNearest } from '../skia/shaders';
-import type { SkiaScope } from '../skia/SkiaScope';
+import { listRuns, samplePixelIndices } from '../regions';
+import type { GrayPixels } from '../skia/pixels';
 import { createDirection } from './line';
 
 const MAX_SKEW_DEGREES = 20;
 /** A smaller skew is invisible, and not worth the blur of resampling. */
 const MIN_SKEW_DEGREES = 0.3;
-const COARSE_SEARCH = { stepDegrees: 0.5, pointCount: 2000 };
-const FINE_SEARCH = { stepDegrees: 0.1, pointCount: 8000 };
-const MIN_POINT_COUNT = 150;
+const POINT_COUNT_RANGE = { min: 150, max: 7000 };
+/** The border is left out, since it can show the straight edges of the table or the scanner. */
+const BORDER_SHARE = 0.04;
+/** `rowHeight` is the profile's resolution in pixels. */
+const COARSE_SEARCH = { rangeDegrees: MAX_SKEW_DEGREES, stepDegrees: 1, rowHeight: 2 };
+const FINE_SEARCH = { rangeDegrees: 0.8, stepDegrees: 0.1, rowHeight: 1 };
+/** In pixels: a profile is compared with its moving average over about one text line. */
+const AVERAGING_LENGTH = 10;
 /** How many times sharper than at the median angle the profile of real text lines is. */
-const MIN_PEAK_RATIO = 2;
+const MIN_PEAK_RATIO = 1.7;
 /** How many times sharper than before deskewing must make the profile. */
 const MIN_GAIN = 1.1;
-/** A pixel's luma over that of its surroundings, 0..255, below which it is part of a stroke. */
-const MAX_STROKE_LEVEL = 232;
 
-const LOCAL_CONTRAST_SKSL = `
-  uniform shader page;
-  uniform shader blurredPage;
-  ${LUMA_SKSL}
-
-  half4 main(float2 position) {
-    // The offset keeps the noise of dark areas from counting as strokes.
-    float luma = dot(page.eval(position).rgb, LUMA) + 0.1;
-    return half4(min(1, luma / (dot(blurredPage.eval(position).rgb, LUMA) + 0.1)), 0, 0, 1);
-  }`;
+/** Points relative to the page's center, which all lie within `radius`. */
+interface PointCloud {
+  points: Point[];
+  radius: number;
+}
 
 interface Candidate {
   degrees: number;
   sharpness: number;
 }
 
-/** How abruptly the count of `points` changes from row to row after a clockwise turn. */
-function measureProfileSharpness(points: Point[], radius: number, degrees: number): number {
+/** How much the count of points varies from row to row after a clockwise turn by `degrees`. */
+function measureProfileSharpness(
+  { points, radius }: PointCloud,
+  degrees: number,
+  rowHeight: number,
+): number {
   const { x: cosine, y: sine } = createDirection(degrees);
-  const rowCounts = new Int32Array(2 * radius + 1);
-  for (const { x, y } of points) rowCounts[(x * sine + y * cosine + radius) | 0]++;
-  let sharpness = 0;
-  for (let row = 2; row <= 2 * radius; row++) {
-    const difference = rowCounts[row] - rowCounts[row - 2];
-    sharpness += difference * difference;
+  const rowCounts = new Int32Array(Math.ceil((2 * radius) / rowHeight));
+  for (const { x, y } of points) rowCounts[((x * sine + y * cosine + radius) / rowHeight) | 0]++;
+  let [sharpness, average] = [0, 0];
+  for (const count of rowCounts) {
+    const deviation = count - average;
+    sharpness += deviation * deviation;
+    average += (deviation * rowHeight) / AVERAGING_LENGTH;
   }
   return sharpness;
 }
 
-function listAngles(centerDegrees: number, rangeDegrees: number, stepDegrees: number): number[] {
-  const stepCount = Math.round(rangeDegrees / stepDegrees);
-  return Array.from(
-    { length: 2 * stepCount + 1 },
-    (_, index) => centerDegrees + (index - stepCount) * stepDegrees,
-  );
-}
-
-/** The sharpest angle comes first. */
-async function rankAngles(
-  points: Point[],
-  radius: number,
-  angles: number[],
+async function searchAngles(
+  cloud: PointCloud,
+  centerDegrees: number,
+  { rangeDegrees, stepDegrees, rowHeight }: typeof COARSE_SEARCH,
   yieldIfDue: YieldIfDue,
-): Promise<Candidate[]> {
+): Promise<Candidate & { peakRatio: number }> {
   const candidates: Candidate[] = [];
-  for (const degrees of angles) {
-    candidates.push({ degrees, sharpness: measureProfileSharpness(points, radius, degrees) });
+  const stepCount = Math.round(rangeDegrees / stepDegrees);
+  for (let step = -stepCount; step <= stepCount; step++) {
     await yieldIfDue();
+    const degrees = centerDegrees + step * stepDegrees;
+    candidates.push({ degrees, sharpness: measureProfileSharpness(cloud, degrees, rowHeight) });
   }
-  return candidates.sort((first, second) => second.sharpness - first.sharpness);
+  const [best] = candidates.sort((first, second) => second.sharpness - first.sharpness);
+  return { ...best, peakRatio: best.sharpness / candidates[stepCount].sharpness };
 }
 
 /**
- * The clockwise turn in degrees that aligns the text lines of `page` with the nearer axis, found by
- * projection profiles. It is 0 for a straight page and for one without distinct lines.
+ * The clockwise turn in degrees that aligns the text lines of `strokeMask` with the nearer axis,
+ * found by projection profiles. It is 0 for a straight page and for one without distinct lines.
  */
-export async function detectSkew(
-  scope: SkiaScope,
-  page: SkImage,
-  yieldIfDue: YieldIfDue,
-): Promise<number> {
-  const size = getImageSize(page);
-  const blurredPage = halveImage(scope, halveImage(scope, page));
-  const children = [sampleNearest(scope, page), sampleLinear(scope, blurredPage, size)];
-  const contrast = readPixels(
-    renderShader(scope, size, createRuntimeShader(scope, LOCAL_CONTRAST_SKSL, children)),
-  );
+export async function detectSkew(strokeMask: GrayPixels, yieldIfDue: YieldIfDue): Promise<number> {
+  const { width, height } = strokeMask;
   await yieldIfDue();
-  const strokeRuns = listRuns(thresholdRedChannel(contrast, MAX_STROKE_LEVEL));
-  await yieldIfDue();
-  const samplePoints = (maxCount: number): Point[] =>
-    samplePixelIndices(strokeRuns, maxCount).map((index) => ({
-      x: (index % size.width) - (size.width >> 1) + 0.5,
-      y: Math.floor(index / size.width) - (size.height >> 1) + 0.5,
-    }));
-  const radius = Math.ceil(Math.hypot(size.width, size.height) / 2) + 1;
+  const points = samplePixelIndices(listRuns(strokeMask), POINT_COUNT_RANGE.max)
+    .map((index) => ({
+      x: (index % width) - (width >> 1) + 0.5,
+      y: Math.floor(index / width) - (height >> 1) + 0.5,
+    }))
+    .filter(({ x, y }) => Math.max(Math.abs(x / width), Math.abs(y / height)) < 0.5 - BORDER_SHARE);
+  if (points.length < POINT_COUNT_RANGE.min) return 0;
+  const cloud = { points, radius: Math.ceil(Math.hypot(width, height) / 2) + 1 };
 
-  const coarsePoints = samplePoints(COARSE_SEARCH.pointCount);
-  if (coarsePoints.length < MIN_POINT_COUNT) return 0;
-  const coarseAngles = [0, 90].flatMap((axis) =>
-    listAngles(axis, MAX_SKEW_DEGREES, COARSE_SEARCH.stepDegrees),
-  );
-  const coarse = await rankAngles(coarsePoints, radius, coarseAngles, yieldIfDue);
-  if (coarse[0].sharpness < MIN_PEAK_RATIO * coarse[coarse.length >> 1].sharpness) return 0;
+  const horizontal = await searchAngles(cloud, 0, COARSE_SEARCH, yieldIfDue);
+  const vertical = await searchAngles(cloud, 90, COARSE_SEARCH, yieldIfDue);
+  const [axisDegrees, coarse] =
+    vertical.sharpness > horizontal.sharpness ? [90, vertical] : [0, horizontal];
+  if (coarse.peakRatio < MIN_PEAK_RATIO) return 0;
 
-  const finePoints = samplePoints(FINE_SEARCH.pointCount);
-  const fineAngles = listAngles(
-    coarse[0].degrees,
-    COARSE_SEARCH.stepDegrees,
-    FINE_SEARCH.stepDegrees,
-  );
-  const [best] = await rankAngles(finePoints, radius, fineAngles, yieldIfDue);
-  const axisDegrees = best.degrees > 45 ? 90 : 0;
-  const skewDegrees = Math.round(10 * (best.degrees - axisDegrees)) / 10;
-  const gain = best.sharpness / measureProfileSharpness(finePoints, radius, axisDegrees);
+  const fine = await searchAngles(cloud, coarse.degrees, FINE_SEARCH, yieldIfDue);
+  const skewDegrees = Math.round(10 * (fine.degrees - axisDegrees)) / 10;
+  const gain = fine.sharpness / measureProfileSharpness(cloud, axisDegrees, FINE_SEARCH.rowHeight);
   return Math.abs(skewDegrees) >= MIN_SKEW_DEGREES && gain >= MIN_GAIN ? skewDegrees : 0;
 }

@@ -17,3 +17,16 @@ export function computePolygonArea(vertices: readonly Point[]): number {
   }
   return doubleArea / 2;
 }
+
+/** `vertices` are clockwise and convex. */
+export function containsPoint(vertices: readonly Point[], point: Point): boolean {
+  return vertices.every(
+    (vertex, index) => computeTurn(vertex, vertices[(index + 1) % vertices.length], point) >= 0,
+  );
+}
+
+export function computeSideLengths(vertices: readonly Point[]): number[] {
+  return vertices.map((vertex, index) =>
+    computeDistance(vertex, vertices[(index + 1) % vertices.length]),
+  );
+}

@@ -2,13 +2,11 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { YieldIfDue } from '../../model/timeSlice';
 import type { PagePyramid } from '../page/pagePyramid';
 import { thresholdRedChannel } from '../regions';
-import { getImageSize } from '../skia/imageSize';
 import { dilateImage, erodeImage } from '../skia/morphology';
-import { createAlphaImage, readPixels } from '../skia/pixels';
-import { applyShader, createPaint, renderImage } from '../skia/renderImage';
-import { halveImage } from '../skia/resizeImage';
-import { sampleLinear } from '../skia/shaders';
+import { readPixels } from '../skia/pixels';
+import { applyShader, renderImage } from '../skia/renderImage';
 import type { SkiaScope } from '../skia/SkiaScope';
+import { inpaintImage } from './inpaintImage';
 import { segmentPaper } from './segmentPaper';
 
 /** In cells. Text, rules and highlighter up to about 5 mm wide vanish from the background. */
@@ -33,43 +31,11 @@ const SHARPNESS_SKSL = `
     return half4(max(sharpness.r, max(sharpness.g, sharpness.b)), 0, 0, 1);
   }`;
 
-const CUT_OUT_SKSL = `
-  uniform shader image;
-  uniform shader mask;
-
-  half4 main(float2 position) {
-    return mask.eval(position).a > 0.5 ? half4(0) : image.eval(position);
-  }`;
-
-const UNPREMULTIPLY_SKSL = `
-  uniform shader image;
-
-  half4 main(float2 position) {
-    half4 color = image.eval(position);
-    return color.a > 0 ? color / color.a : color;
-  }`;
-
 export interface Illumination {
   /** The color that blank paper would have in each cell. */
   paperColors: SkImage;
   /** True when the page needs no correction. `paperColors` is then white. */
   isClean: boolean;
-}
-
-/** Interpolates the transparent pixels of `image` from ever coarser means of its opaque ones. */
-function fillHoles(scope: SkiaScope, image: SkImage): SkImage {
-  const size = getImageSize(image);
-  if (size.width === 1 && size.height === 1) return image;
-  const half = halveImage(scope, image);
-  const coarse = fillHoles(
-    scope,
-    applyShader(scope, getImageSize(half), UNPREMULTIPLY_SKSL, [half]),
-  );
-  const coarseExtent = { width: 2 * half.width(), height: 2 * half.height() };
-  return renderImage(scope, size, (canvas) => {
-    canvas.drawPaint(createPaint(scope, sampleLinear(scope, coarse, coarseExtent)));
-    canvas.drawImage(image, 0, 0);
-  });
 }
 
 export async function estimateIllumination(
@@ -95,7 +61,5 @@ export async function estimateIllumination(
     const white = renderImage(scope, gridSize, (canvas) => canvas.clear(scope.skia.Color('white')));
     return { paperColors: white, isClean };
   }
-  const figures = createAlphaImage(scope, figureMask);
-  const visiblePaper = applyShader(scope, gridSize, CUT_OUT_SKSL, [background, figures]);
-  return { paperColors: fillHoles(scope, visiblePaper), isClean };
+  return { paperColors: inpaintImage(scope, background, figureMask), isClean };
 }

@@ -7,6 +7,7 @@ import {
   isSameSurface,
   type Color,
 } from '../color';
+import { computeQuantile } from '../computeQuantile';
 import {
   countPixels,
   createMask,
@@ -60,11 +61,8 @@ function sampleColors(background: RgbaPixels, runs: Run[], maxCount: number): Co
 
 function findMainRegion(regions: Region[], background: RgbaPixels): Region | undefined {
   const wholePage = [{ start: 0, end: background.width * background.height }];
-  const lumas = Uint8Array.from(
-    sampleColors(background, wholePage, PAGE_SAMPLE_COUNT),
-    computeLuma,
-  );
-  const brightestLuma = lumas.sort()[Math.floor(0.99 * lumas.length)];
+  const lumas = sampleColors(background, wholePage, PAGE_SAMPLE_COUNT).map(computeLuma);
+  const brightestLuma = computeQuantile(lumas, 0.99);
   const computeScore = ({ cellCount, color }: Region): number =>
     cellCount * computeLuma(color) ** 3;
   return regions
@@ -124,7 +122,7 @@ export async function segmentPaper(
   yieldIfDue: YieldIfDue,
 ): Promise<PaperSegmentation> {
   const regions: Region[] = [];
-  for (const runs of findRegions(smoothMask)) {
+  for (const runs of await findRegions(smoothMask, yieldIfDue)) {
     const cellCount = countPixels(runs);
     if (cellCount < MIN_REGION_CELL_COUNT) continue;
     const color = computeMedianColor(sampleColors(background, runs, REGION_SAMPLE_COUNT));

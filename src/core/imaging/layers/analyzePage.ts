@@ -8,58 +8,72 @@ import { readPixels, type RgbaPixels } from '../skia/pixels';
 import { applyShader } from '../skia/renderImage';
 import { halveImage } from '../skia/resizeImage';
 import type { SkiaScope } from '../skia/SkiaScope';
-import { estimateNoiseContrast } from './estimateNoiseContrast';
 
-const STROKE_COLOR_SKSL = `
+const CELL_MINIMUM_SKSL = `
   uniform shader halfImage;
-  uniform shader background;
+
+  half4 findRowMinimum(float2 center) {
+    return min(
+      min(halfImage.eval(center - float2(1.5, 0)), halfImage.eval(center - float2(0.5, 0))),
+      min(halfImage.eval(center + float2(0.5, 0)), halfImage.eval(center + float2(1.5, 0))));
+  }
 
   half4 main(float2 cell) {
-    half4 darkest = half4(1);
-    for (float row = -1.5; row < 2; row++) {
-      float2 center = 4 * cell + float2(0, row);
-      darkest = min(darkest, min(
-        min(halfImage.eval(center - float2(1.5, 0)), halfImage.eval(center - float2(0.5, 0))),
-        min(halfImage.eval(center + float2(0.5, 0)), halfImage.eval(center + float2(1.5, 0)))));
-    }
-    return half4(saturate((darkest.rgb + 0.01) / (background.eval(cell).rgb + 0.01)), 1);
+    float2 center = 4 * cell;
+    return min(
+      min(findRowMinimum(center - float2(0, 1.5)), findRowMinimum(center - float2(0, 0.5))),
+      min(findRowMinimum(center + float2(0, 0.5)), findRowMinimum(center + float2(0, 1.5))));
+  }`;
+
+const STROKE_COLOR_SKSL = `
+  uniform shader background;
+  uniform shader cellMinimum;
+  uniform shader paperColors;
+
+  half4 main(float2 cell) {
+    float3 backgroundColor = background.eval(cell).rgb;
+    // The lower bounds keep the noise of a dark fill or a deep shadow from being amplified.
+    float3 reference = max(backgroundColor, max(0.7 * paperColors.eval(cell).rgb, 0.15));
+    return half4(saturate(1 - (backgroundColor - cellMinimum.eval(cell).rgb) / reference), 1);
   }`;
 
 const LEVELS_SKSL = `
   uniform shader background;
-  uniform shader strokeColors;
-  uniform shader meanColors;
+  uniform shader cellMinimum;
   uniform shader paperColors;
+  uniform shader cellMean;
   ${LUMA_SKSL}
 
   half4 main(float2 cell) {
-    float3 weights = LUMA / (paperColors.eval(cell).rgb + 0.001);
-    float3 backgroundColor = background.eval(cell).rgb;
-    return saturate(half4(
-      dot(backgroundColor, weights),
-      dot(backgroundColor * strokeColors.eval(cell).rgb, weights),
-      dot(meanColors.eval(cell).rgb, weights),
-      1));
+    float3 lumas = float3(
+      dot(background.eval(cell).rgb, LUMA),
+      dot(cellMinimum.eval(cell).rgb, LUMA),
+      dot(cellMean.eval(cell).rgb, LUMA));
+    return half4(saturate(lumas / (dot(paperColors.eval(cell).rgb, LUMA) + 0.001)), 1);
   }`;
 
 /** The channels of `PageAnalysis.levels`. */
 export const LEVEL_CHANNELS = { background: 0, darkest: 1, mean: 2 };
 
-/** Every image and pixel array here has one pixel for each cell of `pyramid`. */
+/** A map of the cells, both for shaders and for JavaScript. */
+interface CellMap {
+  image: SkImage;
+  pixels: RgbaPixels;
+}
+
+/** Every image here has one pixel for each cell of `pyramid`. */
 export interface PageAnalysis {
   pyramid: PagePyramid;
   illumination: Illumination;
+  cellMinimum: SkImage;
   /** The brightest color within one cell's distance. */
   localMaximum: SkImage;
   /** The color of the paper or fill behind strokes up to about 2 mm wide. */
   background: SkImage;
-  /** The darkest color divided by `background`: white where there is no stroke. */
-  strokeColors: SkImage;
-  strokePixels: RgbaPixels;
+  /** The darkest color as it would look on white: white where there is no stroke. */
+  strokeColors: CellMap;
   /** Lumas on a scale where the paper has 255, in the channels of LEVEL_CHANNELS. */
-  levels: RgbaPixels;
-  /** The contrast, 0..1, up to which a stroke is noise, paper texture or show-through. */
-  noiseContrast: number;
+  levels: CellMap;
 }
 
 export async function analyzePage(
@@ -71,30 +85,18 @@ export async function analyzePage(
   const { gridSize, halfImage, quarterImage, cellMaximum } = pyramid;
   const illumination = await estimateIllumination(scope, pyramid, yieldIfDue);
 
+  const cellMinimum = applyShader(scope, gridSize, CELL_MINIMUM_SKSL, [halfImage]);
   const localMaximum = dilateImage(scope, cellMaximum, 1);
   // The larger radius assigns a cell on a fill's edge to the fill, so that the edge is no stroke.
-  const background = erodeImage(scope, localMaximum, 1 + 1);
-  const strokeColors = applyShader(scope, gridSize, STROKE_COLOR_SKSL, [halfImage, background]);
-  const levelInputs = [
-    background,
-    strokeColors,
-    halveImage(scope, quarterImage),
-    illumination.paperColors,
-  ];
-  const levels = readPixels(applyShader(scope, gridSize, LEVELS_SKSL, levelInputs));
-  const strokePixels = readPixels(strokeColors);
-  await yieldIfDue();
+  const background = erodeImage(scope, localMaximum, 2);
 
-  const noiseContrast = estimateNoiseContrast(strokePixels);
-  await yieldIfDue();
-  return {
-    pyramid,
-    illumination,
-    localMaximum,
-    background,
-    strokeColors,
-    strokePixels,
-    levels,
-    noiseContrast,
+  const renderCellMap = (sksl: string, images: SkImage[]): CellMap => {
+    const image = applyShader(scope, gridSize, sksl, images);
+    return { image, pixels: readPixels(image) };
   };
+  const inputs = [background, cellMinimum, illumination.paperColors];
+  const strokeColors = renderCellMap(STROKE_COLOR_SKSL, inputs);
+  const levels = renderCellMap(LEVELS_SKSL, [...inputs, halveImage(scope, quarterImage)]);
+  await yieldIfDue();
+  return { pyramid, illumination, cellMinimum, localMaximum, background, strokeColors, levels };
 }

@@ -51,8 +51,11 @@ function hasLightBackground({ rgba }: RgbaPixels, runs: Run[]): boolean {
 
 /** Whether the word in `wordRect` looks the same when it is drawn in pure black. */
 export function isBlackText(analysis: PageAnalysis, wordRect: Rect): boolean {
-  const { pyramid, illumination, strokePixels, levels } = analysis;
+  const { pyramid, illumination, strokeColors, levels } = analysis;
   const runs = listCellRuns(pyramid, wordRect, 0.25);
   const maxStrokeLevel = illumination.isClean ? MAX_CLEAN_STROKE_LEVEL : MAX_PHOTO_STROKE_LEVEL;
-  return hasBlackStrokes(strokePixels, runs, maxStrokeLevel) && hasLightBackground(levels, runs);
+  return (
+    hasBlackStrokes(strokeColors.pixels, runs, maxStrokeLevel) &&
+    hasLightBackground(levels.pixels, runs)
+  );
 }

@@ -8,9 +8,9 @@ const MAX_CONTENT_LEVEL = 195;
 /** About two letters of body text. Dust covers fewer cells. */
 const MIN_CONTENT_CELL_COUNT = 16;
 
-export function isBlankPage({ pyramid, strokePixels, levels }: PageAnalysis): boolean {
+export function isBlankPage({ pyramid, strokeColors, levels }: PageAnalysis): boolean {
   const runs = listCellRuns(pyramid, CONTENT_RECT);
-  return ![strokePixels, levels].some((pixels) =>
+  return ![strokeColors, levels].some(({ pixels }) =>
     hasDarkCells(pixels, runs, MAX_CONTENT_LEVEL, MIN_CONTENT_CELL_COUNT),
   );
 }

@@ -18,17 +18,16 @@ const PACKING_SKSL = `
   uniform float maskWidth;
   ${LUMA_SKSL}
 
-  // An unsharp mask restores the thin strokes and small counters that the lens blurred.
-  const float SHARPENING = 0.6;
-
   half4 main(float2 position) {
     float2 center = float2(8 * position.x, position.y);
-    float threshold = thresholds.eval(center).r;
+    float2 cell = thresholds.eval(center).rg;
+    float threshold = cell.r;
     float bits = 0;
     if (threshold > 0) {
       for (float offset = -3.5; offset < 4; offset++) {
         float2 pixel = center + float2(offset, 0);
-        float3 color = mix(page.eval(pixel).rgb, blurredPage.eval(pixel).rgb, -SHARPENING);
+        // An unsharp mask restores the thin strokes and small counters that the lens blurred.
+        float3 color = mix(page.eval(pixel).rgb, blurredPage.eval(pixel).rgb, -cell.g);
         bits = 2 * bits + float(dot(color, LUMA) < threshold && pixel.x < maskWidth);
       }
     }

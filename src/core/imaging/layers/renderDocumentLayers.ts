@@ -41,7 +41,7 @@ const MIN_DETAIL_CELL_COUNT = 300;
 const WORD_MARGIN = 3;
 
 function selectJpegSettings(
-  { pyramid, strokePixels }: PageAnalysis,
+  { pyramid, strokeColors }: PageAnalysis,
   maskedRects: Rect[],
 ): JpegSettings {
   if (maskedRects.length === 0) return PLAIN_JPEG;
@@ -49,7 +49,7 @@ function selectJpegSettings(
     listCellRuns(pyramid, rect, WORD_MARGIN / CELL_SIDE),
   );
   const unmaskedRuns = listRuns(createMask(pyramid.gridSize, maskedRuns), 0);
-  return hasDarkCells(strokePixels, unmaskedRuns, MAX_DETAIL_LEVEL, MIN_DETAIL_CELL_COUNT)
+  return hasDarkCells(strokeColors.pixels, unmaskedRuns, MAX_DETAIL_LEVEL, MIN_DETAIL_CELL_COUNT)
     ? DETAILED_JPEG
     : BACKGROUND_JPEG;
 }

@@ -1,0 +1,70 @@
+import type { Point, Quad } from '../../model/geometry';
+import type { YieldIfDue } from '../../model/timeSlice';
+import { computeLuma, getPixelColor } from '../color';
+import { computeSideLengths, containsPoint } from '../geometry/polygon';
+import { listRuns, samplePixelIndices } from '../regions';
+import { countTextRays, crossesPaper, measurePaperMargin, type PhotoLayers } from './assessOutline';
+import type { QuadCandidate } from './listQuadCandidates';
+
+const ASSESSED_CANDIDATE_COUNT = 40;
+const TEXT_SAMPLE_COUNT = 150;
+/** 0..255. Strokes on a darker surface are the texture of a table or a floor. */
+const MIN_TEXT_SURFACE_LUMA = 80;
+/** Added to both counts of a text share, so that a few stray points cannot decide. */
+const TEXT_COUNT_PRIOR = 15;
+/** The rank of an outline without any paper margin, as a share of its score. */
+const BASE_RANK = 0.4;
+
+const MIN_PAPER_MARGIN = 0.3;
+/** An outline's score over its perimeter: the least for a crop, and that of a distinct outline. */
+const MIN_CONFIDENCE = 0.3;
+const HIGH_CONFIDENCE = 0.7;
+/** Next to a distinct outline, a little text belongs to another sheet. */
+const MAX_TEXT_RAY_COUNTS = { lowConfidence: 2, highConfidence: 7 };
+
+interface Outline extends QuadCandidate {
+  paperMargin: number;
+  rank: number;
+}
+
+function sampleTextPoints({ surfaces, strokeMask }: PhotoLayers): Point[] {
+  return samplePixelIndices(listRuns(strokeMask), TEXT_SAMPLE_COUNT)
+    .filter((index) => computeLuma(getPixelColor(surfaces, index)) >= MIN_TEXT_SURFACE_LUMA)
+    .map((index) => ({ x: index % surfaces.width, y: Math.floor(index / surfaces.width) }));
+}
+
+function isSafeCrop({ corners, score, paperMargin }: Outline, layers: PhotoLayers): boolean {
+  const confidence = score / computeSideLengths(corners).reduce((sum, length) => sum + length);
+  const maxTextRayCount =
+    confidence >= HIGH_CONFIDENCE
+      ? MAX_TEXT_RAY_COUNTS.highConfidence
+      : MAX_TEXT_RAY_COUNTS.lowConfidence;
+  return (
+    confidence >= MIN_CONFIDENCE &&
+    paperMargin >= MIN_PAPER_MARGIN &&
+    !crossesPaper(layers, corners) &&
+    countTextRays(layers, corners) <= maxTextRayCount
+  );
+}
+
+/**
+ * The candidate that looks most like a whole page: it runs along edges, has paper along its inside
+ * and holds the photo's text. Returns null when cropping to it could cut off content.
+ */
+export async function selectOutline(
+  candidates: QuadCandidate[],
+  layers: PhotoLayers,
+  yieldIfDue: YieldIfDue,
+): Promise<Quad | null> {
+  const textPoints = sampleTextPoints(layers);
+  let best: Outline | undefined;
+  for (const { corners, score } of candidates.slice(0, ASSESSED_CANDIDATE_COUNT)) {
+    const paperMargin = measurePaperMargin(layers, corners);
+    const textCount = textPoints.filter((point) => containsPoint(corners, point)).length;
+    const textShare = (textCount + TEXT_COUNT_PRIOR) / (textPoints.length + TEXT_COUNT_PRIOR);
+    const rank = score * (BASE_RANK + paperMargin) * textShare ** 2;
+    if (!best || rank > best.rank) best = { corners, score, paperMargin, rank };
+    await yieldIfDue();
+  }
+  return best && isSafeCrop(best, layers) ? best.corners : null;
+}

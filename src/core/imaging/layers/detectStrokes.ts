@@ -1,0 +1,103 @@
+import type { YieldIfDue } from '../../model/timeSlice';
+import { computeLuma, getPixelColor } from '../color';
+import { computeQuantile } from '../computeQuantile';
+import {
+  createMask,
+  findRegions,
+  samplePixelIndices,
+  thresholdRedChannel,
+  type Run,
+} from '../regions';
+import { readPixels, type GrayPixels, type RgbaPixels } from '../skia/pixels';
+import { applyShader } from '../skia/renderImage';
+import type { SkiaScope } from '../skia/SkiaScope';
+import type { PageAnalysis } from './analyzePage';
+
+const SAMPLE_COUNT = 6000;
+// Contrasts are 0..1.
+const MIN_PHOTO_CONTRAST = 0.11;
+/** A light gray hairline has this contrast at half the mask's resolution. */
+const MIN_CLEAN_CONTRAST = 0.06;
+/** A pale stroke exceeds the minimum by this multiple of the noise. */
+const PALE_NOISE_FACTOR = 7;
+/** From about this noise, paper is stained or shows its back side, and only strong strokes count. */
+const DEGRADED_PAPER_NOISE = 0.03;
+/** A stroke with this share of the contrast of the page's darkest ones is always strong. */
+const STRONG_CONTRAST_SHARE = 0.72;
+
+/** Red is 0 where a stroke can continue, and green is 1 where one is certain. */
+const CLASSIFICATION_SKSL = `
+  uniform shader strokeColors;
+  uniform shader levels;
+  uniform float paleContrast;
+  uniform float strongContrast;
+
+  const float CONTINUATION_SHARE = 0.8;
+  const float MIN_COLOR_SATURATION = 0.35;
+  // Stains and show-through are blurred, so they fill some cell to more than this share.
+  const float MAX_THIN_COVERAGE = 0.6;
+
+  bool isThin(float2 cell, float contrast) {
+    float darkestMean = 1;
+    for (float y = -1; y <= 1; y++) {
+      for (float x = -1; x <= 1; x++) {
+        darkestMean = min(darkestMean, levels.eval(cell + float2(x, y)).b);
+      }
+    }
+    return darkestMean > (1 - MAX_THIN_COVERAGE * contrast) * levels.eval(cell).r;
+  }
+
+  half4 main(float2 cell) {
+    float3 contrasts = 1 - strokeColors.eval(cell).rgb;
+    float contrast = max(contrasts.r, max(contrasts.g, contrasts.b));
+    float chroma = contrast - min(contrasts.r, min(contrasts.g, contrasts.b));
+    bool isCertain = contrast > strongContrast;
+    if (!isCertain && contrast > paleContrast) {
+      isCertain = chroma > MIN_COLOR_SATURATION * contrast || isThin(cell, contrast);
+    }
+    bool isPossible = isCertain || contrast > CONTINUATION_SHARE * strongContrast;
+    return half4(isPossible ? 0 : 1, isCertain ? 1 : 0, 0, 1);
+  }`;
+
+export interface Strokes {
+  /** Set on the cells that hold print or writing. */
+  mask: GrayPixels;
+  /** The contrast of a blank cell, from sensor noise and the paper's texture. */
+  noise: number;
+}
+
+function hasCertainCell({ rgba }: RgbaPixels, runs: Run[]): boolean {
+  return runs.some(({ start, end }) => {
+    for (let index = start; index < end; index++) if (rgba[4 * index + 1] > 0) return true;
+    return false;
+  });
+}
+
+/** Tells strokes from noise, stains and show-through: a stroke is dark, colored or thin. */
+export async function detectStrokes(
+  scope: SkiaScope,
+  { pyramid, illumination, strokeColors, levels }: PageAnalysis,
+  yieldIfDue: YieldIfDue,
+): Promise<Strokes> {
+  const { width, height } = pyramid.gridSize;
+  const contrasts = Float32Array.from(
+    samplePixelIndices([{ start: 0, end: width * height }], SAMPLE_COUNT),
+    (index) => 1 - computeLuma(getPixelColor(strokeColors.pixels, index)) / 255,
+  );
+  const noise = computeQuantile(contrasts, 0.4);
+  const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
+  const strongContrast = Math.min(
+    minContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
+    Math.max(minContrast + 2 * noise, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
+  );
+  await yieldIfDue();
+
+  const inputs = [strokeColors.image, levels.image];
+  const uniforms = [minContrast + PALE_NOISE_FACTOR * noise, strongContrast];
+  const classes = readPixels(
+    applyShader(scope, pyramid.gridSize, CLASSIFICATION_SKSL, inputs, uniforms),
+  );
+  const regions = await findRegions(thresholdRedChannel(classes, 1), yieldIfDue);
+  const strokeRuns = regions.filter((runs) => hasCertainCell(classes, runs)).flat();
+  return { mask: createMask(classes, strokeRuns), noise };
+}
