@@ -1,4 +1,5 @@
 import { refreshAllDestinations } from './destinations/refreshDestination';
+import { finishInterruptedSplits } from './drafts/splitDraft';
 import type { Runtime } from './runtime';
 import { recoverDrafts } from './saving/recoverDrafts';
 import { removeUnusedFiles } from './storage/removeUnusedFiles';
@@ -30,6 +31,7 @@ export async function startRuntime(runtime: Runtime): Promise<{ backgroundWork: 
       store.loadRecords(storageKeys),
     ),
   ]);
+  await finishInterruptedSplits(runtime);
   runtime.pageQueue.startProcessing();
   return { backgroundWork: finishStartup(runtime, storageKeys) };
 }

@@ -26,7 +26,14 @@ export const storedImageSchema = z.object({
 export type StoredImage = z.infer<typeof storedImageSchema>;
 
 /** Anchored in the source image, so it covers the same content under every PageGeometry. */
-const redactionSchema = z.object({ id: z.string(), sourceCorners: quadSchema });
+const redactionSchema = z.object({
+  id: z.string(),
+  sourceCorners: quadSchema,
+  /** The QR codes that it touched. After an edit, the reader may no longer find them. */
+  qrCodeCorners: z.array(quadSchema),
+  /** The text that it hid, kept to filter derived values. It is removed with the Draft. */
+  hiddenTexts: z.array(z.string()),
+});
 export type Redaction = z.infer<typeof redactionSchema>;
 
 /** Describes the stored Recognition. It is stale when `key` differs from `computeRecognitionKey`. */

@@ -1,4 +1,4 @@
-import type { Rect, Size } from './geometry';
+import type { Rect, Rotation, Size } from './geometry';
 import type { PaymentCode } from './paymentCode';
 
 /** One word and its bounds on the page. `text` is in logical order and has no whitespace. */
@@ -25,6 +25,8 @@ export interface PageText extends Size {
 /** Everything that was read from a page, before redaction. */
 export interface Recognition extends PageText {
   qrCodes: QrCode[];
+  /** The clockwise turn that makes most of the text upright. The default is 0. */
+  uprightRotation?: Rotation;
 }
 
 declare const redactedBrand: unique symbol;

@@ -80,6 +80,7 @@ export async function recognizePage(
     ...result.size,
     lines: arrangeInReadingOrder(result.text?.lines ?? [], result.size),
     qrCodes: result.qrCodes ?? [],
+    uprightRotation: result.text?.uprightRotation,
   };
   await context.services.fileStorage.writeFile(
     buildRecognitionPath(page.id, revision),

@@ -56,14 +56,14 @@ async function loadTemplate(
   }
 }
 
-function findLatestFiling(filings: Filing[]): Filing | undefined {
+export function findLatestFiling(filings: Filing[]): Filing | undefined {
   return filings.reduce<Filing | undefined>(
     (latest, filing) => (latest && latest.savedAt > filing.savedAt ? latest : filing),
     undefined,
   );
 }
 
-function applyLastNoteDirectory(
+export function applyLastNoteDirectory(
   settings: VaultSettings,
   latestFiling: Filing | undefined,
 ): VaultSettings {
