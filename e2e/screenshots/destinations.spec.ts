@@ -22,7 +22,10 @@ test('two destinations', async ({ page, standIns, t }) => {
   await page.getByRole('radio', { name: displayName }).click();
   await captureState(page, 'destinations');
 
-  await pressButton(page, t('destinations.details.openLabel', { displayName: 'Empty folder' }));
+  await page
+    .getByRole('button', { name: t('destinations.details.open') })
+    .first()
+    .click();
   await captureState(page, 'destination-plain');
   await pressButton(page, t('common.back'));
 
@@ -32,7 +35,7 @@ test('two destinations', async ({ page, standIns, t }) => {
 });
 
 test('vault settings and removal', async ({ page, t }) => {
-  await pressButton(page, t('destinations.details.openLabel', { displayName }));
+  await pressButton(page, t('destinations.details.open'));
   await pressButton(page, t('destinations.settingNames.attachmentDirectory'));
   await captureState(page, 'destination-override');
   await page.getByRole('radio', { name: t('destinations.values.besideNote') }).click();
@@ -47,7 +50,7 @@ test('vault settings and removal', async ({ page, t }) => {
 });
 
 test('vault browser', async ({ page, standIns, t }) => {
-  await pressButton(page, t('destinations.details.openLabel', { displayName }));
+  await pressButton(page, t('destinations.details.open'));
   await pressButton(page, t('destinations.settingNames.attachmentDirectory'));
   await pressButton(page, t('destinations.details.otherDirectory'));
   await expect(page.getByRole('button', { name: 'Finance' })).toBeVisible();
@@ -77,7 +80,7 @@ test('lost access', async ({ page, standIns, t }) => {
 test('unreadable vault settings', async ({ page, standIns, vault, t }) => {
   vault.writeFile('.obsidian-mobile/app.json', '{');
   await standIns.launchApp('/folders');
-  await pressButton(page, t('destinations.details.openLabel', { displayName }));
+  await pressButton(page, t('destinations.details.open'));
   await expect(page.getByText(t('destinations.details.unreadableSettings.title'))).toBeVisible();
   await captureState(page, 'destination-unreadable-settings');
 });

@@ -34,19 +34,7 @@ export function DestinationSheet({
   }
 
   return (
-    <Sheet
-      {...visibility}
-      title={t('destinations.sheetTitle')}
-      onDismissed={runDeferredAction}
-      footer={
-        <Button
-          label={t('destinations.add')}
-          icon="add"
-          tone="quiet"
-          onPress={() => closeThenRun(addAndSelectDestination)}
-        />
-      }
-    >
+    <Sheet {...visibility} title={t('destinations.sheetTitle')} onDismissed={runDeferredAction}>
       {destinations.length > 0 && (
         <ListGroup>
           {destinations.map((destination) => (
@@ -62,6 +50,12 @@ export function DestinationSheet({
           ))}
         </ListGroup>
       )}
+      <Button
+        label={t('destinations.add')}
+        icon="add"
+        tone="quiet"
+        onPress={() => closeThenRun(addAndSelectDestination)}
+      />
       <RefusedDirectoriesNote />
     </Sheet>
   );

@@ -16,13 +16,15 @@ export function Breadcrumbs({ rootName, path, onOpen }: BreadcrumbsProps): React
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const segments = splitPath(path);
   const names = [rootName, ...segments];
+  const showLastSegment = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onLayout={showLastSegment}
+      onContentSizeChange={showLastSegment}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >

@@ -34,8 +34,8 @@ export function EntryList({
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const filterEntries = useMemo(
-    () => createEntryFilter(listBrowserEntries(directory, mode)),
-    [directory, mode],
+    () => createEntryFilter(listBrowserEntries(directory)),
+    [directory],
   );
   const entries = useMemo(() => filterEntries(deferredQuery), [filterEntries, deferredQuery]);
   const hasFilter =

@@ -5,11 +5,11 @@ import { joinPath } from '../../core/vault/vaultPath';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createDestinationBrowser } from '../../workflows/destinations/createDestinationBrowser';
-import { Button } from '../Button';
 import { LoadingState } from '../LoadingState';
 import { Breadcrumbs } from './Breadcrumbs';
 import type { EntryKind } from './browserEntries';
 import { BrowserFailure } from './BrowserFailure';
+import { DirectoryActions } from './DirectoryActions';
 import { EntryList } from './EntryList';
 import { NewDirectoryForm } from './NewDirectoryForm';
 
@@ -34,8 +34,8 @@ export function VaultBrowser({
   const [path, setPath] = useState(initialDirectory);
   const [isNamingDirectory, setIsNamingDirectory] = useState(false);
   const browseDirectory = useMemo(
-    () => createDestinationBrowser(runtime, id, bookmark),
-    [runtime, id, bookmark],
+    () => createDestinationBrowser(runtime, { id, bookmark }, { includesNotes: mode === 'note' }),
+    [runtime, id, bookmark, mode],
   );
   const { value, failure, isLoading, reloadValue } = useAsyncValue(
     useCallback(() => browseDirectory(path), [browseDirectory, path]),
@@ -73,18 +73,10 @@ export function VaultBrowser({
       <Breadcrumbs rootName={displayName} path={path} onOpen={openDirectory} />
       {renderContent()}
       {mode === 'directory' && !isNamingDirectory && !failure && (
-        <>
-          <Button
-            label={t('destinations.browser.newDirectory')}
-            icon="add"
-            tone="quiet"
-            onPress={() => setIsNamingDirectory(true)}
-          />
-          <Button
-            label={t('destinations.browser.confirm')}
-            onPress={() => onSelect(directory?.path ?? path)}
-          />
-        </>
+        <DirectoryActions
+          onCreate={() => setIsNamingDirectory(true)}
+          onConfirm={() => onSelect(directory?.path ?? path)}
+        />
       )}
     </>
   );

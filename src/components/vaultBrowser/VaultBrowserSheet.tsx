@@ -4,8 +4,6 @@ import { VaultBrowser, type VaultBrowserProps } from './VaultBrowser';
 
 interface VaultBrowserSheetProps extends SheetVisibility, VaultBrowserProps {
   title: string;
-  /** An alternative to picking, such as a "New note" button. */
-  footer?: ReactNode;
 }
 
 /** Picks a directory or a note of a Destination, and closes on a choice. It writes nothing. */

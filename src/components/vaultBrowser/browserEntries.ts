@@ -12,21 +12,18 @@ export interface BrowserEntry {
   label: string;
 }
 
-/** Directories come first. Notes are listed only when `mode` is `note`. */
-export function listBrowserEntries(contents: DirectoryContents, mode: EntryKind): BrowserEntry[] {
-  const directories = contents.directoryNames.map((name): BrowserEntry => ({
-    kind: 'directory',
-    name,
-    label: name,
-  }));
-  if (mode === 'directory') return directories;
-  return directories.concat(
-    contents.noteNames.map((name) => ({
-      kind: 'note',
+export function listBrowserEntries({
+  directoryNames,
+  noteNames,
+}: DirectoryContents): BrowserEntry[] {
+  return [
+    ...directoryNames.map((name) => ({ kind: 'directory' as const, name, label: name })),
+    ...noteNames.map((name) => ({
+      kind: 'note' as const,
       name,
       label: name.slice(0, -NOTE_EXTENSION.length),
     })),
-  );
+  ];
 }
 
 /** The filter ignores case and accents. The labels are folded once, at the first query. */

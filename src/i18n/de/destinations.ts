@@ -8,12 +8,15 @@ export const destinations: typeof english = {
   vault: 'Vault',
   plainDirectory: 'Ordner',
   accessLost: 'Lässt sich nicht öffnen',
-  filingCount_zero: 'Noch keine Dokumente',
-  filingCount_one: '{{count}} Dokument',
-  filingCount_other: '{{count}} Dokumente',
+  filingCount_zero: 'Noch nichts abgelegt',
+  filingCount_one: '{{count}} Dokument abgelegt',
+  filingCount_other: '{{count}} Dokumente abgelegt',
   introduction: 'Neue Scans werden im ausgewählten Ordner abgelegt.',
-  refusedDirectories:
-    'Android sperrt für Apps die oberste Ebene des Speichers, den Ordner Download selbst und alles in Android/data und Android/obb. Einen Vault im eigenen Speicher deiner Notiz-App musst du zuerst verschieben, zum Beispiel nach Documents.',
+  refusedDirectories: {
+    title: 'Dein Ordner lässt sich nicht wählen?',
+    message:
+      'Android sperrt für Apps die oberste Ebene des Speichers, den Ordner Download selbst und alles in Android/data und Android/obb. Einen Vault im eigenen Speicher deiner Notiz-App musst du zuerst verschieben, zum Beispiel nach Documents.',
+  },
   empty: {
     title: 'Noch kein Ordner',
     message: 'Wähle deinen Vault oder einen anderen Ordner für deine Scans.',
@@ -56,7 +59,6 @@ export const destinations: typeof english = {
   },
   details: {
     open: 'Ablage-Einstellungen',
-    openLabel: 'Ablage-Einstellungen von {{displayName}}',
     activate: 'In diesem Ordner ablegen',
     locationsLabel: 'Speicherorte',
     vaultFootnote:

@@ -7,9 +7,9 @@ export const settings: typeof english = {
     title: 'Standardmodus',
     hint: 'Du kannst ihn für jede Seite ändern.',
     descriptions: {
-      document: 'Farbig, begradigt, auf reinweißem Papier',
-      bw: 'Schärfster Text und kleinste Dateien',
-      photo: 'Das Bild, wie du es aufgenommen hast',
+      document: 'Farbig, auf reinweißem Papier',
+      bw: 'Scharfer Text, kleinste Dateien',
+      photo: 'Die unveränderte Aufnahme',
     },
   },
   paperSize: {
@@ -52,9 +52,9 @@ export const settings: typeof english = {
     title: 'Lokales Sprachmodell',
     statuses: {
       available: 'Schlägt Titel und Eigenschaften vor',
-      unsupportedDevice: 'Fehlt auf diesem Gerät. Eingebaute Regeln übernehmen.',
-      disabledInSystem: 'Aktiviere Apple Intelligence in der App „Einstellungen“.',
-      notReady: 'Noch nicht geladen. Eingebaute Regeln übernehmen.',
+      unsupportedDevice: 'Fehlt auf diesem Gerät, daher gelten eingebaute Regeln',
+      disabledInSystem: 'Aktiviere Apple Intelligence in der App „Einstellungen“',
+      notReady: 'Vom System noch nicht geladen, daher gelten eingebaute Regeln',
     },
   },
   appearance: {
@@ -133,6 +133,7 @@ export const settings: typeof english = {
   },
   about: {
     title: 'Über die App',
+    iconLabel: 'App-Symbol',
     version: 'Version {{version}}',
     description:
       'Macht aus Papier ein durchsuchbares PDF und eine Markdown-Notiz, auf deinem Gerät.',

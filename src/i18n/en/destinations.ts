@@ -6,12 +6,15 @@ export const destinations = {
   vault: 'Vault',
   plainDirectory: 'Folder',
   accessLost: 'Can’t be opened',
-  filingCount_zero: 'No documents yet',
-  filingCount_one: '{{count}} document',
-  filingCount_other: '{{count}} documents',
+  filingCount_zero: 'Nothing filed yet',
+  filingCount_one: '{{count}} document filed',
+  filingCount_other: '{{count}} documents filed',
   introduction: 'New scans are filed into the selected folder.',
-  refusedDirectories:
-    'Android doesn’t let apps use the top level of your storage, Download itself, or anything in Android/data and Android/obb. A vault in your notes app’s own storage has to be moved first, for example into Documents.',
+  refusedDirectories: {
+    title: 'Can’t pick your folder?',
+    message:
+      'Android doesn’t let apps use the top level of your storage, Download itself, or anything in Android/data and Android/obb. A vault in your notes app’s own storage has to be moved first, for example into Documents.',
+  },
   empty: {
     title: 'No folder yet',
     message: 'Choose your vault, or any other folder, to file scans into.',
@@ -29,7 +32,7 @@ export const destinations = {
     loading: 'Opening folder…',
     failureTitle: 'Folder not available',
     empty: {
-      missing: { title: 'New folder', message: 'It is created when the first file is saved here.' },
+      missing: { title: 'New folder', message: 'It is created with its first file.' },
       directory: { title: 'No folders inside', message: 'Use this folder, or go back up.' },
       note: { title: 'No notes here', message: 'Go back up and look in another folder.' },
       filtered: { title: 'No matches', message: 'Nothing in this folder has that name.' },
@@ -48,11 +51,10 @@ export const destinations = {
   },
   details: {
     open: 'Filing settings',
-    openLabel: 'Filing settings of {{displayName}}',
     activate: 'File into this folder',
     locationsLabel: 'Where files go',
     vaultFootnote:
-      'Read from your vault. Changes apply to Scan Notes only. A sender you have filed before goes where it went last time.',
+      'Read from your vault. Changes apply to Scan Notes only. Documents from a known sender go where the last one went.',
     plainFootnote:
       'Each PDF is saved next to its note, with a link that works in any editor. Templates need a vault.',
     linksLabel: 'Links',

@@ -6,5 +6,5 @@ export const onboarding = {
     filing: { title: 'Filed your way', message: 'Your folders, link style and templates.' },
   },
   hint: 'Pick your vault, or any other folder.',
-  denied: 'Scan Notes didn’t get access to a folder.',
+  denied: 'Scan Notes didn’t get access.',
 };

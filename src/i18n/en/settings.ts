@@ -5,8 +5,8 @@ export const settings = {
     title: 'Default mode',
     hint: 'You can still change it for each page.',
     descriptions: {
-      document: 'In colour, straightened, on clean white paper',
-      bw: 'The sharpest text and the smallest files',
+      document: 'In colour, on clean white paper',
+      bw: 'Sharp text in the smallest files',
       photo: 'The picture as you took it',
     },
   },
@@ -50,9 +50,9 @@ export const settings = {
     title: 'On-device language model',
     statuses: {
       available: 'Suggests titles and properties',
-      unsupportedDevice: 'Not on this device. Built-in rules are used.',
-      disabledInSystem: 'Turn on Apple Intelligence in the Settings app.',
-      notReady: 'Not downloaded yet. Built-in rules are used.',
+      unsupportedDevice: 'Not available on this device, so built-in rules are used',
+      disabledInSystem: 'Turn on Apple Intelligence in the Settings app to use it',
+      notReady: 'Not downloaded by the system yet, so built-in rules are used',
     },
   },
   appearance: {
@@ -130,6 +130,7 @@ export const settings = {
   },
   about: {
     title: 'About',
+    iconLabel: 'App icon',
     version: 'Version {{version}}',
     description: 'Turns paper into a searchable PDF and a Markdown note, on your device.',
     independence: 'Scan Notes is independent, and is not affiliated with any notes app.',

@@ -16,7 +16,11 @@ export function AboutScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t('settings.about.title')} />}>
       <ScrollColumn>
         <View style={styles.identity}>
-          <Image alt="" source={require('../../../assets/icon.png')} style={styles.icon} />
+          <Image
+            accessibilityLabel={t('settings.about.iconLabel')}
+            source={require('../../../assets/icon.png')}
+            style={styles.icon}
+          />
           <View>
             <AppText role="heading" variant="title" isCentered>
               {t('common.appName')}

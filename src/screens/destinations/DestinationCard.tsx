@@ -36,7 +36,7 @@ export function DestinationCard({ destination }: { destination: Destination }): 
         onPress={() => setActiveDestinationId(destination.id)}
       />
       <Touchable
-        aria-label={t('destinations.details.openLabel', { displayName: destination.displayName })}
+        accessibilityHint={destination.displayName}
         onPress={() => router.push(`/destination/${destination.id}`)}
         style={[styles.summary, { borderColor: colors.border }]}
       >

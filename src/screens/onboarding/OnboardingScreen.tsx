@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { RefusedDirectoriesNote } from '../../components/destinations/RefusedDirectoriesNote';
 import { useChooseDestination } from '../../hooks/useChooseDestination';
 import { useDestination } from '../../hooks/useDestination';
-import { radius, spacing } from '../../theme/metrics';
+import { radius } from '../../theme/metrics';
 import { FeatureList } from './FeatureList';
 import { OnboardingLayout } from './OnboardingLayout';
 
@@ -39,8 +39,8 @@ export function OnboardingScreen(): ReactNode {
         </>
       }
     >
-      {isDenied && (
-        <View style={styles.denial}>
+      {isDenied ? (
+        <View>
           <Banner
             title={t('destinations.reconnect.title')}
             message={t('onboarding.denied')}
@@ -48,13 +48,13 @@ export function OnboardingScreen(): ReactNode {
           />
           <RefusedDirectoriesNote />
         </View>
+      ) : (
+        <FeatureList />
       )}
-      <FeatureList />
     </OnboardingLayout>
   );
 }
 
 const styles = StyleSheet.create({
   pillButton: { minHeight: 56, borderRadius: radius.pill },
-  denial: { gap: spacing.sm },
 });

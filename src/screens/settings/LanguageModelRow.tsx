@@ -1,33 +1,16 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Spinner } from '../../components/Spinner';
-import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { SwitchIndicator } from '../../components/SwitchIndicator';
+import { useModelAvailability } from '../../hooks/useModelAvailability';
 import { useSetting } from '../../hooks/useSetting';
-import type { LanguageModelStatus } from '../../services/recognizer';
-import { useServices } from '../../services/ServicesContext';
-import { SwitchIndicator } from './SwitchIndicator';
-
-/** Null until it is known. It is read again on return, since the system's settings can change it. */
-function useLanguageModelStatus(): LanguageModelStatus | null {
-  const { recognizer } = useServices();
-  const { value, failure, reloadValue } = useAsyncValue(
-    useCallback(() => recognizer.getLanguageModelStatus(), [recognizer]),
-  );
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') reloadValue();
-    });
-    return () => subscription.remove();
-  }, [reloadValue]);
-  return failure ? 'unsupportedDevice' : value;
-}
 
 export function LanguageModelRow(): ReactNode {
   const { t } = useTranslation();
   const [isEnabled, setIsEnabled] = useSetting('isLanguageModelEnabled');
-  const status = useLanguageModelStatus();
+  const availability = useModelAvailability();
+  const status = availability === 'disabledInApp' ? 'available' : availability;
   const isAvailable = status === 'available';
   return (
     <ListRow

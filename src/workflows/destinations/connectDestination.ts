@@ -13,14 +13,17 @@ async function storeGrant(
 ): Promise<void> {
   const previous = runtime.stores.destinations.findRecord(destinationId);
   try {
+    const detectedSettings = await readVaultSettings(getVaultAccess(runtime, grant), previous);
+    // A plain directory has no controls that could show or undo a vault's overrides.
+    const isSameKind = previous?.detectedSettings.isVault === detectedSettings.isVault;
     await runtime.stores.destinations.putRecord({
       id: destinationId,
       displayName: grant.displayName,
       bookmark: grant.bookmark,
       isAccessLost: false,
       lastVerifiedAt: new Date().toISOString(),
-      detectedSettings: await readVaultSettings(getVaultAccess(runtime, grant), previous),
-      overrides: previous?.overrides ?? {},
+      detectedSettings,
+      overrides: isSameKind ? previous.overrides : {},
     });
   } catch (error) {
     await releaseUnusedGrant(runtime, grant.bookmark);

@@ -1,7 +1,10 @@
 import { hasErrorCode } from '../../core/model/appError';
+import type { Destination } from '../../core/model/destination';
+import { sortNames } from '../../core/vault/entryName';
+import { isHiddenName } from '../../core/vault/vaultPath';
 import type { Runtime } from '../runtime';
 import { browseDirectory, type DirectoryContents } from '../vault/browseDirectory';
-import { createDirectoryReader } from '../vault/directoryReader';
+import { createDirectoryReader, type VaultDirectory } from '../vault/directoryReader';
 import { getVaultAccess, markAccessLost } from './destinationAccess';
 
 export interface BrowsedDirectory extends DirectoryContents {
@@ -11,24 +14,35 @@ export interface BrowsedDirectory extends DirectoryContents {
   hasEntry(name: string): boolean;
 }
 
-/** The returned function lists each directory once. It stores a lost grant before it rejects. */
+function listSubdirectories({ path, listing }: VaultDirectory): DirectoryContents {
+  const visibleNames = listing.directoryNames.filter((name) => !isHiddenName(name));
+  return { path, directoryNames: sortNames(visibleNames), noteNames: [] };
+}
+
+/**
+ * The returned function lists each directory once, and stores a lost grant before it rejects.
+ * Without `includesNotes`, `noteNames` is empty, which saves sorting them.
+ */
 export function createDestinationBrowser(
   runtime: Runtime,
-  destinationId: string,
-  bookmark: string,
+  destination: Pick<Destination, 'id' | 'bookmark'>,
+  { includesNotes }: { includesNotes: boolean },
 ): (path: string) => Promise<BrowsedDirectory> {
-  const vault = getVaultAccess(runtime, { bookmark });
+  const vault = getVaultAccess(runtime, destination);
   const readDirectory = createDirectoryReader(vault);
   return async (path) => {
     try {
-      const { missingPaths, listing } = await readDirectory(path);
+      const directory = await readDirectory(path);
+      const contents = includesNotes
+        ? await browseDirectory(vault, path, readDirectory)
+        : listSubdirectories(directory);
       return {
-        ...(await browseDirectory(vault, path, readDirectory)),
-        isMissing: missingPaths.length > 0,
-        hasEntry: (name) => listing.hasEntry(name),
+        ...contents,
+        isMissing: directory.missingPaths.length > 0,
+        hasEntry: (name) => directory.listing.hasEntry(name),
       };
     } catch (error) {
-      if (hasErrorCode(error, 'accessLost')) await markAccessLost(runtime, destinationId);
+      if (hasErrorCode(error, 'accessLost')) await markAccessLost(runtime, destination.id);
       throw error;
     }
   };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { radius, shadows } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeContext';
+import { radius, shadows } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
