@@ -4,7 +4,7 @@ import { returnToHome } from '../navigation/routes';
 import { useTheme } from '../theme/ThemeContext';
 import { FailureView } from './FailureView';
 import { useAppActivity } from './useAppActivity';
-import { useScanRequests } from './useScanRequests';
+import { useSystemRequests } from './useSystemRequests';
 
 // These screens use horizontal drags, or must not be left by accident, so swiping back is off.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
@@ -24,7 +24,7 @@ function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
   useAppActivity();
-  useScanRequests();
+  useSystemRequests();
   return (
     <Stack
       unstable_screenErrorBoundary={ScreenErrorBoundary}

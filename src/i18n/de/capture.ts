@@ -13,9 +13,9 @@ export const capture: typeof english = {
   modeDescriptions: {
     document: 'Saubere weiße Seiten. Stempel, Unterschriften und Bilder bleiben farbig.',
     bw: 'Der schärfste Text in der kleinsten Datei. Ideal für Briefe und Belege.',
-    photo: 'Fotos bleiben, wie sie sind.',
+    photo: 'Fotos bleiben, wie sie sind',
   },
-  framingHint: 'Nimm die ganze Seite auf. Sie wird zugeschnitten.',
+  framingHint: 'Nimm die ganze Seite auf',
   scanFailed: {
     title: 'Der Scan hat nicht geklappt',
     message:

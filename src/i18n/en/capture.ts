@@ -7,9 +7,9 @@ export const capture = {
   modeDescriptions: {
     document: 'Clean white pages that keep stamps, signatures and pictures in colour.',
     bw: 'The sharpest text in the smallest file. Best for letters and receipts.',
-    photo: 'Photos are kept as they are.',
+    photo: 'Photos are kept as they are',
   },
-  framingHint: 'Fit the whole page in view. It’s cropped for you.',
+  framingHint: 'Fit the whole page in view',
   scanFailed: {
     title: 'The scan didn’t work',
     message: 'The scanner stopped unexpectedly. Try again, or import pages that you already have.',

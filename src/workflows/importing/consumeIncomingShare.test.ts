@@ -1,5 +1,5 @@
 import { FakeSystemEntry } from '../../../test/fakes/FakeSystemEntry';
-import { consumeIncomingShare } from './consumeIncomingShare';
+import { consumeIncomingShare, hasPendingShare } from './consumeIncomingShare';
 
 describe('consumeIncomingShare', () => {
   it('clears the share when importShare rejects', async () => {
@@ -25,5 +25,19 @@ describe('consumeIncomingShare', () => {
     });
 
     expect(events).toEqual(['second imported', 'first imported', 'cleared']);
+  });
+});
+
+describe('hasPendingShare', () => {
+  it('is true only until the import of the share starts', async () => {
+    const systemEntry = new FakeSystemEntry();
+    systemEntry.incomingShare = { files: [], unsupportedItemCount: 1 };
+    const results = [await hasPendingShare(systemEntry)];
+
+    await consumeIncomingShare(systemEntry, async () => {
+      results.push(await hasPendingShare(systemEntry));
+    });
+
+    expect(results).toEqual([true, false]);
   });
 });

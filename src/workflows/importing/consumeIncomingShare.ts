@@ -1,20 +1,29 @@
-import type { IncomingShare, SystemEntry } from '../../services/systemEntry';
+import type { SystemEntry } from '../../services/systemEntry';
 
-const consumersBySystemEntry = new WeakMap<SystemEntry, { count: number }>();
+const importCountsBySystemEntry = new WeakMap<SystemEntry, number>();
 
-/** Hands the current share to `importShare`, and deletes the shared copies afterwards. */
+function countRunningImports(systemEntry: SystemEntry): number {
+  return importCountsBySystemEntry.get(systemEntry) ?? 0;
+}
+
+/** Runs `importShare`, and deletes the shared copies afterwards. */
 export async function consumeIncomingShare(
   systemEntry: SystemEntry,
-  importShare: (share: IncomingShare) => Promise<void>,
+  importShare: () => Promise<void>,
 ): Promise<void> {
-  const consumers = consumersBySystemEntry.get(systemEntry) ?? { count: 0 };
-  consumersBySystemEntry.set(systemEntry, consumers);
-  consumers.count++;
+  importCountsBySystemEntry.set(systemEntry, countRunningImports(systemEntry) + 1);
   try {
-    await importShare(await systemEntry.readIncomingShare());
+    await importShare();
   } finally {
-    consumers.count--;
+    importCountsBySystemEntry.set(systemEntry, countRunningImports(systemEntry) - 1);
     // Clearing deletes the files of every share, so it waits for the last overlapping import.
-    if (consumers.count === 0) systemEntry.clearIncomingShare();
+    if (countRunningImports(systemEntry) === 0) systemEntry.clearIncomingShare();
   }
+}
+
+/** Whether a share has arrived that is not being imported. */
+export async function hasPendingShare(systemEntry: SystemEntry): Promise<boolean> {
+  if (countRunningImports(systemEntry) > 0) return false;
+  const { files, unsupportedItemCount } = await systemEntry.readIncomingShare();
+  return files.length + unsupportedItemCount > 0;
 }

@@ -1,22 +1,14 @@
-import { createPdfFixture } from '../../../test/fixtures/createPdfFixture';
 import { startImportTest } from '../../../test/support/startImportTest';
 import { importDocuments } from './importDocuments';
 
 const mode = 'photo';
-
-async function startPdfTest() {
-  const context = await startImportTest();
-  const createPdf = (text: string) =>
-    createPdfFixture(context.services, { pages: [context.createImage(text)] });
-  return { ...context, createPdf };
-}
 
 describe('importDocuments', () => {
   it.each([
     ['combined', [['A', 'B', 'C', 'D']]],
     ['separate', [['A'], ['B', 'D'], ['C']]],
   ] as const)('imports PDF A, image B, PDF C and image D %s as %j', async (grouping, expected) => {
-    const { runtime, createImage, createPdf, readAllPageTexts } = await startPdfTest();
+    const { runtime, createImage, createPdf, readAllPageTexts } = await startImportTest();
 
     const files = [createPdf('A'), createImage('B'), createPdf('C'), createImage('D')];
     await importDocuments(runtime, { files, mode, requestGrouping: async () => grouping });
@@ -25,7 +17,7 @@ describe('importDocuments', () => {
   });
 
   it('does not call requestGrouping for one PDF among images', async () => {
-    const { runtime, createImage, createPdf } = await startPdfTest();
+    const { runtime, createImage, createPdf } = await startImportTest();
     const requestGrouping = jest.fn();
 
     const files = [createPdf('A'), createImage('B')];
@@ -35,7 +27,7 @@ describe('importDocuments', () => {
   });
 
   it('appends several PDFs to the Draft with draftId without separating them', async () => {
-    const { runtime, createDraft, createPdf, readAllPageTexts } = await startPdfTest();
+    const { runtime, createDraft, createPdf, readAllPageTexts } = await startImportTest();
     const draftId = await createDraft('A');
 
     const files = [createPdf('B'), createPdf('C')];

@@ -167,11 +167,9 @@ describe('importPages', () => {
 
 describe('importPages with a locked PDF', () => {
   async function importLockedPdf(...answers: (string | null)[]) {
-    const { services, runtime, createImage, readPageTexts } = await startImportTest();
-    const pages = [createImage('A')];
-    const pdf = createPdfFixture(services, { pages, password: 'secret', name: 'A.pdf' });
+    const { runtime, createImage, createPdf, readPageTexts } = await startImportTest();
     const requestPassword = jest.fn(async () => answers.shift() ?? null);
-    const files = [pdf, createImage('B')];
+    const files = [createPdf('A', 'secret'), createImage('B')];
     const { draftIds, failures } = await importPages(runtime, { files, mode, requestPassword });
     return { requestPassword, failures, pageTexts: await readPageTexts(draftIds[0]) };
   }
