@@ -13,7 +13,10 @@ jest.doMock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }));
-require('react-native-reanimated').setUpTests();
+const reanimated = require('react-native-reanimated');
+reanimated.setUpTests();
+// react-native-sortables causes warnings about native views, which do not exist under Jest.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
 
 // The preset's Modal never reports its dismissal, which iOS does and which sheets wait for.
 jest.mock('react-native/Libraries/Modal/Modal', () => {

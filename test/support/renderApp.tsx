@@ -1,24 +1,28 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
-import type { ReactNode } from 'react';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { stopRuntime } from './startTestRuntime';
 
-/** Launches the real routes on `services`, with whatever an earlier launch has stored there. */
-export async function renderApp(services: FakeServices, initialUrl = '/') {
+/**
+ * Launches the real routes on `services`, with whatever an earlier launch has stored there, and
+ * navigates to `path`. `launchLink` is the link with which the system starts the app.
+ */
+export async function renderApp(services: FakeServices, path = '/', launchLink = '/') {
   stopRuntime(services);
   // The root keeps one Runtime for each Services object, so a copy is a new process.
   const launchServices = { ...services };
-  const result = await renderRouter('./app', {
-    initialUrl,
-    wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesContext value={launchServices}>{children}</ServicesContext>
-    ),
-  });
-  // renderRouter turns on fake timers, under which a wait would expire before Skia has finished.
-  await jest.runOnlyPendingTimersAsync();
-  jest.useRealTimers();
+  // renderRouter would turn on fake timers, under which a wait expires before Skia has finished.
+  const result = await render(
+    <ServicesContext value={launchServices}>
+      <ExpoRoot context={getMockContext('./app')} location={launchLink} />
+    </ServicesContext>,
+  );
+  if (path !== '/') {
+    await screen.findAllByRole('button');
+    await act(() => router.navigate(path));
+  }
   return result;
 }
 
