@@ -43,6 +43,7 @@ export function PageImage({
           cachePolicy="memory"
           contentFit="contain"
           allowDownscaling={!isZoomable}
+          enforceEarlyResizing={!isZoomable}
           draggable={false}
           accessible={accessibilityLabel !== ''}
           accessibilityLabel={accessibilityLabel}

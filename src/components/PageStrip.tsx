@@ -5,7 +5,7 @@ import type { Page } from '../core/model/page';
 import { radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
-import { PageThumbnail } from './PageThumbnail';
+import { PagePreview } from './pages/PagePreview';
 import { Touchable } from './Touchable';
 
 const LAYOUTS = {
@@ -55,7 +55,7 @@ export function PageStrip({
           style={[styles.cell, cell]}
         >
           <View style={[styles.ring, index === selectedIndex && { borderColor: colors.accent }]}>
-            <PageThumbnail page={page} bounds={thumbnail} />
+            <PagePreview kind="thumbnail" page={page} bounds={thumbnail} />
           </View>
           <AppText variant="captionStrong" color={index === selectedIndex ? 'accent' : 'text'}>
             {index + 1}

@@ -9,6 +9,8 @@ export function openCapture(
 }
 
 export function returnToHome(): void {
+  // After a scan request during onboarding, Home is not yet in the stack.
+  if (router.canDismiss()) router.dismissAll();
   router.dismissTo('/');
 }
 

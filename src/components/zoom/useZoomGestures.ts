@@ -11,6 +11,7 @@ import { usePageQueuePause } from '../../hooks/usePageQueuePause';
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+const MIN_SWIPE_DISTANCE = 60;
 
 /** Worklets for a one-finger stroke. Points are normalized to the content and clamped to 0..1. */
 export interface StrokeHandlers {
@@ -27,6 +28,13 @@ export interface ZoomTransform {
   offsetY: SharedValue<number>;
 }
 
+export interface ZoomHandlers {
+  /** With these, one finger draws and two fingers pan. */
+  strokeHandlers?: StrokeHandlers;
+  /** Called for a horizontal swipe over unzoomed content. `step` is 1 towards the next page. */
+  onSwipe?(step: 1 | -1): void;
+}
+
 interface ZoomGestures {
   gesture: ReturnType<typeof useSimultaneousGestures>;
   transform: ZoomTransform;
@@ -35,7 +43,7 @@ interface ZoomGestures {
 export function useZoomGestures(
   viewSize: Size,
   contentSize: Size,
-  strokeHandlers?: StrokeHandlers,
+  { strokeHandlers, onSwipe }: ZoomHandlers,
 ): ZoomGestures {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -107,6 +115,10 @@ export function useZoomGestures(
       );
       offsetX.set(offset.x);
       offsetY.set(offset.y);
+    },
+    onDeactivate: ({ translationX, translationY }) => {
+      const isSwipe = Math.abs(translationX) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(translationY));
+      if (onSwipe && isSwipe && scale.get() === 1) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
     },
   });
 

@@ -47,7 +47,11 @@ export function FilingPageViewer({
             onLeadingPress={() => onChangePageIndex(null)}
           />
           <View style={styles.canvas}>
-            <ZoomableView key={pageIndex} naturalSize={page.size}>
+            <ZoomableView
+              key={pageIndex}
+              naturalSize={page.size}
+              onSwipe={(step) => pages[pageIndex + step] && onChangePageIndex(pageIndex + step)}
+            >
               {(size) => <FilingPageImage page={page} size={size} />}
             </ZoomableView>
           </View>

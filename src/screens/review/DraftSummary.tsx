@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PageThumbnail } from '../../components/PageThumbnail';
+import { PagePreview } from '../../components/pages/PagePreview';
 import { Touchable } from '../../components/Touchable';
 import type { Draft } from '../../core/model/draft';
 import type { Page } from '../../core/model/page';
@@ -51,7 +51,9 @@ export function DraftSummary({
       {hasThumbnails &&
         pages
           .slice(0, MAX_THUMBNAIL_COUNT)
-          .map((page) => <PageThumbnail key={page.id} page={page} bounds={THUMBNAIL_BOUNDS} />)}
+          .map((page) => (
+            <PagePreview key={page.id} kind="thumbnail" page={page} bounds={THUMBNAIL_BOUNDS} />
+          ))}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">
           {kind === 'scan'
