@@ -4,10 +4,9 @@ import { parseArgs } from 'node:util';
 import { parsePropertyInput } from '../../src/core/extraction/parsePropertyInput';
 import { AppError } from '../../src/core/model/appError';
 import type { Recognition } from '../../src/core/model/recognition';
-import { createRedaction } from '../../src/core/redaction/redactionGeometry';
 import { addDestination } from '../../src/workflows/destinations/connectDestination';
 import { changeDraftState, updateDraftEdits } from '../../src/workflows/drafts/draftLifecycle';
-import { updatePage } from '../../src/workflows/drafts/updatePage';
+import { addRedactions } from '../../src/workflows/redaction/addRedactions';
 import type { Runtime } from '../../src/workflows/runtime';
 import { loadFilingContext } from '../../src/workflows/saving/loadFilingContext';
 import { planFiling } from '../../src/workflows/saving/planFiling';
@@ -69,9 +68,7 @@ async function applyRedaction(
   if (pageNumber < 1 || pageNumber > pages.length) {
     throw new Error(`--redact PAGE_NUMBER ${pageNumber} is not between 1 and ${pages.length}`);
   }
-  await updatePage(runtime, draftId, pages[pageNumber - 1].id, (page) => ({
-    redactions: [...page.redactions, createRedaction(page, rect)],
-  }));
+  await addRedactions(runtime, draftId, [{ pageId: pages[pageNumber - 1].id, rect }]);
 }
 
 /** A key that the template lacks is added, as "Add property" does in Review. */

@@ -1,10 +1,12 @@
 import { intersectRects, type Rect } from '../model/geometry';
 import type { QrCode, Recognition, RedactedPageText } from '../model/recognition';
-import { redactWord } from './redactWord';
+import { redactWord, type WordPart } from './words/redactWord';
 
 export interface PageRedactionInput {
   recognition: Recognition;
   redactionRects: Rect[];
+  /** What the redactions hid when they were confirmed. `recognition` can lack it after an edit. */
+  recordedHiddenTexts?: string[];
 }
 
 export interface RedactedPage {
@@ -12,32 +14,41 @@ export interface RedactedPage {
   /** The regions to paint black: the redactions, and every QR code that one of them touches. */
   paintedRects: Rect[];
   visibleQrCodes: QrCode[];
-  /** The removed characters of each affected word. They must never be stored or shown. */
+  hiddenQrCodes: QrCode[];
+  /** Each run of removed words and characters within a line, with a space between words. */
   hiddenTexts: string[];
+}
+
+function listHiddenRuns(lineParts: WordPart[]): string[] {
+  const runs: string[][] = [];
+  lineParts.forEach(({ box, isHidden }, index) => {
+    if (!isHidden) return;
+    if (!lineParts[index - 1]?.isHidden) runs.push([]);
+    runs[runs.length - 1].push(box.text);
+  });
+  return runs.map((texts) => texts.join(' '));
 }
 
 export function redactPage({ recognition, redactionRects }: PageRedactionInput): RedactedPage {
   const { width, height, qrCodes } = recognition;
   // Error correction would recover a partly covered code.
-  const touchedQrCodes = qrCodes.filter(({ bounds }) =>
+  const hiddenQrCodes = qrCodes.filter(({ bounds }) =>
     redactionRects.some((rect) => intersectRects(bounds, rect)),
   );
-  const paintedRects = [...redactionRects, ...touchedQrCodes.map(({ bounds }) => bounds)];
+  const paintedRects = [...redactionRects, ...hiddenQrCodes.map(({ bounds }) => bounds)];
 
-  const redactedLines = recognition.lines.map(({ words }) =>
-    words.map((word) => redactWord(word, paintedRects)),
+  const partsByLine = recognition.lines.map((line) =>
+    line.words.flatMap((word) => redactWord(word, line, recognition, paintedRects)),
   );
-  const lines = redactedLines
-    .map((words) => ({ words: words.flatMap(({ visibleFragments }) => visibleFragments) }))
+  const lines = partsByLine
+    .map((parts) => ({ words: parts.filter(({ isHidden }) => !isHidden).map(({ box }) => box) }))
     .filter(({ words }) => words.length > 0);
 
   return {
     text: { width, height, lines } as RedactedPageText,
     paintedRects,
-    visibleQrCodes: qrCodes.filter((qrCode) => !touchedQrCodes.includes(qrCode)),
-    hiddenTexts: redactedLines
-      .flat()
-      .map(({ hiddenText }) => hiddenText)
-      .filter(Boolean),
+    visibleQrCodes: qrCodes.filter((qrCode) => !hiddenQrCodes.includes(qrCode)),
+    hiddenQrCodes,
+    hiddenTexts: partsByLine.flatMap(listHiddenRuns),
   };
 }

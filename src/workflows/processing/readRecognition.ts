@@ -1,6 +1,7 @@
 import type { Page } from '../../core/model/page';
 import { isRecognitionCurrent } from '../../core/model/pageStatus';
 import type { Recognition, RedactedDocument } from '../../core/model/recognition';
+import { listHiddenTexts } from '../../core/redaction/listRedactions';
 import { redactDocument } from '../../core/redaction/redactDocument';
 import { computeRedactionRects } from '../../core/redaction/redactionGeometry';
 import type { PageRedactionInput } from '../../core/redaction/redactPage';
@@ -23,6 +24,7 @@ export async function readRedactionInput(
   return {
     recognition: await readRecognition(fileStorage, page),
     redactionRects: computeRedactionRects(page),
+    recordedHiddenTexts: listHiddenTexts([page]),
   };
 }
 

@@ -1,8 +1,14 @@
 import { formatISO } from 'date-fns/formatISO';
 import { findSenderHistory } from '../../core/extraction/history/findSenderHistory';
 import type { ModelSuggestion } from '../../core/extraction/languageModel/parseModelSuggestion';
-import { buildFilingPlan, type FilingPlan } from '../../core/filing/buildFilingPlan';
+import {
+  buildFilingPlan,
+  type FilingPlan,
+  type FilingPlanInputs,
+} from '../../core/filing/buildFilingPlan';
 import type { Draft } from '../../core/model/draft';
+import { listHiddenTexts } from '../../core/redaction/listRedactions';
+import { redactPlanInputs } from '../../core/redaction/redactPlanInputs';
 import type { Runtime } from '../runtime';
 import type { FilingContext } from './loadFilingContext';
 
@@ -20,7 +26,7 @@ export function planFiling(
     vaultSettings,
     filings,
   } = context;
-  return buildFilingPlan({
+  const inputs: FilingPlanInputs = {
     fields,
     history,
     modelSuggestion,
@@ -33,5 +39,6 @@ export function planFiling(
     fallbackTitle: i18n.t(`common.untitled.${draft.kind}`),
     now: new Date(),
     findHistoryForDate: (documentDate) => findSenderHistory(fields, filings, documentDate),
-  });
+  };
+  return buildFilingPlan(redactPlanInputs(inputs, listHiddenTexts(draft.pages)));
 }
