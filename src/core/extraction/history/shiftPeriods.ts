@@ -3,7 +3,7 @@ import { parseLocale } from '../parsing/locale';
 import { MONTH_NAMES } from '../vocabulary/monthNames';
 
 /** The dates of a sender's previous document and of the new one, as `YYYY-MM-DD`. */
-export interface DateChange {
+interface DateChange {
   previousDate: string;
   date: string;
 }

@@ -6,7 +6,7 @@ import { repairDigits } from './repairDigits';
 /** How to read a date such as 7/10/14, which is valid in both orders. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export interface DateMatch extends TextRange {
+interface DateMatch extends TextRange {
   /** `YYYY-MM-DD`. */
   value: string;
 }

@@ -26,7 +26,7 @@ const AMOUNT_KINDS = [
 ] as const;
 export type AmountKind = (typeof AMOUNT_KINDS)[number];
 
-export interface AmountLabel {
+interface AmountLabel {
   kind: AmountKind;
   /** The words of the label that are not in the vocabulary. */
   unknownWordCount: number;
