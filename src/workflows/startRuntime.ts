@@ -1,4 +1,5 @@
 import { refreshAllDestinations } from './destinations/refreshDestination';
+import { recoverDiagramDrafts } from './diagram/recoverDiagramDrafts';
 import { finishInterruptedSplits } from './drafts/splitDraft';
 import type { Runtime } from './runtime';
 import { recoverDrafts } from './saving/recoverDrafts';
@@ -8,12 +9,14 @@ import { TEMPORARY_DIRECTORY } from './storage/storagePaths';
 async function finishStartup(runtime: Runtime, storageKeys: readonly string[]): Promise<void> {
   const { fileStorage } = runtime.services;
   const storedDrafts = runtime.stores.drafts.listRecords();
+  const storedDiagramDrafts = runtime.stores.diagramDrafts.listRecords();
   await Promise.all([
     runtime.stores.filings.loadRecords(storageKeys),
     fileStorage.removeEntry(TEMPORARY_DIRECTORY),
     fileStorage.clearCacheCopies(),
   ]);
   await recoverDrafts(runtime, storedDrafts);
+  await recoverDiagramDrafts(runtime, storedDiagramDrafts);
   await removeUnusedFiles(runtime);
   await refreshAllDestinations(runtime);
 }

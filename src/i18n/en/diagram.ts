@@ -1,1 +1,113 @@
-export const diagram = {};
+export const diagram = {
+  title: 'Diagram',
+  start: {
+    available: {
+      title: 'Turn a flowchart into a diagram',
+      message:
+        'Photograph a whiteboard or a sketch. It is converted on this device into text that you can edit and keep in a note.',
+    },
+    unsupportedDevice: {
+      title: 'Diagram conversion needs a supported device',
+      message:
+        'You can still write a diagram by hand. Start from a photo to get its labels, then add the arrows.',
+    },
+    disabledInApp: {
+      title: 'The language model is switched off',
+      message: 'Switch it on to convert a photo on this device, or write the diagram by hand.',
+    },
+    disabledInSystem: {
+      title: 'Apple Intelligence is switched off',
+      message: 'Turn it on in the Settings app to convert a photo, or write the diagram by hand.',
+    },
+    notReady: {
+      title: 'The language model isn’t ready yet',
+      message:
+        'Your device hasn’t finished downloading it. Try again later, or write the diagram by hand.',
+    },
+    takePhoto: 'Take a photo',
+    pickPhoto: 'Choose a photo',
+    fromPhoto: 'Start from a photo',
+    fromScratch: 'Start from scratch',
+    switchOn: 'Switch it on',
+  },
+  progress: {
+    reading: 'Reading the labels…',
+    connecting: 'Working out the arrows…',
+    privacy: 'This happens on your device.',
+  },
+  view: {
+    label: 'View',
+    preview: 'Preview',
+    photo: 'Photo',
+    showPreview: 'Show the preview',
+    showPhoto: 'Show the photo',
+    enlarge: 'Enlarge',
+    shrink: 'Show the diagram text',
+    previewLabel: 'Preview of the diagram: {{description}}',
+    edgeDescription: '{{source}} leads to {{target}}',
+    photoLabel: 'Photo of the flowchart',
+    empty: 'The diagram appears here as you write.',
+    invalid: 'The diagram appears here once the text is corrected.',
+    failed: 'This diagram is too complex to preview.',
+  },
+  photoSheet: {
+    add: 'Add a photo',
+    replace: 'Use another photo',
+    hint: 'This replaces the diagram text.',
+    convertAgain: 'Read this photo again',
+  },
+  editor: {
+    label: 'Diagram text',
+    nodeCount_one: '{{count}} box',
+    nodeCount_other: '{{count}} boxes',
+    edgeCount_one: '{{count}} arrow',
+    edgeCount_other: '{{count}} arrows',
+    example: 'Connect boxes like this: A --> B[Next step]',
+    dismiss: 'Dismiss',
+    problemAtLine: 'Line {{lineNumber}}: {{message}}',
+  },
+  keys: {
+    arrow: 'Arrow',
+    labelledArrow: 'Arrow with a label',
+    box: 'Box',
+    decision: 'Decision',
+    roundedBox: 'Rounded box',
+    quotes: 'Quotes',
+  },
+  outcomes: {
+    converted: 'Check the arrows against the photo. They are a guess from the labels.',
+    labelsOnly: 'These are the photo’s labels. Add one arrow on each new line: A --> B',
+    noAnswer:
+      'No answer came. Diagram conversion needs a supported device. Add the arrows by hand: A --> B',
+    noText: 'No labels were found. Take a sharper photo, or write the diagram by hand.',
+    tooMuchText: 'The photo has too much text. Take one that shows only the flowchart.',
+    recognitionFailed: 'The labels couldn’t be read. Try again, or write the diagram by hand.',
+  },
+  problems: {
+    tooLarge:
+      'A diagram can have up to {{maxNodeCount}} boxes, {{maxEdgeCount}} arrows and {{maxSourceLength, number}} characters.',
+    missingHeader: 'start with “flowchart TD” (downwards) or “flowchart LR” (sideways)',
+    unclosedLabel: 'the label needs a closing {{token}}',
+    unclosedSubgraph: 'the group needs a closing line “end”',
+    shortArrow: 'write an arrow as -->',
+    reservedWord: '“end” can’t name a box. Write Z[end]',
+    missingNode: 'the arrow needs a box to point to',
+    emptyLabel: 'the label needs some text',
+    unquotedLabel: '{{token}} doesn’t fit here. Check the brackets, or put the label in quotes',
+    unexpectedText: '“{{token}}” doesn’t fit here. Write boxes and arrows as A[Label] --> B',
+    incompleteLine: 'something is missing at the end',
+  },
+  target: {
+    label: 'Insert into',
+    sheetTitle: 'Save options',
+    title: 'Title',
+    newNote: 'New note',
+    existingNote: 'Existing note',
+    existingNoteHint: 'Adds the diagram at its end',
+    chooseNote: 'Choose a note',
+    includePhoto: 'Include the photo',
+    includePhotoHint: 'Shown below the diagram',
+  },
+  saving: 'Saving…',
+  noteMissing: 'The note was moved or deleted. Choose another one.',
+};
