@@ -82,16 +82,20 @@ export function countPixels(runs: Run[]): number {
   return runs.reduce((count, { start, end }) => count + end - start, 0);
 }
 
-/** At most `maxCount` evenly spaced pixel indices of `runs`. */
+/** Up to about `maxCount` evenly spaced pixel indices of `runs`. */
 export function samplePixelIndices(runs: Run[], maxCount: number): number[] {
-  const stride = Math.ceil(countPixels(runs) / maxCount);
+  const stride = Math.max(1, countPixels(runs) / maxCount);
   const indices: number[] = [];
   let offset = 0;
   for (const { start, end } of runs) {
-    for (; start + offset < end; offset += stride) indices.push(start + offset);
+    for (; start + offset < end; offset += stride) indices.push(Math.floor(start + offset));
     offset -= end - start;
   }
   return indices;
+}
+
+export function sampleImageIndices({ width, height }: Size, maxCount: number): number[] {
+  return samplePixelIndices([{ start: 0, end: width * height }], maxCount);
 }
 
 /** A binary opening: the parts of `runs` that a square with sides of `2 * radius + 1` fits into. */

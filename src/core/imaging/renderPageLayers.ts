@@ -21,7 +21,7 @@ import { SkiaScope } from './skia/SkiaScope';
 
 const PHOTO_JPEG_QUALITY = 85;
 /** Photo mode analyzes the page only to tell whether it is blank. */
-const PHOTO_ANALYSIS_PIXEL_COUNT = computePagePixelCount(75);
+const PHOTO_ANALYSIS_PIXEL_COUNT = computePagePixelCount(50);
 
 export interface PageRenderInput {
   source: SkImage;
@@ -40,11 +40,11 @@ export interface RenderedPage {
 
 async function renderPhoto(
   scope: SkiaScope,
-  { source, geometry }: PageRenderInput,
+  { source, geometry, redactionRects }: PageRenderInput,
   yieldIfDue: YieldIfDue,
 ): Promise<RenderedPage> {
   const size = computePageSize(getImageSize(source), geometry);
-  const page = renderPageImage(scope, source, geometry, size);
+  const page = renderPageImage(scope, source, geometry, size, { redactionRects });
   const reducedPage = resizeImage(scope, page, fitPixelCount(size, PHOTO_ANALYSIS_PIXEL_COUNT));
   const isBlank = isBlankPage(await analyzePage(scope, reducedPage, yieldIfDue));
   return {
@@ -58,12 +58,12 @@ async function renderScan(
   input: PageRenderInput,
   yieldIfDue: YieldIfDue,
 ): Promise<RenderedPage> {
-  const { source, geometry, mode } = input;
+  const { source, geometry, mode, redactionRects } = input;
   const pageSize = computePageSize(getImageSize(source), geometry);
   const maskSize = computeMaskSize(pageSize);
   const size = maskSize.width < pageSize.width ? maskSize : pageSize;
   const overlays = await createEdgeOverlays(scope, source, geometry.corners, yieldIfDue);
-  const page = renderPageImage(scope, source, geometry, size, overlays);
+  const page = renderPageImage(scope, source, geometry, size, { overlays, redactionRects });
   const analysis = await analyzePage(scope, page, yieldIfDue);
   const isBlank = isBlankPage(analysis);
   await yieldIfDue();

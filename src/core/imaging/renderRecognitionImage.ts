@@ -6,17 +6,17 @@ import type { YieldIfDue } from '../model/timeSlice';
 import { createFlatteningShader } from './illumination/createFlatteningShader';
 import { estimateIllumination } from './illumination/estimateIllumination';
 import { createEdgeOverlays } from './page/createEdgeOverlays';
-import { buildPagePyramid, computeGridExtent } from './page/pagePyramid';
+import { buildPagePyramid } from './page/pagePyramid';
 import { renderPageImage } from './page/renderPageImage';
 import { computePageSize } from './pageTransform';
 import { computePagePixelCount, fitPixelCount, getImageSize } from './skia/imageSize';
 import { encodeJpeg } from './skia/pixels';
-import { renderShader } from './skia/renderImage';
+import { createPaint, renderImage } from './skia/renderImage';
 import { sampleNearest } from './skia/shaders';
 import { SkiaScope } from './skia/SkiaScope';
 
-/** Just above 300 dpi, so that a scan or a PDF page is not resampled. */
-const MAX_PIXEL_COUNT = computePagePixelCount(305);
+/** A 300 dpi scan or PDF page is not resampled. A photo of a whole page resolves less than that. */
+const MAX_DOTS_PER_INCH = { uncropped: 305, cropped: 245 };
 const JPEG_QUALITY = 90;
 
 /** The straightened, evenly lit and unredacted page from which text and QR codes are read. */
@@ -28,21 +28,27 @@ export async function renderRecognitionImage(
 ): Promise<JpegImage> {
   const scope = new SkiaScope(skia);
   try {
-    const size = fitPixelCount(computePageSize(getImageSize(source), geometry), MAX_PIXEL_COUNT);
+    const pixelCount = computePagePixelCount(
+      MAX_DOTS_PER_INCH[geometry.corners ? 'cropped' : 'uncropped'],
+    );
+    const size = fitPixelCount(computePageSize(getImageSize(source), geometry), pixelCount);
     const overlays = await createEdgeOverlays(scope, source, geometry.corners, yieldIfDue);
     const page = renderPageImage(scope, source, geometry, size, overlays);
     const pyramid = buildPagePyramid(scope, page);
     const illumination = await estimateIllumination(scope, pyramid, yieldIfDue);
     if (illumination.isClean) return encodeJpeg(page, JPEG_QUALITY);
 
-    const gridExtent = computeGridExtent(pyramid, size);
+    const { maskSize } = pyramid;
     const shader = createFlatteningShader(
       scope,
-      sampleNearest(scope, page),
-      illumination,
-      gridExtent,
+      { pyramid, illumination },
+      sampleNearest(scope, page, maskSize),
     );
-    return encodeJpeg(renderShader(scope, size, shader), JPEG_QUALITY);
+    const flattenedPage = renderImage(scope, size, (canvas) => {
+      canvas.scale(size.width / maskSize.width, size.height / maskSize.height);
+      canvas.drawPaint(createPaint(scope, shader));
+    });
+    return encodeJpeg(flattenedPage, JPEG_QUALITY);
   } finally {
     scope.dispose();
   }

@@ -8,6 +8,7 @@ import {
 } from '../color';
 import { createSquareToQuad, mapPoint } from '../geometry/homography';
 import { createLineThrough, interpolatePoints, movePoint } from '../geometry/line';
+import { computeDistance } from '../geometry/polygon';
 import { getPixelIndex, type GrayPixels, type RgbaPixels } from '../skia/pixels';
 
 const INTERIOR_GRID_SIDE = 6;
@@ -24,6 +25,8 @@ const MIN_TEXT_PIXELS_PER_RAY = 3;
 /** The relative difference in each channel up to which two samples show the same paper. */
 const SAME_COLOR_TOLERANCE = 0.06;
 const MIN_CROSSING_SHARE = 0.65;
+/** The difference in some channel, 0..255, between a printed band and the table. */
+const MIN_BAND_STEP = 20;
 
 /** A reduced photo, split into its strokes and the surfaces behind them. */
 export interface PhotoLayers {
@@ -104,6 +107,38 @@ export function crossesPaper({ surfaces }: PhotoLayers, corners: Quad): boolean 
   return sampleSides(corners).some(
     (samples) => samples.filter(isCrossing).length >= MIN_CROSSING_SHARE * samples.length,
   );
+}
+
+/**
+ * Whether `larger` is `corners` with one side moved outward over a printed band, such as a
+ * letterhead that runs off the sheet. Such a band differs from the table at both of its ends.
+ */
+export function addsPrintedBand({ surfaces }: PhotoLayers, corners: Quad, larger: Quad): boolean {
+  const findNearest = (point: Point): Point =>
+    corners.reduce((nearest, corner) =>
+      computeDistance(corner, point) < computeDistance(nearest, point) ? corner : nearest,
+    );
+  const movedCorners = larger.filter(
+    (corner) => computeDistance(corner, findNearest(corner)) > 0.01,
+  );
+  if (
+    movedCorners.length !== 2 ||
+    movedCorners.some((corner) => computeDistance(corner, findNearest(corner)) < SAMPLE_DISTANCE)
+  )
+    return false;
+
+  const bandEnds = movedCorners.map((corner) =>
+    interpolatePoints(corner, findNearest(corner), 0.5),
+  );
+  const sampleShare = SAMPLE_DISTANCE / computeDistance(bandEnds[0], bandEnds[1]);
+  return bandEnds.every((end, index) => {
+    const inside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], sampleShare));
+    const outside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], -sampleShare));
+    return (
+      outside &&
+      inside?.some((value, channel) => Math.abs(value - outside[channel]) >= MIN_BAND_STEP)
+    );
+  });
 }
 
 /** How many rays from the outline outward reach text without leaving paper. */

@@ -37,11 +37,14 @@ const THINNING_SKSL = `
       center.r >= gradient.eval(position + normal).r &&
       center.r > gradient.eval(position - normal).r;
     float weight = isEdge ? sqrt(saturate(center.r / FULL_WEIGHT_STEP)) : 0;
-    return half4(weight, center.g, 0, 1);
+    return half4(weight, center.g, isEdge ? sqrt(center.r) : 0, 1);
   }`;
 
-/** The weight is 0..255, and 0 off the edges. The angle of the edge's normal is 0..180 degrees. */
-export const EDGE_CHANNELS = { weight: 0, degrees: 1 };
+/**
+ * `weight` and `strength` are 0..255, and 0 off the edges; `strength` does not saturate early.
+ * `degrees` is the angle of the edge's normal, 0..180.
+ */
+export const EDGE_CHANNELS = { weight: 0, degrees: 1, strength: 2 };
 
 /** The edges of `image`, one pixel wide, in the channels of EDGE_CHANNELS. */
 export function detectEdges(scope: SkiaScope, image: SkImage): RgbaPixels {

@@ -1,26 +1,36 @@
 import type { Point, Quad } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { computeLuma, getPixelColor } from '../color';
-import { computeSideLengths, containsPoint } from '../geometry/polygon';
-import { listRuns, samplePixelIndices } from '../regions';
-import { countTextRays, crossesPaper, measurePaperMargin, type PhotoLayers } from './assessOutline';
+import { computeQuantile } from '../computeQuantile';
+import { computePolygonArea, computeSideLengths, containsPoint } from '../geometry/polygon';
+import { listRuns, sampleImageIndices, samplePixelIndices } from '../regions';
+import {
+  addsPrintedBand,
+  countTextRays,
+  crossesPaper,
+  measurePaperMargin,
+  type PhotoLayers,
+} from './assessOutline';
 import type { QuadCandidate } from './listQuadCandidates';
 
 const ASSESSED_CANDIDATE_COUNT = 40;
 const TEXT_SAMPLE_COUNT = 150;
-/** 0..255. Strokes on a darker surface are the texture of a table or a floor. */
-const MIN_TEXT_SURFACE_LUMA = 80;
+/** As a share of the lightest surfaces' luma. Strokes on a darker one are a table's texture. */
+const MIN_TEXT_SURFACE_RATIO = 0.6;
 /** Added to both counts of a text share, so that a few stray points cannot decide. */
 const TEXT_COUNT_PRIOR = 15;
 /** The rank of an outline without any paper margin, as a share of its score. */
 const BASE_RANK = 0.4;
 
-const MIN_PAPER_MARGIN = 0.3;
-/** An outline's score over its perimeter: the least for a crop, and that of a distinct outline. */
-const MIN_CONFIDENCE = 0.3;
+const MIN_PAPER_MARGIN = 0.35;
+/** The confidence, an outline's score over its perimeter, plus its paper margin. Each is 0..1. */
+const MIN_EVIDENCE = 1.15;
 const HIGH_CONFIDENCE = 0.7;
 /** Next to a distinct outline, a little text belongs to another sheet. */
 const MAX_TEXT_RAY_COUNTS = { lowConfidence: 2, highConfidence: 7 };
+
+/** A dark band has fainter edges on a dark table than the paper has. */
+const MIN_BAND_SCORE_RATIO = 0.85;
 
 interface Outline extends QuadCandidate {
   paperMargin: number;
@@ -28,8 +38,13 @@ interface Outline extends QuadCandidate {
 }
 
 function sampleTextPoints({ surfaces, strokeMask }: PhotoLayers): Point[] {
+  const getLuma = (index: number): number => computeLuma(getPixelColor(surfaces, index));
+  const lightLuma = computeQuantile(
+    sampleImageIndices(surfaces, TEXT_SAMPLE_COUNT).map(getLuma),
+    0.9,
+  );
   return samplePixelIndices(listRuns(strokeMask), TEXT_SAMPLE_COUNT)
-    .filter((index) => computeLuma(getPixelColor(surfaces, index)) >= MIN_TEXT_SURFACE_LUMA)
+    .filter((index) => getLuma(index) >= MIN_TEXT_SURFACE_RATIO * lightLuma)
     .map((index) => ({ x: index % surfaces.width, y: Math.floor(index / surfaces.width) }));
 }
 
@@ -40,11 +55,26 @@ function isSafeCrop({ corners, score, paperMargin }: Outline, layers: PhotoLayer
       ? MAX_TEXT_RAY_COUNTS.highConfidence
       : MAX_TEXT_RAY_COUNTS.lowConfidence;
   return (
-    confidence >= MIN_CONFIDENCE &&
+    confidence + paperMargin >= MIN_EVIDENCE &&
     paperMargin >= MIN_PAPER_MARGIN &&
     !crossesPaper(layers, corners) &&
     countTextRays(layers, corners) <= maxTextRayCount
   );
+}
+
+function includePrintedBands(
+  outline: QuadCandidate,
+  candidates: QuadCandidate[],
+  layers: PhotoLayers,
+): Quad {
+  const area = computePolygonArea(outline.corners);
+  const larger = candidates.find(
+    ({ corners, score }) =>
+      score >= MIN_BAND_SCORE_RATIO * outline.score &&
+      computePolygonArea(corners) > area &&
+      addsPrintedBand(layers, outline.corners, corners),
+  );
+  return larger ? includePrintedBands(larger, candidates, layers) : outline.corners;
 }
 
 /**
@@ -66,5 +96,5 @@ export async function selectOutline(
     if (!best || rank > best.rank) best = { corners, score, paperMargin, rank };
     await yieldIfDue();
   }
-  return best && isSafeCrop(best, layers) ? best.corners : null;
+  return best && isSafeCrop(best, layers) ? includePrintedBands(best, candidates, layers) : null;
 }

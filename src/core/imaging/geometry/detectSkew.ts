@@ -7,7 +7,8 @@ import { createDirection } from './line';
 const MAX_SKEW_DEGREES = 20;
 /** A smaller skew is invisible, and not worth the blur of resampling. */
 const MIN_SKEW_DEGREES = 0.3;
-const POINT_COUNT_RANGE = { min: 150, max: 7000 };
+/** A signature or an arrow has fewer points than a few lines of text. */
+const POINT_COUNT_RANGE = { min: 600, max: 6000 };
 /** The border is left out, since it can show the straight edges of the table or the scanner. */
 const BORDER_SHARE = 0.04;
 /** `rowHeight` is the profile's resolution in pixels. */
@@ -16,7 +17,7 @@ const FINE_SEARCH = { rangeDegrees: 0.8, stepDegrees: 0.1, rowHeight: 1 };
 /** In pixels: a profile is compared with its moving average over about one text line. */
 const AVERAGING_LENGTH = 10;
 /** How many times sharper than at the median angle the profile of real text lines is. */
-const MIN_PEAK_RATIO = 1.7;
+const MIN_PEAK_RATIO = 2.5;
 /** How many times sharper than before deskewing must make the profile. */
 const MIN_GAIN = 1.1;
 

@@ -14,6 +14,7 @@ import {
   findRegions,
   listRuns,
   openRuns,
+  sampleImageIndices,
   samplePixelIndices,
   type Run,
 } from '../regions';
@@ -33,6 +34,8 @@ const SHADOW_HUE_TOLERANCE = 0.08;
 const MIN_SHADOW_RATIO = 0.3;
 /** The same for a band across the page, which is a printed header unless it is a fold's panel. */
 const MIN_BAND_RATIO = 0.65;
+/** As a share of the page's longer side. Deskewing moves the border inward. */
+const MAX_BORDER_DISTANCE = 0.03;
 const MAX_BAND_THICKNESS = 0.35;
 const MIN_BAND_LENGTH = 0.9;
 
@@ -60,8 +63,9 @@ function sampleColors(background: RgbaPixels, runs: Run[], maxCount: number): Co
 }
 
 function findMainRegion(regions: Region[], background: RgbaPixels): Region | undefined {
-  const wholePage = [{ start: 0, end: background.width * background.height }];
-  const lumas = sampleColors(background, wholePage, PAGE_SAMPLE_COUNT).map(computeLuma);
+  const lumas = sampleImageIndices(background, PAGE_SAMPLE_COUNT).map((index) =>
+    computeLuma(getPixelColor(background, index)),
+  );
   const brightestLuma = computeQuantile(lumas, 0.99);
   const computeScore = ({ cellCount, color }: Region): number =>
     cellCount * computeLuma(color) ** 3;
@@ -89,7 +93,7 @@ function isShadedPaper(region: Region, paperColor: Color, { width, height }: Rgb
       width - bounds.x - bounds.width,
       height - bounds.y - bounds.height,
     ) <=
-    0.02 * Math.max(width, height);
+    MAX_BORDER_DISTANCE * Math.max(width, height);
   const extents = [bounds.width / width, bounds.height / height];
   const isBand =
     Math.min(...extents) < MAX_BAND_THICKNESS && Math.max(...extents) > MIN_BAND_LENGTH;

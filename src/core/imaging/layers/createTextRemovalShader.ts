@@ -1,6 +1,5 @@
 import type { SkImage, SkShader } from '@shopify/react-native-skia';
 import { LUMA_SKSL } from '../color';
-import { computeGridExtent } from '../page/pagePyramid';
 import { createRuntimeShader, sampleLinear, sampleNearest } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
 import type { PageAnalysis } from './analyzePage';
@@ -44,9 +43,9 @@ export function createTextRemovalShader(
   { pyramid, background }: PageAnalysis,
   thresholds: SkImage,
 ): SkShader {
-  const gridExtent = computeGridExtent(pyramid, pyramid.maskSize);
+  const { page, maskSize, gridExtent } = pyramid;
   const children = [
-    sampleLinear(scope, pyramid.page, pyramid.maskSize),
+    sampleLinear(scope, page, maskSize),
     sampleNearest(scope, background, gridExtent),
     sampleNearest(scope, thresholds, gridExtent),
   ];

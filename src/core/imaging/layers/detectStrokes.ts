@@ -4,7 +4,7 @@ import { computeQuantile } from '../computeQuantile';
 import {
   createMask,
   findRegions,
-  samplePixelIndices,
+  sampleImageIndices,
   thresholdRedChannel,
   type Run,
 } from '../regions';
@@ -18,10 +18,11 @@ const SAMPLE_COUNT = 6000;
 const MIN_PHOTO_CONTRAST = 0.11;
 /** A light gray hairline has this contrast at half the mask's resolution. */
 const MIN_CLEAN_CONTRAST = 0.06;
-/** A pale stroke exceeds the minimum by this multiple of the noise. */
-const PALE_NOISE_FACTOR = 7;
-/** From about this noise, paper is stained or shows its back side, and only strong strokes count. */
-const DEGRADED_PAPER_NOISE = 0.03;
+/**
+ * The noise at which a stroke would need full contrast; the need grows with the noise's square.
+ * Noisy paper is also stained or shows its back side, which limits thick gray strokes most.
+ */
+const NOISE_LIMITS = { pale: 0.075, strong: 0.03 };
 /** A stroke with this share of the contrast of the page's darkest ones is always strong. */
 const STRONG_CONTRAST_SHARE = 0.72;
 
@@ -51,11 +52,13 @@ const CLASSIFICATION_SKSL = `
     float3 contrasts = 1 - strokeColors.eval(cell).rgb;
     float contrast = max(contrasts.r, max(contrasts.g, contrasts.b));
     float chroma = contrast - min(contrasts.r, min(contrasts.g, contrasts.b));
-    bool isCertain = contrast > strongContrast;
-    if (!isCertain && contrast > paleContrast) {
-      isCertain = chroma > MIN_COLOR_SATURATION * contrast || isThin(cell, contrast);
+    float minContrast = strongContrast;
+    if (contrast > CONTINUATION_SHARE * paleContrast && contrast < strongContrast) {
+      bool isColored = chroma > MIN_COLOR_SATURATION * contrast;
+      if (isColored || isThin(cell, contrast)) minContrast = min(paleContrast, strongContrast);
     }
-    bool isPossible = isCertain || contrast > CONTINUATION_SHARE * strongContrast;
+    bool isCertain = contrast > minContrast;
+    bool isPossible = contrast > CONTINUATION_SHARE * minContrast;
     return half4(isPossible ? 0 : 1, isCertain ? 1 : 0, 0, 1);
   }`;
 
@@ -79,21 +82,20 @@ export async function detectStrokes(
   { pyramid, illumination, strokeColors, levels }: PageAnalysis,
   yieldIfDue: YieldIfDue,
 ): Promise<Strokes> {
-  const { width, height } = pyramid.gridSize;
   const contrasts = Float32Array.from(
-    samplePixelIndices([{ start: 0, end: width * height }], SAMPLE_COUNT),
+    sampleImageIndices(pyramid.gridSize, SAMPLE_COUNT),
     (index) => 1 - computeLuma(getPixelColor(strokeColors.pixels, index)) / 255,
   );
   const noise = computeQuantile(contrasts, 0.4);
   const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
   const strongContrast = Math.min(
-    minContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
+    minContrast + (noise / NOISE_LIMITS.strong) ** 2,
     Math.max(minContrast + 2 * noise, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
   );
   await yieldIfDue();
 
   const inputs = [strokeColors.image, levels.image];
-  const uniforms = [minContrast + PALE_NOISE_FACTOR * noise, strongContrast];
+  const uniforms = [minContrast + (noise / NOISE_LIMITS.pale) ** 2, strongContrast];
   const classes = readPixels(
     applyShader(scope, pyramid.gridSize, CLASSIFICATION_SKSL, inputs, uniforms),
   );

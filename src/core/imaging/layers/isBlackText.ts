@@ -1,14 +1,17 @@
 import type { Rect } from '../../model/geometry';
-import { LEVEL_CHANNELS, type PageAnalysis } from './analyzePage';
-import { listCellRuns } from './cells';
 import type { Run } from '../regions';
 import type { RgbaPixels } from '../skia/pixels';
+import { LEVEL_CHANNELS, type PageAnalysis } from './analyzePage';
+import { listCellRuns } from './cells';
 
 // Levels are 0..255.
 /** Gray text on a clean page is meant to be gray. In a photo, blur makes black text this light. */
-const MAX_CLEAN_STROKE_LEVEL = 80;
-const MAX_PHOTO_STROKE_LEVEL = 165;
+const MAX_CLEAN_STROKE_LEVEL = 105;
+const MAX_PHOTO_STROKE_LEVEL = 140;
+const MIN_DARK_CELL_SHARE = 0.2;
 const MIN_BACKGROUND_LEVEL = 150;
+/** A word with a less even background is badly blurred, very bold or on the edge of a fill. */
+const MAX_BACKGROUND_RANGE = 36;
 /** A cell holds a stroke when its darkest channel is below this. */
 const MAX_STROKE_CELL_LEVEL = 200;
 /** The spread of a stroke's channels over its contrast, from which it is colored. */
@@ -28,25 +31,29 @@ function hasBlackStrokes({ rgba }: RgbaPixels, runs: Run[], maxStrokeLevel: numb
     }
   }
   return (
-    darkCellCount > 0.2 * strokeCellCount &&
+    darkCellCount > MIN_DARK_CELL_SHARE * strokeCellCount &&
     coloredCellCount <= MAX_COLORED_CELL_SHARE * strokeCellCount
   );
 }
 
 /** The gaps in light text also look like dark strokes, but they cover most of the area. */
 function hasLightBackground({ rgba }: RgbaPixels, runs: Run[]): boolean {
-  let [cellCount, backgroundSum, meanSum, darkestLevel] = [0, 0, 0, 255];
+  let [cellCount, meanSum, darkestLevel, minBackground, maxBackground] = [0, 0, 255, 255, 0];
   for (const { start, end } of runs) {
     for (let offset = 4 * start; offset < 4 * end; offset += 4) {
-      const backgroundLevel = rgba[offset + LEVEL_CHANNELS.background];
-      if (backgroundLevel < MIN_BACKGROUND_LEVEL) return false;
-      backgroundSum += backgroundLevel;
+      const background = rgba[offset + LEVEL_CHANNELS.background];
+      const darkest = rgba[offset + LEVEL_CHANNELS.darkest];
+      if (background < minBackground) minBackground = background;
+      if (background > maxBackground) maxBackground = background;
+      if (darkest < darkestLevel) darkestLevel = darkest;
       meanSum += rgba[offset + LEVEL_CHANNELS.mean];
-      darkestLevel = Math.min(darkestLevel, rgba[offset + LEVEL_CHANNELS.darkest]);
     }
     cellCount += end - start;
   }
-  return meanSum > (backgroundSum + darkestLevel * cellCount) / 2;
+  return (
+    minBackground >= Math.max(MIN_BACKGROUND_LEVEL, maxBackground - MAX_BACKGROUND_RANGE) &&
+    meanSum / cellCount > (minBackground + darkestLevel) / 2
+  );
 }
 
 /** Whether the word in `wordRect` looks the same when it is drawn in pure black. */

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Bitmap } from '../../model/pageLayers';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { LUMA_SKSL } from '../color';
-import { computeGridExtent, type PagePyramid } from '../page/pagePyramid';
+import type { PagePyramid } from '../page/pagePyramid';
 import { readPixels } from '../skia/pixels';
 import { renderShader } from '../skia/renderImage';
 import { createRuntimeShader, sampleLinear, sampleNearest } from '../skia/shaders';
@@ -41,8 +41,7 @@ export async function renderBitmap(
   thresholds: SkImage,
   yieldIfDue: YieldIfDue,
 ): Promise<Bitmap> {
-  const { page, quarterImage, maskSize, gridSize } = pyramid;
-  const gridExtent = computeGridExtent(pyramid, maskSize);
+  const { page, quarterImage, maskSize, gridSize, gridExtent } = pyramid;
   const children = [
     sampleLinear(scope, page, maskSize),
     sampleLinear(scope, quarterImage, gridExtent),

@@ -3,7 +3,7 @@ import type { Rect } from '../../model/geometry';
 import type { JpegImage, PageLayers } from '../../model/pageLayers';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { createFlatteningShader } from '../illumination/createFlatteningShader';
-import { CELL_SIDE, computeGridExtent, type PagePyramid } from '../page/pagePyramid';
+import { CELL_SIDE, type PagePyramid } from '../page/pagePyramid';
 import { paintRedactions } from '../page/redaction';
 import { createMask, listRuns } from '../regions';
 import {
@@ -68,7 +68,7 @@ function clipThresholds(
   thresholds: SkImage,
   rects: Rect[],
 ): SkImage {
-  const gridExtent = computeGridExtent(pyramid, pyramid.maskSize);
+  const { gridExtent } = pyramid;
   const paint = createPaint(scope, sampleNearest(scope, thresholds, gridExtent));
   return renderImage(
     scope,
@@ -88,16 +88,15 @@ function renderColorLayer(
   redactionRects: Rect[],
   { dotsPerInch, quality }: JpegSettings,
 ): JpegImage {
-  const { pyramid, illumination } = analysis;
+  const { pyramid } = analysis;
   const { page, maskSize } = pyramid;
   const size = fitPixelCount(getImageSize(page), computePagePixelCount(dotsPerInch));
-  const gridExtent = computeGridExtent(pyramid, maskSize);
-  const [pagePaint, wordPaint] = [
-    sampleLinear(scope, page, maskSize),
-    createTextRemovalShader(scope, analysis, thresholds),
-  ].map((shader) =>
-    createPaint(scope, createFlatteningShader(scope, shader, illumination, gridExtent)),
+  const pagePaint = createPaint(
+    scope,
+    createFlatteningShader(scope, analysis, sampleLinear(scope, page, maskSize)),
   );
+  const pageWithoutText = createTextRemovalShader(scope, analysis, thresholds);
+  const wordPaint = createPaint(scope, createFlatteningShader(scope, analysis, pageWithoutText, 0));
 
   const image = renderImage(scope, size, (canvas) => {
     canvas.save();

@@ -30,6 +30,8 @@ export interface PagePyramid {
   maskSize: Size;
   /** In cells. */
   gridSize: Size;
+  /** The same in mask pixels. */
+  gridExtent: Size;
   /** At half the mask's resolution: 4 × 4 pixels a cell. */
   halfImage: SkImage;
   /** At a quarter of the mask's resolution: 2 × 2 pixels a cell. */
@@ -45,26 +47,19 @@ export function computeMaskSize(pageSize: Size): Size {
   return factor < MIN_RESAMPLING_FACTOR ? pageSize : size;
 }
 
-/** The extent of the cell grid on a rendering of the page that has `pageSize`. */
-export function computeGridExtent({ gridSize, maskSize }: PagePyramid, pageSize: Size): Size {
-  return {
-    width: (gridSize.width * CELL_SIDE * pageSize.width) / maskSize.width,
-    height: (gridSize.height * CELL_SIDE * pageSize.height) / maskSize.height,
-  };
-}
-
 export function buildPagePyramid(scope: SkiaScope, page: SkImage): PagePyramid {
   const maskSize = computeMaskSize(getImageSize(page));
   const gridSize = {
     width: Math.ceil(maskSize.width / CELL_SIDE),
     height: Math.ceil(maskSize.height / CELL_SIDE),
   };
+  const gridExtent = { width: gridSize.width * CELL_SIDE, height: gridSize.height * CELL_SIDE };
   const halfImage = renderShader(
     scope,
-    { width: (gridSize.width * CELL_SIDE) / 2, height: (gridSize.height * CELL_SIDE) / 2 },
+    { width: gridExtent.width / 2, height: gridExtent.height / 2 },
     sampleLinear(scope, page, { width: maskSize.width / 2, height: maskSize.height / 2 }),
   );
   const quarterImage = halveImage(scope, halfImage);
   const cellMaximum = applyShader(scope, gridSize, CELL_MAXIMUM_SKSL, [quarterImage]);
-  return { page, maskSize, gridSize, halfImage, quarterImage, cellMaximum };
+  return { page, maskSize, gridSize, gridExtent, halfImage, quarterImage, cellMaximum };
 }

@@ -13,6 +13,7 @@ export function renderImage(
   const surface = scope.skia.Surface.MakeOffscreen(width, height);
   if (!surface) throw new Error(`MakeOffscreen failed for width ${width}, height ${height}`);
   try {
+    // The native canvas keeps its surface alive until it is collected, so nothing may store it.
     const canvas = surface.getCanvas();
     // A new Metal texture has undefined contents.
     canvas.clear(scope.skia.Color('transparent'));

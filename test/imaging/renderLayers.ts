@@ -1,0 +1,30 @@
+import { consumeImage } from '../../dev/node/rasterImage';
+import { composePageImage } from '../../src/core/imaging/composePageImage';
+import {
+  renderPageLayers,
+  type PageRenderInput,
+  type RenderedPage,
+} from '../../src/core/imaging/renderPageLayers';
+import { readPixels, type RgbaPixels } from '../../src/core/imaging/skia/pixels';
+import { IDENTITY_GEOMETRY } from '../../src/core/model/page';
+import type { SkiaApi } from '../../src/core/model/skiaApi';
+import { createYieldIfDue } from '../../src/core/model/timeSlice';
+
+type RenderOptions = Pick<PageRenderInput, 'source'> & Partial<PageRenderInput>;
+
+/** By default in Document mode, without geometry, words or redactions. */
+export function renderLayers(skia: SkiaApi, options: RenderOptions): Promise<RenderedPage> {
+  const defaults = {
+    geometry: IDENTITY_GEOMETRY,
+    mode: 'document' as const,
+    redactionRects: [],
+    wordRects: [],
+  };
+  return renderPageLayers(skia, { ...defaults, ...options }, createYieldIfDue());
+}
+
+/** The page as a viewer shows it. */
+export async function renderPixels(skia: SkiaApi, options: RenderOptions): Promise<RgbaPixels> {
+  const { layers } = await renderLayers(skia, options);
+  return consumeImage(composePageImage(skia, layers), readPixels);
+}
