@@ -4,14 +4,21 @@ import type { Run } from '../regions';
 import { roundRectOutward } from '../skia/imageSize';
 import type { RgbaPixels } from '../skia/pixels';
 
-/** The cells that a normalized `rect` touches, with `margin` in cells, as one run for each row. */
-export function listCellRuns({ maskSize, gridSize }: PagePyramid, rect: Rect, margin = 0): Run[] {
+/** In mask pixels. Recognizers return boxes that clip the blurred edges of letters. */
+const RECT_MARGIN = 3;
+
+/** A normalized `rect` in mask pixels, with RECT_MARGIN, widened to whole mask bytes. */
+export function alignToMaskBytes({ maskSize }: PagePyramid, rect: Rect): Rect {
+  const { x, y, width, height } = roundRectOutward(rect, maskSize, RECT_MARGIN);
+  const left = Math.floor(x / CELL_SIDE) * CELL_SIDE;
+  return { x: left, y, width: Math.ceil((x + width) / CELL_SIDE) * CELL_SIDE - left, height };
+}
+
+/** The cells that a normalized `rect` with RECT_MARGIN touches, as one run for each row. */
+export function listCellRuns({ maskSize, gridSize }: PagePyramid, rect: Rect): Run[] {
   const pageExtent = { width: maskSize.width / CELL_SIDE, height: maskSize.height / CELL_SIDE };
-  const cells = intersectRects(roundRectOutward(rect, pageExtent, margin), {
-    x: 0,
-    y: 0,
-    ...gridSize,
-  });
+  const touchedCells = roundRectOutward(rect, pageExtent, RECT_MARGIN / CELL_SIDE);
+  const cells = intersectRects(touchedCells, { x: 0, y: 0, ...gridSize });
   if (!cells) return [];
   return Array.from({ length: cells.height }, (_, row) => {
     const start = (cells.y + row) * gridSize.width + cells.x;

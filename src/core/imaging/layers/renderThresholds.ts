@@ -14,7 +14,9 @@ const STROKE_MINIMUM_SKSL = `
   uniform shader strokeMask;
 
   half4 main(float2 cell) {
-    return max(cellMinimum.eval(cell), 1 - strokeMask.eval(cell).a);
+    half4 color = cellMinimum.eval(cell);
+    // A redaction is pure black, and counts even where its contrast is low.
+    return strokeMask.eval(cell).a > 0.5 || color.rgb == half3(0) ? color : half4(1);
   }`;
 
 const THRESHOLD_SKSL = `

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../model/geometry';
 import {
   computeLuma,
   computeMedianColor,
@@ -28,6 +29,12 @@ const MAX_DEPTH_STEP = 4;
 /** Text near the edge has no smooth outline for this many rows. */
 const MIN_SLIVER_ROW_COUNT = 12;
 const CORNER_ROW_COUNT = 4;
+
+/** `end` is exclusive. */
+interface RowRange {
+  start: number;
+  end: number;
+}
 
 function isPaperColor(color: Color, paperColor: Color): boolean {
   return (
@@ -73,8 +80,8 @@ function measureSliverDepths(strip: RgbaPixels): number[] {
 }
 
 /** Splits the rows into runs within which the depth is positive and changes smoothly. */
-function listSmoothRuns(depths: number[]): Run[] {
-  const runs: Run[] = [];
+function listSmoothRuns(depths: number[]): RowRange[] {
+  const runs: RowRange[] = [];
   depths.forEach((depth, row) => {
     if (depth === 0) return;
     const lastRun = runs[runs.length - 1];
