@@ -16,21 +16,24 @@ import type { PageSelection } from './usePageSelection';
 
 const DISPLAY_OPTIONS: PageDisplayOptions = { kind: 'preview', canShowSource: true };
 
-/** Fills its parent with the selected page, zoomable and with its status. */
-export function PageCanvas({
-  selection: { page, pageIndex },
-}: {
-  selection: PageSelection;
-}): ReactNode {
+/** Fills its parent with the selected page, zoomable and with its status. A swipe turns the page. */
+export function PageCanvas({ selection }: { selection: PageSelection }): ReactNode {
+  const { draft, page, pageIndex, selectPage } = selection;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { pageQueue } = useRuntime();
   const isProcessing = useStore(pageQueue.state, ({ activePageId }) => activePageId === page.id);
   const { size } = resolvePageDisplay(page, DISPLAY_OPTIONS);
   const zoomResetKey = `${page.id}|${page.manualRotation}`;
+
+  function selectAdjacentPage(step: number): void {
+    const adjacentPage = draft.pages[pageIndex + step];
+    if (adjacentPage) selectPage(adjacentPage.id);
+  }
+
   return (
     <View style={[styles.canvas, { backgroundColor: colors.canvas }]}>
-      <ZoomableView key={zoomResetKey} naturalSize={size}>
+      <ZoomableView key={zoomResetKey} naturalSize={size} onSwipe={selectAdjacentPage}>
         {(bounds) => (
           <PagePreview
             {...DISPLAY_OPTIONS}

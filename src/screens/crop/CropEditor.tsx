@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Draft } from '../../core/model/draft';
 import { getRectCorners } from '../../core/model/geometry';
 import { resolvePageGeometry, type Page } from '../../core/model/page';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
@@ -27,6 +28,7 @@ export function CropEditor({ draft, page }: { draft: Draft; page: Page }): React
   const { colors } = useTheme();
   const runtime = useRuntime();
   const showError = useShowError();
+  const isLandscape = useIsLandscape();
   const { size: canvasSize, onLayout } = useLayoutSize();
   const [manualCorners, setManualCorners] = useState(page.manualCorners);
   const corners = resolvePageGeometry({ ...page, manualCorners }).corners ?? WHOLE_IMAGE;
@@ -74,7 +76,7 @@ export function CropEditor({ draft, page }: { draft: Draft; page: Page }): React
   );
   return (
     <Screen header={header}>
-      <ControlLayout controls={controls}>
+      <ControlLayout controls={controls} hasSidebar={isLandscape}>
         <View
           testID="crop-canvas"
           onLayout={onLayout}

@@ -13,6 +13,10 @@ import { formatQuadPath } from './cropQuad';
 export function SourceImage({ page, size }: { page: Page; size: Size }): ReactNode {
   const { colors } = useTheme();
   const { fileStorage } = useServices();
+  const redactedQuads = page.redactions.flatMap(({ sourceCorners, qrCodeCorners }) => [
+    sourceCorners,
+    ...qrCodeCorners,
+  ]);
   return (
     <RotatedView size={size} rotation={resolvePageGeometry(page).rotation}>
       {(sourceSize) => (
@@ -26,14 +30,10 @@ export function SourceImage({ page, size }: { page: Page; size: Size }): ReactNo
             accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
-          {page.redactions.length > 0 && (
+          {redactedQuads.length > 0 && (
             <Svg {...sourceSize} style={StyleSheet.absoluteFill}>
-              {page.redactions.map(({ id, sourceCorners }) => (
-                <Path
-                  key={id}
-                  d={formatQuadPath(sourceCorners, sourceSize)}
-                  fill={colors.redaction}
-                />
+              {redactedQuads.map((quad, index) => (
+                <Path key={index} d={formatQuadPath(quad, sourceSize)} fill={colors.redaction} />
               ))}
             </Svg>
           )}

@@ -16,6 +16,8 @@ import { DRAG_ACTIVATION_DELAY_MS, RING_INSET } from './gridLayout';
 import { listMoveActions, type MoveAction } from './moveActions';
 
 const RING_WIDTH = 2;
+/** This many leading cells show their source image while they wait. Decoding 200 would stall. */
+const SOURCE_PREVIEW_COUNT = 6;
 
 interface PageCellProps {
   draftId: string;
@@ -84,7 +86,7 @@ export const PageCell = memo(function PageCell({
                 kind="thumbnail"
                 page={page}
                 bounds={thumbnailBounds}
-                canShowSource={isSelected || isProcessing}
+                canShowSource={isSelected || isProcessing || pageIndex < SOURCE_PREVIEW_COUNT}
               />
             </View>
           </View>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -49,6 +49,13 @@ export const PageGrid = memo(function PageGrid({
     [draftId],
   );
 
+  const laidOutPageIdsRef = useRef(pageIds);
+  function revealAppendedPages(): void {
+    const hasNewLastPage = !laidOutPageIdsRef.current.includes(pageIds[pageIds.length - 1]);
+    if (hasNewLastPage) scrollRef.current?.scrollToEnd();
+    laidOutPageIdsRef.current = pageIds;
+  }
+
   function renderCell({ item: key, index }: SortableGridRenderItemInfo<string>): ReactNode {
     if (key === ADD_TILE_KEY) return <AddPagesTile size={thumbnailBounds} onPress={onAddPages} />;
     return (
@@ -68,7 +75,11 @@ export const PageGrid = memo(function PageGrid({
   }
 
   return (
-    <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={revealAppendedPages}
+    >
       <Sortable.Grid
         data={pageIds.length < MAX_PAGE_COUNT ? [...pageIds, ADD_TILE_KEY] : pageIds}
         renderItem={renderCell}

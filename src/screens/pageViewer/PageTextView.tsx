@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { ScrollColumn } from '../../components/ScrollColumn';
@@ -21,7 +22,11 @@ export function PageTextView({ state, pageNumber }: PageTextViewProps): ReactNod
   function renderState(): ReactNode {
     switch (state.status) {
       case 'ready':
-        return <SelectableText text={state.text} />;
+        return (
+          <Card style={styles.card}>
+            <SelectableText text={state.text} />
+          </Card>
+        );
       case 'pending':
         return <LoadingState message={t('pages.viewer.reading')} />;
       case 'blank':
@@ -72,6 +77,7 @@ export function PageTextView({ state, pageNumber }: PageTextViewProps): ReactNod
 
 const styles = StyleSheet.create({
   text: { paddingTop: spacing.lg },
+  card: { padding: spacing.lg },
   message: { paddingTop: 0, paddingBottom: 0 },
   retryButton: { paddingHorizontal: spacing.xl },
 });

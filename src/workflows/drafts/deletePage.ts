@@ -14,8 +14,8 @@ export async function restorePage(
   { draftId, page, pageIndex }: PageDeletion,
 ): Promise<void> {
   if (!runtime.detachedPages.has(page.id)) return;
-  await insertPages(runtime, draftId, pageIndex, [page]);
   runtime.detachedPages.delete(page.id);
+  await insertPages(runtime, draftId, pageIndex, [page]);
 }
 
 /**
@@ -36,15 +36,15 @@ export async function deletePage(
   const page = isActive
     ? { ...pages[pageIndex], recognition: null, output: null }
     : pages[pageIndex];
+  const deletion = { draftId, page, pageIndex };
 
   runtime.detachedPages.set(pageId, draftId);
   try {
     await removePages(runtime, draftId, [pageId]);
   } catch (error) {
     // The stored record still has the page, so only the state in memory needs it back.
-    runtime.detachedPages.delete(pageId);
-    await insertPages(runtime, draftId, pageIndex, [page]).catch(() => undefined);
+    await restorePage(runtime, deletion).catch(() => undefined);
     throw error;
   }
-  return { draftId, page, pageIndex };
+  return deletion;
 }
