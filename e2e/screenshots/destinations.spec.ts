@@ -84,3 +84,15 @@ test('unreadable vault settings', async ({ page, standIns, vault, t }) => {
   await expect(page.getByText(t('destinations.details.unreadableSettings.title'))).toBeVisible();
   await captureState(page, 'destination-unreadable-settings');
 });
+
+test('vault browser with many directories', async ({ page, vault, t }) => {
+  for (let index = 1; index <= 40; index++) vault.writeFile(`Client ${index}/Contract.md`, '');
+  await pressButton(page, t('destinations.details.open'));
+  await pressButton(page, t('destinations.settingNames.attachmentDirectory'));
+  await pressButton(page, t('destinations.details.otherDirectory'));
+  await page.getByRole('textbox').fill('client 1');
+  await expect(page.getByRole('button', { name: 'Client 10', exact: true })).toBeVisible();
+  await captureState(page, 'vault-browser-filtered');
+  await page.getByRole('textbox').fill('tax');
+  await captureState(page, 'vault-browser-no-match');
+});

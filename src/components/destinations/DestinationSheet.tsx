@@ -43,7 +43,7 @@ export function DestinationSheet({
               destination={destination}
               isSelected={destination.id === selectedDestination?.id}
               onPress={() => {
-                onSelect(destination.id);
+                if (destination.id !== selectedDestination?.id) onSelect(destination.id);
                 visibility.onClose();
               }}
             />

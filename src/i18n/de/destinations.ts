@@ -11,7 +11,7 @@ export const destinations: typeof english = {
   filingCount_zero: 'Noch nichts abgelegt',
   filingCount_one: '{{count}} Dokument abgelegt',
   filingCount_other: '{{count}} Dokumente abgelegt',
-  introduction: 'Neue Scans werden im ausgewählten Ordner abgelegt.',
+  introduction: 'Neue Scans landen im gewählten Ordner.',
   refusedDirectories: {
     title: 'Dein Ordner lässt sich nicht wählen?',
     message:
@@ -29,6 +29,7 @@ export const destinations: typeof english = {
     done: 'Der Ordner ist verbunden.',
   },
   browser: {
+    parentDirectory: 'Eine Ebene höher',
     filter: 'Nach Namen filtern',
     confirm: 'Diesen Ordner verwenden',
     loading: 'Ordner wird geöffnet …',

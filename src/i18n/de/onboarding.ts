@@ -11,5 +11,5 @@ export const onboarding: typeof english = {
     filing: { title: 'Abgelegt, wie du es willst', message: 'Deine Ordner, Links und Vorlagen.' },
   },
   hint: 'Wähle deinen Vault oder einen anderen Ordner.',
-  denied: 'Scan Notes hat keinen Zugriff erhalten.',
+  denied: 'Scan Notes hat keinen Zugriff.',
 };

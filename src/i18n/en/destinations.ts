@@ -27,6 +27,7 @@ export const destinations = {
     done: 'The folder is connected.',
   },
   browser: {
+    parentDirectory: 'Up one level',
     filter: 'Filter by name',
     confirm: 'Use this folder',
     loading: 'Opening folder…',

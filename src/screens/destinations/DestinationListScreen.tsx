@@ -19,6 +19,20 @@ export function DestinationListScreen(): ReactNode {
   const destinations = useDestinations();
   const { chooseDestination, isChoosing } = useChooseDestination();
   const isEmpty = destinations.length === 0;
+  const addControls = (
+    <>
+      <Button
+        label={t('destinations.add')}
+        icon="add"
+        tone={isEmpty ? 'primary' : 'quiet'}
+        isBusy={isChoosing}
+        onPress={chooseDestination}
+        style={styles.addButton}
+      />
+      <RefusedDirectoriesNote />
+    </>
+  );
+
   return (
     <Screen header={<LargeTitle title={t('destinations.title')} />}>
       <ScrollColumn>
@@ -27,26 +41,23 @@ export function DestinationListScreen(): ReactNode {
             icon="folder-open-outline"
             title={t('destinations.empty.title')}
             message={t('destinations.empty.message')}
-          />
+          >
+            {addControls}
+          </EmptyState>
         ) : (
-          <AppText color="textSecondary" style={styles.introduction}>
-            {t('destinations.introduction')}
-          </AppText>
+          <>
+            <AppText color="textSecondary" style={styles.introduction}>
+              {t('destinations.introduction')}
+            </AppText>
+            {destinations.map((destination) => (
+              <ReconnectBanner key={destination.id} destination={destination} />
+            ))}
+            {destinations.map((destination) => (
+              <DestinationCard key={destination.id} destination={destination} />
+            ))}
+            {addControls}
+          </>
         )}
-        {destinations.map((destination) => (
-          <ReconnectBanner key={destination.id} destination={destination} />
-        ))}
-        {destinations.map((destination) => (
-          <DestinationCard key={destination.id} destination={destination} />
-        ))}
-        <Button
-          label={t('destinations.add')}
-          icon="add"
-          tone={isEmpty ? 'primary' : 'quiet'}
-          isBusy={isChoosing}
-          onPress={chooseDestination}
-        />
-        <RefusedDirectoriesNote />
       </ScrollColumn>
     </Screen>
   );
@@ -54,4 +65,5 @@ export function DestinationListScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   introduction: { marginTop: -spacing.sm, marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
+  addButton: { paddingHorizontal: spacing.xl },
 });

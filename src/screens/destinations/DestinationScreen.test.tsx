@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restartAndFileLetter } from '../../../test/destinations/restartAndFileLetter';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
@@ -55,6 +55,17 @@ describe('DestinationScreen', () => {
     await screen.findByRole('button', { name: /PDFs and notes/ });
 
     expect(screen.queryByRole('button', { name: /Link|Templates/ })).toBeNull();
+  });
+
+  it('restores a lost grant from the "Reconnect folder" banner', async () => {
+    const { services } = await startTestRuntime();
+    services.vaultStore.isAccessLost = true;
+    await renderApp(services, '/folders');
+    await pressControl(/Filing settings/);
+
+    await pressControl(/Reconnect folder/);
+
+    await waitFor(() => expect(screen.queryByText('My Vault can’t be opened.')).toBeNull());
   });
 
   it('returns to an empty list after the only Destination is removed', async () => {

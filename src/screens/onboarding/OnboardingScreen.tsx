@@ -46,7 +46,7 @@ export function OnboardingScreen(): ReactNode {
             message={t('onboarding.denied')}
             onPress={requestGrant}
           />
-          <RefusedDirectoriesNote />
+          <RefusedDirectoriesNote isInitiallyExpanded />
         </View>
       ) : (
         <FeatureList />
