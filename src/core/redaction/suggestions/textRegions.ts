@@ -1,6 +1,7 @@
 import type { TextRange } from '../../extraction/text/textSpan';
 import { uniteRects, type Rect, type Size } from '../../model/geometry';
 import type { PageText, TextBox } from '../../model/recognition';
+import { splitIntoFragments } from '../../ocr/fragments';
 import { formatLineText } from '../../ocr/pageText';
 
 /** In text heights. OCR boxes are tight, and can cut off the edges of glyphs. */
@@ -37,8 +38,9 @@ function createTextRegion(words: TextBox[], pageSize: Size): TextRegion {
   };
 }
 
+/** The cells of a table row, and blocks that stand side by side, are separate lines. */
 export function listLineRegions(page: PageText): TextRegion[] {
-  return page.lines.map(({ words }) => createTextRegion(words, page));
+  return splitIntoFragments(page.lines, page).map(({ words }) => createTextRegion(words, page));
 }
 
 export function indexPageText(page: PageText): IndexedText {

@@ -1,0 +1,1 @@
+export { RedactScreen as default } from '../../../src/screens/redact/RedactScreen';
