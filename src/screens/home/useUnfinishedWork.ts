@@ -53,15 +53,21 @@ function describeDraft(t: TFunction, draft: Draft): UnfinishedWork {
   };
 }
 
-function describeMarkup(t: TFunction, { id, createdAt, photo }: Markup): UnfinishedWork {
+/** A kept Markup also opens in its editor, because the Draft's image can predate its strokes. */
+function describeMarkup(
+  t: TFunction,
+  { id, createdAt, photo }: Markup,
+  drafts: Draft[],
+): UnfinishedWork {
+  const draft = drafts.find((candidate) => candidate.id === id);
   return {
     id,
     createdAt,
-    title: t('home.markedUpPhoto'),
+    title: draft?.edits.title || t('home.markedUpPhoto'),
     details: t('common.untitled.markup'),
     thumbnailPath: photo.path,
-    status: 'unfinished',
-    failure: null,
+    status: draft?.state === 'failed' || draft?.state === 'saving' ? draft.state : 'unfinished',
+    failure: draft?.failure ?? null,
     href: { pathname: '/markup', params: { markupId: id } },
     discardWork: discardMarkup,
   };
@@ -94,8 +100,10 @@ export function useUnfinishedWork(): UnfinishedWork[] {
   const markups = useRecords(stores.markups);
   const diagramDrafts = useRecords(stores.diagramDrafts);
   return [
-    ...drafts.filter(({ pages }) => pages.length > 0).map((draft) => describeDraft(t, draft)),
-    ...markups.map((markup) => describeMarkup(t, markup)),
+    ...drafts
+      .filter(({ id, pages }) => pages.length > 0 && !markups.some((markup) => markup.id === id))
+      .map((draft) => describeDraft(t, draft)),
+    ...markups.map((markup) => describeMarkup(t, markup, drafts)),
     ...diagramDrafts.map((diagramDraft) => describeDiagramDraft(t, diagramDraft)),
   ].sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
 }

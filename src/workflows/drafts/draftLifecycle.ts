@@ -1,22 +1,19 @@
 import {
   createDraft,
   transitionDraft,
-  type Draft,
   type DraftEdits,
   type DraftState,
 } from '../../core/model/draft';
 import { createId } from '../../core/model/id';
+import { removeMarkup } from '../markup/removeMarkup';
 import type { Runtime } from '../runtime';
 import { buildOwnerDirectory } from '../storage/storagePaths';
 
 /** Creates an empty Draft for the active Destination, and resolves to its id. */
-export async function startDraft(
-  { stores, pageQueue }: Runtime,
-  kind: Draft['kind'] = 'scan',
-): Promise<string> {
+export async function startDraft({ stores, pageQueue }: Runtime): Promise<string> {
   const draft = createDraft({
     id: createId(),
-    kind,
+    kind: 'scan',
     destinationId: stores.settings.getSettings().activeDestinationId,
     createdAt: new Date().toISOString(),
   });
@@ -49,11 +46,11 @@ export function updateDraftEdits(
   }));
 }
 
-/** Removes the Draft's record, and the images and text of its current and deleted pages. */
-export async function removeDraft(
-  { stores, services, detachedPages }: Runtime,
-  draftId: string,
-): Promise<void> {
+/** Removes the Draft's record, its Markup, and the files of its current and deleted pages. */
+export async function removeDraft(runtime: Runtime, draftId: string): Promise<void> {
+  const { stores, services, detachedPages } = runtime;
+  // The Markup is first, because the next launch finishes the removal of a saved Draft only.
+  if (stores.markups.findRecord(draftId)) await removeMarkup(runtime, draftId);
   const pageIds = new Set(stores.drafts.findRecord(draftId)?.pages.map(({ id }) => id));
   for (const [pageId, ownerId] of detachedPages) {
     if (ownerId === draftId) pageIds.add(pageId);

@@ -4,11 +4,8 @@ import { getEntryName } from '../../core/vault/vaultPath';
 import type { Sharing } from '../../services/sharing';
 import { getVaultAccess } from '../destinations/destinationAccess';
 import type { Runtime } from '../runtime';
-import { TEMPORARY_DIRECTORY } from '../storage/storagePaths';
+import { SHARE_DIRECTORY } from '../storage/storagePaths';
 import type { VaultAccess } from '../vault/vaultAccess';
-
-/** Android's receiving app reads the file after the sheet closes, so it stays until the next share. */
-const SHARE_DIRECTORY = `${TEMPORARY_DIRECTORY}/share`;
 
 export function getFilingVault(runtime: Runtime, { destinationId }: Filing): VaultAccess {
   const destination = runtime.stores.destinations.findRecord(destinationId);

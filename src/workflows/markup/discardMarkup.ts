@@ -1,10 +1,16 @@
+import { discardDraft } from '../drafts/discardDraft';
 import type { Runtime } from '../runtime';
-import { buildOwnerDirectory } from '../storage/storagePaths';
+import { removeMarkup } from './removeMarkup';
 
-export async function discardMarkup(
-  { stores, services }: Runtime,
-  markupId: string,
-): Promise<void> {
-  await stores.markups.removeRecord(markupId);
-  await services.fileStorage.removeEntry(buildOwnerDirectory('markups', markupId));
+/** Removes the Markup, and its Draft if it was kept. */
+export function discardMarkup(runtime: Runtime, markupId: string): Promise<void> {
+  const hasDraft = runtime.stores.drafts.findRecord(markupId) !== undefined;
+  return hasDraft ? discardDraft(runtime, markupId) : removeMarkup(runtime, markupId);
+}
+
+export async function discardMarkupIfUntouched(runtime: Runtime, markupId: string): Promise<void> {
+  const { markups, drafts } = runtime.stores;
+  const isUntouched =
+    markups.findRecord(markupId)?.hasStrokes === false && !drafts.findRecord(markupId);
+  if (isUntouched) await removeMarkup(runtime, markupId);
 }

@@ -7,6 +7,9 @@ export type OwnerKind = 'pages' | 'saves' | 'markups' | 'diagrams' | 'filings';
 /** Files that exist for one share or display. It is emptied at launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+/** Android's receiving app reads the file after the sheet closes, so it stays until the next share. */
+export const SHARE_DIRECTORY = `${TEMPORARY_DIRECTORY}/share`;
+
 const OUTPUT_FILE_NAMES = {
   encoded: 'page.bin',
   preview: 'preview.jpg',
