@@ -59,7 +59,7 @@ const layerZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['ios', 'android', 'dist', '**/.expo', 'dev/public', 'dev/.data', '.ci/tools']),
+  globalIgnores(['ios', 'android', 'dist', '**/.expo', 'dev/public', 'dev/.data']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

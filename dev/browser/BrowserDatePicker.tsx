@@ -32,7 +32,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
         {day.getMonth() === month.getMonth() && (
           <Pressable
             role="button"
-            aria-label={isoDate}
+            aria-label={day.toLocaleDateString(navigator.language, { dateStyle: 'long' })}
             onPress={() => onChange(isoDate)}
             style={[styles.button, isSelected && styles.selectedButton]}
           >

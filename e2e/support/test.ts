@@ -5,10 +5,12 @@ import { PROFILE_ID_KEY } from '../../dev/protocol';
 import { createSampleDirectory, getProfileDirectory } from '../../dev/server/profileDirectory';
 import { createId } from '../../src/core/model/id';
 import { createI18n } from '../../src/i18n/i18n';
+import { AppPage } from './AppPage';
 import { SampleDirectory } from './SampleDirectory';
 import { StandIns } from './StandIns';
 
 interface Fixtures {
+  app: AppPage;
   profileId: string;
   standIns: StandIns;
   vault: SampleDirectory;
@@ -68,6 +70,7 @@ export const test = baseTest.extend<Fixtures>({
     },
     { auto: true },
   ],
+  app: ({ page, standIns, t }, provide) => provide(new AppPage(page, standIns, t)),
   standIns: ({ page }, provide) => provide(new StandIns(page)),
   vault: async ({ profileId }, provide) =>
     provide(new SampleDirectory(await createSampleDirectory(profileId, 'Personal vault'))),

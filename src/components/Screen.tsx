@@ -15,6 +15,8 @@ interface ScreenProps {
   footer?: ReactNode;
   contentColor?: ColorName;
   hasDarkHeader?: boolean;
+  /** The width of a panel at the content's right, which toasts stay clear of. */
+  sidePanelWidth?: number;
 }
 
 /** The frame of every screen. Toasts appear at the bottom of its content, clear of `footer`. */
@@ -24,6 +26,7 @@ export function Screen({
   footer,
   contentColor = 'background',
   hasDarkHeader = false,
+  sidePanelWidth = 0,
 }: ScreenProps): ReactNode {
   const { colors, isDark } = useTheme();
   const sideInsets = useSideInsets();
@@ -34,7 +37,7 @@ export function Screen({
       {header}
       <View style={[styles.fill, sideInsets, { backgroundColor: colors[contentColor] }]}>
         {children}
-        {isFocused && <ToastView />}
+        {isFocused && <ToastView rightInset={sidePanelWidth} />}
       </View>
       {footer}
     </View>

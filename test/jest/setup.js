@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterAll, jest */
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -34,3 +34,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+
+// Reanimated finishes an unmount on the next frames, which must come before the teardown.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 100)));

@@ -9,14 +9,14 @@ import { Icon } from '../Icon';
 import { TextButton } from '../TextButton';
 import { CurrentToastContext, useShowToast } from './ToastProvider';
 
-export function ToastView(): ReactNode {
+export function ToastView({ rightInset }: { rightInset: number }): ReactNode {
   const toast = use(CurrentToastContext);
   const showToast = useShowToast();
   if (!toast) return null;
   const { message, isError = false, action } = toast;
   return (
     <ThemeContext value="dark">
-      <View style={styles.anchor}>
+      <View style={[styles.anchor, { marginRight: rightInset }]}>
         <Animated.View entering={FadeInDown.duration(180)} role="status" style={styles.toast}>
           {isError && <Icon name="alert-circle" color="error" />}
           <AppText variant="bodyMedium" style={styles.message}>

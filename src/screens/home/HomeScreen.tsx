@@ -49,7 +49,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <FlashList
-        key={`${layout}-${columnCount}`}
+        key={layout}
         data={sortedFilings}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}

@@ -17,6 +17,7 @@ import { useLastKnownRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import { describeFailure } from '../../i18n/describeFailure';
+import { SIDE_PANEL_WIDTH } from '../../theme/metrics';
 import { assignDraftDestination } from '../../workflows/destinations/assignDraftDestination';
 import { NotFoundScreen } from '../notFound/NotFoundScreen';
 import { NotePreview } from './NotePreview';
@@ -36,6 +37,7 @@ function DraftReview({ draft }: { draft: Draft }): ReactNode {
 
   return (
     <Screen
+      sidePanelWidth={isWideLayout ? SIDE_PANEL_WIDTH : 0}
       header={
         <ScreenHeader
           title={t('review.title')}

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -24,11 +24,14 @@ import { findFilingThumbnailPath } from '../../workflows/storage/storagePaths';
 import { NotFoundScreen } from '../notFound/NotFoundScreen';
 
 const PAGE_SIZE = { width: 160, height: 226 };
+const SMALL_PAGE_SIZE = { width: 106, height: 150 };
+const SHORT_WINDOW_HEIGHT = 780;
 const CHECK_SIZE = 60;
 
 function SavedView({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const destination = useRecord(useRuntime().stores.destinations, filing.destinationId);
   const { shareAction, openNoteAction } = useFilingActions(filing);
@@ -60,7 +63,10 @@ function SavedView({ filing }: { filing: Filing }): ReactNode {
     >
       <ScrollColumn contentStyle={styles.content}>
         <View style={styles.page}>
-          <PageImage path={thumbnailPath} size={PAGE_SIZE}>
+          <PageImage
+            path={thumbnailPath}
+            size={windowHeight < SHORT_WINDOW_HEIGHT ? SMALL_PAGE_SIZE : PAGE_SIZE}
+          >
             {thumbnailPath === null && (
               <Icon name="git-network-outline" size={56} color="primary" />
             )}

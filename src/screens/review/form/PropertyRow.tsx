@@ -44,6 +44,7 @@ function PropertyInput({ property, onChange, onEdit }: PropertyRowProps): ReactN
       </Touchable>
     );
   }
+  const unit = typeof value === 'number' && currency !== null ? ` ${currency}` : '';
   const placeholder = t(`review.placeholders.${type}`);
   if (Array.isArray(value) && value.length > 0) {
     return (
@@ -57,7 +58,7 @@ function PropertyInput({ property, onChange, onEdit }: PropertyRowProps): ReactN
   }
   return (
     <Touchable
-      aria-label={`${key}: ${text || placeholder}`}
+      aria-label={`${key}: ${text || placeholder}${unit}`}
       onPress={() => onEdit()}
       style={styles.input}
     >
@@ -67,9 +68,9 @@ function PropertyInput({ property, onChange, onEdit }: PropertyRowProps): ReactN
         numberOfLines={3}
       >
         {text || placeholder}
-        {typeof value === 'number' && currency !== null && (
-          <AppText variant="secondaryMedium" color="textSecondary">{` ${currency}`}</AppText>
-        )}
+        <AppText variant="secondaryMedium" color="textSecondary">
+          {unit}
+        </AppText>
       </AppText>
     </Touchable>
   );
