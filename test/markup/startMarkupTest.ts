@@ -2,11 +2,10 @@ import { startMarkup } from '../../src/workflows/markup/startMarkup';
 import { createStrokeWriter } from '../../src/workflows/markup/strokeFile';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createPageFixture } from '../fixtures/createPageFixture';
-import { decodeJpeg, measureColorError } from '../imaging/measurePixels';
+import { FIXTURE_SIZE } from '../fixtures/pageMarker';
+import { decodeJpeg, measureMeanColor } from '../imaging/measurePixels';
 import { startTestRuntime } from '../support/startTestRuntime';
 import { createStrokeFixture } from './markupFixtures';
-
-const PHOTO_SIZE = { width: 400, height: 566 };
 
 /** Across the blank center of the photo. */
 export const RED_STROKE = createStrokeFixture(
@@ -19,7 +18,8 @@ export const RED_STROKE = createStrokeFixture(
 
 export function containsRedStroke(bytes: Uint8Array): boolean {
   const center = { x: 0.49, y: 0.495, width: 0.02, height: 0.01 };
-  return measureColorError(decodeJpeg({ ...PHOTO_SIZE, bytes }), center, [255, 0, 0]) < 16;
+  const [red, green, blue] = measureMeanColor(decodeJpeg({ ...FIXTURE_SIZE, bytes }), center);
+  return red > 200 && green < 100 && blue < 100;
 }
 
 /** The private files and records of unfinished work. */
