@@ -7,18 +7,24 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useSheet } from '../../components/sheet/useSheet';
 import licenseTexts from './licenseTexts.json';
-import { OPEN_SOURCE_COMPONENTS, type OpenSourceComponent } from './openSourceComponents';
+import {
+  ANDROID_COMPONENTS,
+  OPEN_SOURCE_COMPONENTS,
+  type OpenSourceComponent,
+} from './openSourceComponents';
 
 export function LicenseList(): ReactNode {
   const { t } = useTranslation();
   const { subject, openSheet, visibility } = useSheet<OpenSourceComponent>();
+  const isAndroid = Platform.OS === 'android';
+  const components = [...OPEN_SOURCE_COMPONENTS, ...(isAndroid ? ANDROID_COMPONENTS : [])];
   return (
     <>
       <ListGroup
         label={t('settings.about.licensesLabel')}
-        footnote={Platform.OS === 'android' ? t('settings.about.mlKit') : undefined}
+        footnote={isAndroid ? t('settings.about.mlKit') : undefined}
       >
-        {OPEN_SOURCE_COMPONENTS.map((component) => (
+        {components.map((component) => (
           <ListRow
             key={component.name}
             title={component.name}

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { dependencies } from '../../../package.json';
-import { OPEN_SOURCE_COMPONENTS } from './openSourceComponents';
+import { findMatches, listSourcePaths, readSource } from '../../../test/native/sourceFiles';
+import { ANDROID_COMPONENTS, OPEN_SOURCE_COMPONENTS } from './openSourceComponents';
 
 const dependencyNames = Object.keys(dependencies);
 
@@ -28,5 +29,17 @@ describe('OPEN_SOURCE_COMPONENTS', () => {
     );
 
     expect(obsoleteComponents).toEqual([]);
+  });
+});
+
+describe('ANDROID_COMPONENTS', () => {
+  it('lists every Gradle dependency except ML Kit, which is not open source', () => {
+    const gradleSource = listSourcePaths('modules', '.gradle').map(readSource).join('\n');
+
+    const unlistedGroups = findMatches(gradleSource, /implementation '([^:]+:)/g).filter(
+      (group) => !ANDROID_COMPONENTS.some(({ dependencyPattern }) => dependencyPattern.test(group)),
+    );
+
+    expect(unlistedGroups).toEqual(['com.google.mlkit:']);
   });
 });

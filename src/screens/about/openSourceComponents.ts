@@ -5,12 +5,14 @@ export interface OpenSourceComponent {
   /** An SPDX identifier. */
   license: keyof typeof licenseTexts;
   copyrightHolder: string;
-  /** Matches the dependencies in package.json that bring the component into the app. */
+  /** Matches the npm or Gradle dependencies that bring the component into the app. */
   dependencyPattern: RegExp;
 }
 
+type ComponentRow = [string, OpenSourceComponent['license'], string, RegExp];
+
 // prettier-ignore
-const COMPONENT_ROWS: [string, OpenSourceComponent['license'], string, RegExp][] = [
+const COMPONENT_ROWS: ComponentRow[] = [
   ['Apple Targets', 'MIT', 'Evan Bacon', /^@bacons\/apple-targets$/],
   ['Async Storage', 'MIT', 'Facebook, Inc.', /^@react-native-async-storage\//],
   ['date-fns', 'MIT', 'Sasha Koss and Lesha Koss', /^date-fns$/],
@@ -43,11 +45,29 @@ const COMPONENT_ROWS: [string, OpenSourceComponent['license'], string, RegExp][]
   ['Zustand', 'MIT', 'Paul Henschel', /^zustand$/],
 ];
 
-export const OPEN_SOURCE_COMPONENTS: OpenSourceComponent[] = COMPONENT_ROWS.map(
-  ([name, license, copyrightHolder, dependencyPattern]) => ({
-    name,
-    license,
-    copyrightHolder,
-    dependencyPattern,
-  }),
-);
+const ANDROID_COMPONENT_ROWS: ComponentRow[] = [
+  ['Guava', 'Apache-2.0', 'The Guava Authors', /^io\.legere:/],
+  ['Kotlin and its coroutines', 'Apache-2.0', 'JetBrains s.r.o.', /^org\.jetbrains\./],
+  ['PDFium', 'BSD-3-Clause', 'The PDFium Authors', /^io\.legere:/],
+  [
+    'PdfiumAndroidKt',
+    'Apache-2.0',
+    'Bekket McClane, Bartosz Schiller and John Gray',
+    /^io\.legere:/,
+  ],
+];
+
+function createComponent([
+  name,
+  license,
+  copyrightHolder,
+  dependencyPattern,
+]: ComponentRow): OpenSourceComponent {
+  return { name, license, copyrightHolder, dependencyPattern };
+}
+
+export const OPEN_SOURCE_COMPONENTS: OpenSourceComponent[] = COMPONENT_ROWS.map(createComponent);
+
+/** What the Gradle files in `modules/` add to the Android app. */
+export const ANDROID_COMPONENTS: OpenSourceComponent[] =
+  ANDROID_COMPONENT_ROWS.map(createComponent);

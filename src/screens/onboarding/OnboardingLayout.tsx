@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
   },
   textPane: { flex: 1, maxWidth: 420 },
-  wideContent: { paddingTop: spacing.xxl, paddingBottom: spacing.xxl },
-  wideActions: { gap: spacing.md, marginTop: spacing.md },
+  wideContent: { paddingTop: spacing.lg },
+  wideActions: { gap: spacing.md },
 });
