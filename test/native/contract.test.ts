@@ -7,7 +7,7 @@ const PLATFORMS = [
     platform: 'apple',
     extension: '.swift',
     functionPattern: /(?<async>Async)?Function\("(?<name>\w+)"\) \{\s*\((?<parameters>[^)]*)\)/g,
-    absentNames: ['releaseAccess', 'ERR_PASSWORD_UNSUPPORTED'],
+    absentNames: ['releaseAccess'],
   },
   {
     platform: 'android',
@@ -82,9 +82,7 @@ describe.each(PLATFORMS)('$platform', ({ platform, extension, functionPattern, a
   test.each(moduleDirectories)('has the error codes of the other platform in %s', (directory) => {
     const allCodes = PLATFORMS.flatMap((other) => listErrorCodes(directory, other.extension));
 
-    expect(new Set(listErrorCodes(directory, extension))).toEqual(
-      new Set(allCodes.filter(isPresent)),
-    );
+    expect(new Set(listErrorCodes(directory, extension))).toEqual(new Set(allCodes));
   });
 });
 

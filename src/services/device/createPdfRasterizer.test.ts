@@ -28,7 +28,6 @@ test('passes the password, pageIndex and pixelSize to renderPage', async () => {
 test.each([
   ['ERR_PASSWORD_REQUIRED', 'passwordRequired'],
   ['ERR_PASSWORD_INCORRECT', 'passwordIncorrect'],
-  ['ERR_PASSWORD_UNSUPPORTED', 'passwordUnsupported'],
   ['ERR_UNEXPECTED', 'unreadableFile'],
 ])('converts the native code %s to %s', async (nativeCode, expectedCode) => {
   const rasterizer = createPdfRasterizer(

@@ -9,7 +9,6 @@ export const ERROR_CODES_BY_NATIVE_CODE = new Map<string, ErrorCode>([
   ['ERR_FILE_OFFLOADED', 'fileOffloaded'],
   ['ERR_PASSWORD_INCORRECT', 'passwordIncorrect'],
   ['ERR_PASSWORD_REQUIRED', 'passwordRequired'],
-  ['ERR_PASSWORD_UNSUPPORTED', 'passwordUnsupported'],
   ['ERR_UNREADABLE_FILE', 'unreadableFile'],
   ['ERR_WRITE_REFUSED', 'writeRefused'],
 ]);
