@@ -74,6 +74,12 @@ test('lists a name with URI delimiters unchanged', async () => {
   expect(await storage.listDirectory('share')).toEqual(['Büro 100% #1.pdf']);
 });
 
+test('percent-encodes brackets and vertical bars in getUri', () => {
+  expect(createStorage().getUri('share/Plan [a|b].md')).toContain(
+    '/files/share/Plan%20%5Ba%7Cb%5D.md',
+  );
+});
+
 test('lists no entries when the directory does not exist', async () => {
   expect(await createStorage().listDirectory('drafts')).toEqual([]);
 });

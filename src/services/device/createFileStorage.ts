@@ -49,7 +49,7 @@ function openFileWriter(file: File): FileWriter {
 
 export function createFileStorage(nativeModule: PrivateStorageModule): FileStorage {
   const storageUri = nativeModule.createStorageDirectory();
-  const rootDirectory = new Directory(storageUri, 'files');
+  const rootUri = Paths.join(storageUri, 'files');
   const temporaryDirectory = new Directory(storageUri, 'temporary');
   const cacheDirectories = [
     ...CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)),
@@ -59,8 +59,13 @@ export function createFileStorage(nativeModule: PrivateStorageModule): FileStora
   // A write that a kill interrupted can hold unredacted content.
   listEntries(temporaryDirectory).forEach(removeIfExists);
 
+  /** expo-file-system leaves `[`, `]` and `|` unencoded, and Android rejects such a URI. */
+  function getUri(path: string): string {
+    return [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
+  }
+
   function getExistingFile(path: string): File {
-    const file = new File(rootDirectory, path);
+    const file = new File(getUri(path));
     if (!file.exists) throw new AppError('fileMissing', `path ${path} does not exist`);
     return file;
   }
@@ -82,18 +87,17 @@ export function createFileStorage(nativeModule: PrivateStorageModule): FileStora
   }
 
   return {
-    getUri: (path) => new File(rootDirectory, path).uri,
+    getUri,
     readBytes: async (path) => getExistingFile(path).bytes(),
     readText: async (path) => getExistingFile(path).text(),
     writeFile: (path, content) =>
-      convertWriteError(() => writeAtomically(new File(rootDirectory, path), content)),
-    openWriter: (path) =>
-      convertWriteError(async () => openFileWriter(new File(rootDirectory, path))),
+      convertWriteError(() => writeAtomically(new File(getUri(path)), content)),
+    openWriter: (path) => convertWriteError(async () => openFileWriter(new File(getUri(path)))),
     listDirectory: async (path) =>
-      listEntries(new Directory(rootDirectory, path)).map((entry) => entry.name),
+      listEntries(new Directory(getUri(path))).map((entry) => entry.name),
     async removeEntry(path) {
-      removeIfExists(new Directory(rootDirectory, path));
-      removeIfExists(new File(rootDirectory, path));
+      removeIfExists(new Directory(getUri(path)));
+      removeIfExists(new File(getUri(path)));
     },
     async removeCacheCopy(uri) {
       if (!uri.startsWith('file:')) return;
