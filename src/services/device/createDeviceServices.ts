@@ -7,6 +7,7 @@ import { clearSharedPayloads, getSharedPayloads, shareAsync } from 'expo-sharing
 import type { Services } from '../services';
 import { CameraPreview } from './CameraPreview';
 import { createCamera } from './createCamera';
+import { createDeviceSkia } from './createDeviceSkia';
 import { createFileStorage } from './createFileStorage';
 import { createImageDecoder } from './createImageDecoder';
 import { createPdfRasterizer } from './createPdfRasterizer';
@@ -19,7 +20,7 @@ import { createRecognizer } from './recognizer/createRecognizer';
 
 export function createDeviceServices(): Services {
   return {
-    skia: Skia,
+    skia: createDeviceSkia(Skia),
     recordStorage: AsyncStorage,
     fileStorage: createFileStorage(requireNativeModule('PrivateStorage')),
     vaultStore: createVaultStore(requireNativeModule('VaultStore')),
