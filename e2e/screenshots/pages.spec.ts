@@ -61,4 +61,8 @@ test('Crop with a tilted photo', async ({ page, standIns, t }) => {
     .waitFor();
   await page.getByRole('button', { name: t('pages.tools.crop') }).click();
   await captureState(page, 'crop');
+
+  await page.getByRole('button', { name: t('pages.crop.corners.topLeft') }).hover();
+  await page.mouse.down();
+  await captureState(page, 'crop-magnifier');
 });

@@ -26,6 +26,7 @@ export function SourceImage({ page, size }: { page: Page; size: Size }): ReactNo
             // A disk cache would keep the unredacted image.
             cachePolicy="memory"
             contentFit="contain"
+            enforceEarlyResizing
             draggable={false}
             accessibilityLabel=""
             style={StyleSheet.absoluteFill}

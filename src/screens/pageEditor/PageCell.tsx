@@ -14,19 +14,16 @@ import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { DRAG_ACTIVATION_DELAY_MS, RING_INSET } from './gridLayout';
 import { listMoveActions, type MoveAction } from './moveActions';
+import type { PageItem } from './usePageItems';
 
 const RING_WIDTH = 2;
 /** This many leading cells show their source image while they wait. Decoding 200 would stall. */
 const SOURCE_PREVIEW_COUNT = 6;
 
-interface PageCellProps {
+interface PageCellProps extends PageItem {
   draftId: string;
-  pageId: string;
   pageIndex: number;
   thumbnailBounds: Size;
-  isLast: boolean;
-  isSelected: boolean;
-  isProcessing: boolean;
   onSelect(pageId: string): void;
   onOpen(pageId: string): void;
   onMoveAction(pageId: string, action: MoveAction): void;

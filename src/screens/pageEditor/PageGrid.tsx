@@ -3,20 +3,23 @@ import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { AppText } from '../../components/AppText';
 import { MAX_PAGE_COUNT } from '../../core/model/draft';
-import { useRuntime } from '../../hooks/useRuntime';
 import { buildDraftHref } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 import { AddPagesTile } from './AddPagesTile';
 import { computeGridLayout, DRAG_ACTIVATION_DELAY_MS, GRID_GAP, GRID_PADDING } from './gridLayout';
 import { PageCell } from './PageCell';
+import { usePageItems, type PageItem } from './usePageItems';
 import { usePageReordering } from './usePageReordering';
 
-const ADD_TILE_KEY = 'add-pages';
+const ADD_TILE = 'addTile';
+type GridItem = PageItem | typeof ADD_TILE;
+
+function getItemKey(item: GridItem): string {
+  return item === ADD_TILE ? item : item.pageId;
+}
 
 interface PageGridProps {
   draftId: string;
@@ -26,7 +29,7 @@ interface PageGridProps {
   onAddPages(): void;
 }
 
-/** Not virtualized, since a drag needs every cell. `onSelect` must keep its identity. */
+/** Not virtualized, since a drag needs every cell. Both callbacks must keep their identity. */
 export const PageGrid = memo(function PageGrid({
   draftId,
   selectedPageId,
@@ -35,13 +38,9 @@ export const PageGrid = memo(function PageGrid({
   onAddPages,
 }: PageGridProps): ReactNode {
   const { t } = useTranslation();
-  const { stores, pageQueue } = useRuntime();
-  const pageIds = useStore(
-    stores.drafts.state,
-    useShallow(({ records }) => records[draftId]?.pages.map(({ id }) => id) ?? []),
-  );
-  const activePageId = useStore(pageQueue.state, (state) => state.activePageId);
+  const pageItems = usePageItems(draftId, selectedPageId);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const laidOutItemsRef = useRef(pageItems);
   const { startDrag, endDrag, runMoveAction } = usePageReordering(draftId);
   const { columnCount, thumbnailBounds } = useMemo(() => computeGridLayout(width), [width]);
   const openViewer = useCallback(
@@ -49,40 +48,41 @@ export const PageGrid = memo(function PageGrid({
     [draftId],
   );
 
-  const laidOutPageIdsRef = useRef(pageIds);
-  function revealAppendedPages(): void {
-    const hasNewLastPage = !laidOutPageIdsRef.current.includes(pageIds[pageIds.length - 1]);
-    if (hasNewLastPage) scrollRef.current?.scrollToEnd();
-    laidOutPageIdsRef.current = pageIds;
-  }
+  const renderItem = useCallback<SortableGridRenderItem<GridItem>>(
+    ({ item, index }) =>
+      item === ADD_TILE ? (
+        <AddPagesTile size={thumbnailBounds} onPress={onAddPages} />
+      ) : (
+        <PageCell
+          {...item}
+          draftId={draftId}
+          pageIndex={index}
+          thumbnailBounds={thumbnailBounds}
+          onSelect={onSelect}
+          onOpen={openViewer}
+          onMoveAction={runMoveAction}
+        />
+      ),
+    [draftId, thumbnailBounds, onAddPages, onSelect, openViewer, runMoveAction],
+  );
 
-  function renderCell({ item: key, index }: SortableGridRenderItemInfo<string>): ReactNode {
-    if (key === ADD_TILE_KEY) return <AddPagesTile size={thumbnailBounds} onPress={onAddPages} />;
-    return (
-      <PageCell
-        draftId={draftId}
-        pageId={key}
-        pageIndex={index}
-        thumbnailBounds={thumbnailBounds}
-        isLast={index === pageIds.length - 1}
-        isSelected={key === selectedPageId}
-        isProcessing={key === activePageId}
-        onSelect={onSelect}
-        onOpen={openViewer}
-        onMoveAction={runMoveAction}
-      />
-    );
+  function scrollToAppendedPages(): void {
+    const lastPageId = pageItems.at(-1)?.pageId;
+    const isLastPageNew = laidOutItemsRef.current.every(({ pageId }) => pageId !== lastPageId);
+    if (isLastPageNew) scrollRef.current?.scrollToEnd();
+    laidOutItemsRef.current = pageItems;
   }
 
   return (
     <Animated.ScrollView
       ref={scrollRef}
       contentContainerStyle={styles.content}
-      onContentSizeChange={revealAppendedPages}
+      onContentSizeChange={scrollToAppendedPages}
     >
-      <Sortable.Grid
-        data={pageIds.length < MAX_PAGE_COUNT ? [...pageIds, ADD_TILE_KEY] : pageIds}
-        renderItem={renderCell}
+      <Sortable.Grid<GridItem>
+        data={pageItems.length < MAX_PAGE_COUNT ? [...pageItems, ADD_TILE] : pageItems}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
         columns={columnCount}
         columnGap={GRID_GAP}
         rowGap={GRID_GAP}
@@ -98,7 +98,7 @@ export const PageGrid = memo(function PageGrid({
         onDragEnd={({ key, toIndex }) => endDrag(key, toIndex)}
       />
       <AppText variant="secondary" color="textSecondary" isCentered style={styles.hint}>
-        {pageIds.length > 1 && `${t('pages.reorderHint')}\n`}
+        {pageItems.length > 1 && `${t('pages.reorderHint')}\n`}
         {t('pages.viewHint')}
       </AppText>
     </Animated.ScrollView>

@@ -12,11 +12,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { contentColumn, SIDE_PANEL_WIDTH, spacing } from '../../theme/metrics';
+import { contentColumn, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { PageTextView } from './PageTextView';
 import { usePageText } from './usePageText';
 
+const TEXT_PANEL_WIDTH = 360;
 const CONTENT_KINDS = ['page', 'text'] as const;
 type ContentKind = (typeof CONTENT_KINDS)[number];
 
@@ -106,7 +107,6 @@ export function PageViewer({ selection }: { selection: PageSelection }): ReactNo
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  // The minimum keeps the five tools in one row.
-  sidePanel: { width: '36%', minWidth: 336, maxWidth: SIDE_PANEL_WIDTH },
+  sidePanel: { width: TEXT_PANEL_WIDTH },
   contentSwitch: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -9,9 +9,6 @@ const REDACTION = {
   id: 'redaction1',
   qrCodeCorners: [],
   hiddenTexts: [],
-  qrCodeCorners: [],
-  hiddenTexts: [],
-  hiddenTexts: [],
   sourceCorners: getRectCorners({ x: 0, y: 0, width: 1, height: 0.1 }),
 };
 const THUMBNAIL_PATH = 'pages/p/r/thumbnail.jpg';
