@@ -119,20 +119,16 @@ export function addsPrintedBand({ surfaces }: PhotoLayers, corners: Quad, larger
       computeDistance(corner, point) < computeDistance(nearest, point) ? corner : nearest,
     );
   const movedCorners = larger.filter(
-    (corner) => computeDistance(corner, findNearest(corner)) > 0.01,
+    (corner) => computeDistance(corner, findNearest(corner)) > SAMPLE_DISTANCE,
   );
-  if (
-    movedCorners.length !== 2 ||
-    movedCorners.some((corner) => computeDistance(corner, findNearest(corner)) < SAMPLE_DISTANCE)
-  )
-    return false;
+  if (movedCorners.length !== 2) return false;
 
   const bandEnds = movedCorners.map((corner) =>
     interpolatePoints(corner, findNearest(corner), 0.5),
   );
   const sampleShare = SAMPLE_DISTANCE / computeDistance(bandEnds[0], bandEnds[1]);
   return bandEnds.every((end, index) => {
-    const inside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], sampleShare));
+    const inside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], 0.2));
     const outside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], -sampleShare));
     return (
       outside &&

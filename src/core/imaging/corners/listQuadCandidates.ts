@@ -35,11 +35,15 @@ export interface QuadCandidate {
   score: number;
 }
 
-/** A side of the photo's border is not traced: a page that runs out of the photo has no edge there. */
+/** The photo's border is not traced: a page that runs out of the photo has no edge there. */
 type Side = Line | TracedLine;
 
+function isTraced(side: Side): side is TracedLine {
+  return 'measureSupport' in side;
+}
+
 function scoreSide(side: Side, start: Point, end: Point): number {
-  if (!('measureSupport' in side)) return 0;
+  if (!isTraced(side)) return 0;
   const length = computeDistance(start, end);
   const support = side.measureSupport(start, end);
   if (length < OVERSHOOT_LENGTH || support < MIN_SUPPORTED_SHARE * length) return -Infinity;
@@ -61,6 +65,46 @@ function findCorner(first: Line, second: Line, { width, height }: Size): Point |
   return overhang <= MAX_CORNER_OVERHANG ? corner : null;
 }
 
+/** Returns null for a shape or an area that a page cannot have. */
+function createOutline(corners: Quad, borderCount: number, size: Size): Quad | null {
+  const clockwise = computePolygonArea(corners) > 0 ? corners : ([...corners].reverse() as Quad);
+  const area = computePolygonArea(clockwise) / (size.width * size.height);
+  const range = AREA_RANGES[borderCount];
+  return range && area >= range.min && area <= range.max && isConvexQuad(clockwise)
+    ? clockwise
+    : null;
+}
+
+/** The outlines with the opposite sides `first` and `second`, and two more from `others`. */
+function listCandidatesBetween(
+  first: Side,
+  second: Side,
+  others: Side[],
+  size: Size,
+): QuadCandidate[] {
+  const crossings = others
+    .flatMap((side) => {
+      const start = findCorner(first, side, size);
+      const end = start && findCorner(second, side, size);
+      return start && end ? [{ side, start, end, score: scoreSide(side, start, end) }] : [];
+    })
+    .filter(({ score }) => score > -Infinity);
+
+  const candidates: QuadCandidate[] = [];
+  crossings.forEach((near, nearIndex) => {
+    for (const far of crossings.slice(nearIndex + 1)) {
+      const firstScore = scoreSide(first, near.start, far.start);
+      if (firstScore === -Infinity) continue;
+      const score = near.score + far.score + firstScore + scoreSide(second, near.end, far.end);
+      if (score <= 0) continue;
+      const borderCount = 4 - [first, second, near.side, far.side].filter(isTraced).length;
+      const corners = createOutline([near.start, near.end, far.end, far.start], borderCount, size);
+      if (corners) candidates.push({ corners, score });
+    }
+  });
+  return candidates;
+}
+
 /** Every plausible page outline from `lines` and the borders of a photo of `size`, best first. */
 export async function listQuadCandidates(
   lines: TracedLine[],
@@ -70,52 +114,13 @@ export async function listQuadCandidates(
   const borders = getRectCorners({ x: 0, y: 0, width: size.width, height: size.height }).map(
     (corner, index, corners) => createLineThrough(corner, corners[(index + 1) % 4]),
   );
-  const sides: Side[] = [...lines, ...borders];
-  const cornerTable = sides.map((first) => sides.map((second) => findCorner(first, second, size)));
-
-  const listBetween = (first: number, second: number): QuadCandidate[] => {
-    // Only crossing sides after `first` are taken, so that each outline is listed once.
-    const crossings = sides.flatMap((side, index) => {
-      const start = cornerTable[first][index];
-      const end = cornerTable[second][index];
-      if (index < first || !start || !end) return [];
-      const score = scoreSide(side, start, end);
-      return score === -Infinity ? [] : [{ index, start, end, score }];
-    });
-    const candidates: QuadCandidate[] = [];
-    crossings.forEach((near, nearIndex) => {
-      for (const far of crossings.slice(nearIndex + 1)) {
-        const score =
-          near.score +
-          far.score +
-          scoreSide(sides[first], near.start, far.start) +
-          scoreSide(sides[second], near.end, far.end);
-        if (score <= 0) continue;
-        const corners: Quad = [near.start, near.end, far.end, far.start];
-        const area = computePolygonArea(corners) / (size.width * size.height);
-        if (area < 0) corners.reverse();
-        const borderCount = [first, second, near.index, far.index].filter(
-          (index) => index >= lines.length,
-        ).length;
-        const range = AREA_RANGES[borderCount];
-        if (
-          range &&
-          Math.abs(area) >= range.min &&
-          Math.abs(area) <= range.max &&
-          isConvexQuad(corners)
-        ) {
-          candidates.push({ corners, score });
-        }
-      }
-    });
-    return candidates;
-  };
-
   const candidates: QuadCandidate[] = [];
-  for (let first = 0; first < lines.length; first++) {
-    for (let second = first + 1; second < sides.length; second++) {
-      if (computeAlignment(sides[first], sides[second]) < MIN_OPPOSITE_ALIGNMENT) continue;
-      candidates.push(...listBetween(first, second));
+  for (const [index, first] of lines.entries()) {
+    // Only later sides are taken, so that each outline is listed once.
+    const others = [...lines.slice(index + 1), ...borders];
+    for (const second of others) {
+      if (computeAlignment(first, second) < MIN_OPPOSITE_ALIGNMENT) continue;
+      candidates.push(...listCandidatesBetween(first, second, others, size));
       await yieldIfDue();
     }
   }

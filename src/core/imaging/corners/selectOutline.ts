@@ -30,7 +30,8 @@ const HIGH_CONFIDENCE = 0.7;
 const MAX_TEXT_RAY_COUNTS = { lowConfidence: 2, highConfidence: 7 };
 
 /** A dark band has fainter edges on a dark table than the paper has. */
-const MIN_BAND_SCORE_RATIO = 0.85;
+const MIN_BAND_SCORE_RATIO = 0.8;
+const MIN_BAND_AREA_RATIO = 1.04;
 
 interface Outline extends QuadCandidate {
   paperMargin: number;
@@ -71,7 +72,7 @@ function includePrintedBands(
   const larger = candidates.find(
     ({ corners, score }) =>
       score >= MIN_BAND_SCORE_RATIO * outline.score &&
-      computePolygonArea(corners) > area &&
+      computePolygonArea(corners) > MIN_BAND_AREA_RATIO * area &&
       addsPrintedBand(layers, outline.corners, corners),
   );
   return larger ? includePrintedBands(larger, candidates, layers) : outline.corners;

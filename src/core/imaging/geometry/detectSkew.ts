@@ -1,4 +1,3 @@
-import type { Point } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { listRuns, samplePixelIndices } from '../regions';
 import type { GrayPixels } from '../skia/pixels';
@@ -23,7 +22,8 @@ const MIN_GAIN = 1.1;
 
 /** Points relative to the page's center, which all lie within `radius`. */
 interface PointCloud {
-  points: Point[];
+  xs: number[];
+  ys: number[];
   radius: number;
 }
 
@@ -32,18 +32,35 @@ interface Candidate {
   sharpness: number;
 }
 
+function sampleStrokePoints(strokeMask: GrayPixels): PointCloud {
+  const { width, height } = strokeMask;
+  const [maxX, maxY] = [(0.5 - BORDER_SHARE) * width, (0.5 - BORDER_SHARE) * height];
+  const cloud: PointCloud = { xs: [], ys: [], radius: Math.ceil(Math.hypot(maxX, maxY)) };
+  for (const index of samplePixelIndices(listRuns(strokeMask), POINT_COUNT_RANGE.max)) {
+    const x = (index % width) - (width >> 1) + 0.5;
+    const y = Math.floor(index / width) - (height >> 1) + 0.5;
+    if (Math.abs(x) >= maxX || Math.abs(y) >= maxY) continue;
+    cloud.xs.push(x);
+    cloud.ys.push(y);
+  }
+  return cloud;
+}
+
 /** How much the count of points varies from row to row after a clockwise turn by `degrees`. */
 function measureProfileSharpness(
-  { points, radius }: PointCloud,
+  { xs, ys, radius }: PointCloud,
   degrees: number,
   rowHeight: number,
 ): number {
   const { x: cosine, y: sine } = createDirection(degrees);
   const rowCounts = new Int32Array(Math.ceil((2 * radius) / rowHeight));
-  for (const { x, y } of points) rowCounts[((x * sine + y * cosine + radius) / rowHeight) | 0]++;
+  const [xFactor, yFactor, centerRow] = [sine / rowHeight, cosine / rowHeight, radius / rowHeight];
+  for (let index = xs.length - 1; index >= 0; index--) {
+    rowCounts[(xs[index] * xFactor + ys[index] * yFactor + centerRow) | 0]++;
+  }
   let [sharpness, average] = [0, 0];
-  for (const count of rowCounts) {
-    const deviation = count - average;
+  for (let row = rowCounts.length - 1; row >= 0; row--) {
+    const deviation = rowCounts[row] - average;
     sharpness += deviation * deviation;
     average += (deviation * rowHeight) / AVERAGING_LENGTH;
   }
@@ -72,16 +89,9 @@ async function searchAngles(
  * found by projection profiles. It is 0 for a straight page and for one without distinct lines.
  */
 export async function detectSkew(strokeMask: GrayPixels, yieldIfDue: YieldIfDue): Promise<number> {
-  const { width, height } = strokeMask;
   await yieldIfDue();
-  const points = samplePixelIndices(listRuns(strokeMask), POINT_COUNT_RANGE.max)
-    .map((index) => ({
-      x: (index % width) - (width >> 1) + 0.5,
-      y: Math.floor(index / width) - (height >> 1) + 0.5,
-    }))
-    .filter(({ x, y }) => Math.max(Math.abs(x / width), Math.abs(y / height)) < 0.5 - BORDER_SHARE);
-  if (points.length < POINT_COUNT_RANGE.min) return 0;
-  const cloud = { points, radius: Math.ceil(Math.hypot(width, height) / 2) + 1 };
+  const cloud = sampleStrokePoints(strokeMask);
+  if (cloud.xs.length < POINT_COUNT_RANGE.min) return 0;
 
   const horizontal = await searchAngles(cloud, 0, COARSE_SEARCH, yieldIfDue);
   const vertical = await searchAngles(cloud, 90, COARSE_SEARCH, yieldIfDue);

@@ -18,11 +18,13 @@ const SAMPLE_COUNT = 6000;
 const MIN_PHOTO_CONTRAST = 0.11;
 /** A light gray hairline has this contrast at half the mask's resolution. */
 const MIN_CLEAN_CONTRAST = 0.06;
+/** A thin or colored stroke exceeds the minimum by this multiple of the noise. */
+const PALE_NOISE_FACTOR = 1.5;
 /**
- * The noise at which a stroke would need full contrast; the need grows with the noise's square.
- * Noisy paper is also stained or shows its back side, which limits thick gray strokes most.
+ * Noisy paper is also stained or shows its back side. The contrast that a thick gray stroke needs
+ * grows with the square of the noise, and would be 1 at this noise.
  */
-const NOISE_LIMITS = { pale: 0.075, strong: 0.03 };
+const DEGRADED_PAPER_NOISE = 0.03;
 /** A stroke with this share of the contrast of the page's darkest ones is always strong. */
 const STRONG_CONTRAST_SHARE = 0.72;
 
@@ -35,17 +37,18 @@ const CLASSIFICATION_SKSL = `
 
   const float CONTINUATION_SHARE = 0.8;
   const float MIN_COLOR_SATURATION = 0.35;
-  // Stains and show-through are blurred, so they fill some cell to more than this share.
-  const float MAX_THIN_COVERAGE = 0.6;
+  // How much of a cell a pencil line covers, and how much a stain or blurred show-through does.
+  const float THIN_COVERAGE = 0.42;
+  const float THICK_COVERAGE = 0.72;
 
-  bool isThin(float2 cell, float contrast) {
+  float measureCoverage(float2 cell, float contrast) {
     float darkestMean = 1;
     for (float y = -1; y <= 1; y++) {
       for (float x = -1; x <= 1; x++) {
         darkestMean = min(darkestMean, levels.eval(cell + float2(x, y)).b);
       }
     }
-    return darkestMean > (1 - MAX_THIN_COVERAGE * contrast) * levels.eval(cell).r;
+    return (1 - darkestMean / (levels.eval(cell).r + 0.001)) / contrast;
   }
 
   half4 main(float2 cell) {
@@ -55,7 +58,9 @@ const CLASSIFICATION_SKSL = `
     float minContrast = strongContrast;
     if (contrast > CONTINUATION_SHARE * paleContrast && contrast < strongContrast) {
       bool isColored = chroma > MIN_COLOR_SATURATION * contrast;
-      if (isColored || isThin(cell, contrast)) minContrast = min(paleContrast, strongContrast);
+      float coverage = isColored ? 0 : measureCoverage(cell, contrast);
+      float thickness = smoothstep(THIN_COVERAGE, THICK_COVERAGE, coverage);
+      minContrast = mix(paleContrast, strongContrast, thickness);
     }
     bool isCertain = contrast > minContrast;
     bool isPossible = contrast > CONTINUATION_SHARE * minContrast;
@@ -88,14 +93,15 @@ export async function detectStrokes(
   );
   const noise = computeQuantile(contrasts, 0.4);
   const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
+  const paleContrast = minContrast + PALE_NOISE_FACTOR * noise;
   const strongContrast = Math.min(
-    minContrast + (noise / NOISE_LIMITS.strong) ** 2,
-    Math.max(minContrast + 2 * noise, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
+    minContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
+    Math.max(paleContrast, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
   );
   await yieldIfDue();
 
   const inputs = [strokeColors.image, levels.image];
-  const uniforms = [minContrast + (noise / NOISE_LIMITS.pale) ** 2, strongContrast];
+  const uniforms = [paleContrast, strongContrast];
   const classes = readPixels(
     applyShader(scope, pyramid.gridSize, CLASSIFICATION_SKSL, inputs, uniforms),
   );

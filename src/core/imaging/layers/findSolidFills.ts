@@ -10,27 +10,46 @@ import {
 import type { GrayPixels, RgbaPixels } from '../skia/pixels';
 import { LEVEL_CHANNELS } from './analyzePage';
 
-/** Levels are 0..255. A fill with a lighter background or mean always becomes white. */
-const MAX_SOLID_LEVELS = { background: 205, mean: 178 };
+/** Levels are 0..255. Fills lie below these; the second finds a large letter on a lighter fill. */
+const FILL_LEVEL_LIMITS = [205, 115];
+/** A lighter fill always becomes white. */
+const MAX_SOLID_MEAN_LEVEL = 178;
 /** A darker fill carries no dark text. */
-const MIN_TEXT_FILL_LEVEL = 100;
-/** Dark text is below this share of the darkest level of the fill's own grain. */
-const MAX_TEXT_RATIO = 0.55;
+const MIN_TEXT_FILL_LEVEL = 115;
+/**
+ * Dark text is this many levels below the fill's own grain. In the interior, this share of the
+ * grain's level is enough; near the edge, ink and camera sharpening leave a rim as dark as that.
+ */
+const MIN_TEXT_DEPTH = 75;
+const MAX_INTERIOR_TEXT_RATIO = 0.5;
+/** In cells. */
+const RIM_WIDTH = 3;
+const MAX_TEXT_MEAN_RATIO = 0.85;
 const MAX_SOLID_TEXT_SHARE = 0.02;
 const SAMPLE_COUNT = 400;
 
-function isSolidFill({ rgba }: RgbaPixels, runs: Run[]): boolean {
+function isSolidFill({ width, rgba }: RgbaPixels, fillMask: GrayPixels, runs: Run[]): boolean {
   const cellIndices = samplePixelIndices(runs, SAMPLE_COUNT);
   const listLevels = (channel: number): number[] =>
     cellIndices.map((index) => rgba[4 * index + channel]);
   // A low quantile leaves out the cells on the fill's edge and those with light text.
-  if (computeQuantile(listLevels(LEVEL_CHANNELS.mean), 0.3) > MAX_SOLID_LEVELS.mean) return false;
+  if (computeQuantile(listLevels(LEVEL_CHANNELS.mean), 0.3) > MAX_SOLID_MEAN_LEVEL) return false;
   const fillLevel = computeQuantile(listLevels(LEVEL_CHANNELS.background), 0.3);
   const darkestLevels = listLevels(LEVEL_CHANNELS.darkest).filter((level) => level <= fillLevel);
   if (fillLevel < MIN_TEXT_FILL_LEVEL || darkestLevels.length === 0) return true;
 
   const grainLevel = computeQuantile(darkestLevels, 0.75);
-  const textCellCount = darkestLevels.filter((level) => level < MAX_TEXT_RATIO * grainLevel).length;
+  const isInterior = (index: number): boolean =>
+    [-1, 1, -width, width].every((step) => fillMask.values[index + RIM_WIDTH * step] > 0);
+  const textCellCount = cellIndices.filter((index) => {
+    // Light text has a dark halo too, but leaves its cell lighter than the fill.
+    if (rgba[4 * index + LEVEL_CHANNELS.mean] > MAX_TEXT_MEAN_RATIO * grainLevel) return false;
+    const level = rgba[4 * index + LEVEL_CHANNELS.darkest];
+    return (
+      level < grainLevel - MIN_TEXT_DEPTH ||
+      (level < MAX_INTERIOR_TEXT_RATIO * grainLevel && isInterior(index))
+    );
+  }).length;
   return textCellCount <= MAX_SOLID_TEXT_SHARE * cellIndices.length;
 }
 
@@ -42,11 +61,13 @@ export async function findSolidFills(
   levels: RgbaPixels,
   yieldIfDue: YieldIfDue,
 ): Promise<GrayPixels> {
-  const fillMask = thresholdRedChannel(levels, MAX_SOLID_LEVELS.background);
   const solidRegions: Run[][] = [];
-  for (const runs of await findRegions(fillMask, yieldIfDue)) {
-    if (isSolidFill(levels, runs)) solidRegions.push(runs);
-    await yieldIfDue();
+  for (const limit of FILL_LEVEL_LIMITS) {
+    const fillMask = thresholdRedChannel(levels, limit);
+    for (const runs of await findRegions(fillMask, yieldIfDue)) {
+      if (isSolidFill(levels, fillMask, runs)) solidRegions.push(runs);
+      await yieldIfDue();
+    }
   }
   return createMask(levels, solidRegions.flat());
 }

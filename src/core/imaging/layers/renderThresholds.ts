@@ -30,13 +30,15 @@ const THRESHOLD_SKSL = `
 
   // Shares of the paper's luma: what is always solid, and how uneven and light a solid can be.
   const float BLACK_LEVEL = 0.3;
-  const float SOLID_MARGIN = 0.1;
+  const float SOLID_MARGIN = 0.03;
   const float MAX_FILL_LEVEL = 0.78;
+  // A lighter solid has more grain.
+  const float GRAIN_FACTOR = 1.16;
 
   // Light text on the area stays white.
   float computeSolidThreshold(float darkLuma, float lightLuma, float paperLuma) {
-    float fillLuma = darkLuma + (SOLID_MARGIN + 3 * noise) * paperLuma;
-    return max(mix(darkLuma, lightLuma, 0.6), min(fillLuma, MAX_FILL_LEVEL * paperLuma));
+    float fillLuma = GRAIN_FACTOR * darkLuma + (SOLID_MARGIN + 3 * noise) * paperLuma;
+    return max(mix(darkLuma, lightLuma, 0.55), min(fillLuma, MAX_FILL_LEVEL * paperLuma));
   }
 
   // Noise exaggerates a stroke's contrast, so its edge lies at a smaller share of that contrast.
@@ -50,9 +52,7 @@ const THRESHOLD_SKSL = `
     float strokeLuma = dot(nearbyStrokeMinimum.eval(cell).rgb, LUMA);
     float paperLuma = max(0.1, dot(paperColors.eval(cell).rgb, LUMA));
     float threshold = 0;
-    // A much darker stroke on a solid fill keeps a white outline.
-    bool isSolid = backgroundLuma < BLACK_LEVEL * paperLuma ||
-      (solidMask.eval(cell).a > 0.5 && strokeLuma > 0.4 * backgroundLuma);
+    bool isSolid = solidMask.eval(cell).a > 0.5 || backgroundLuma < BLACK_LEVEL * paperLuma;
     if (isSolid) {
       float lightLuma = dot(localMaximum.eval(cell).rgb, LUMA);
       float darkLuma = (backgroundLuma + min(strokeLuma, backgroundLuma)) / 2;

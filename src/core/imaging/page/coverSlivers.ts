@@ -73,19 +73,23 @@ function measureSliverDepths(strip: RgbaPixels): number[] {
   return innerColors.map((innerColor, row) => {
     if (!isPaperColor(innerColor, paperColor)) return 0;
     const depth = measureDepth(strip, row, innerColor);
-    const middleColor = getPixelColor(strip, row * strip.width + (depth >> 1));
-    // A shadow can hold text, so an area beyond the margin must not look like shaded paper.
-    return depth > MARGIN_DEPTH && isPaperColor(middleColor, innerColor) ? 0 : depth;
+    const showsPaper = [0.15, 0.35, 0.55, 0.75].some((share) =>
+      isPaperColor(getPixelColor(strip, row * strip.width + Math.floor(share * depth)), innerColor),
+    );
+    // Beyond the margin, anything that looks like paper, even in a shadow, can hold text.
+    return depth > MARGIN_DEPTH && showsPaper ? 0 : depth;
   });
 }
 
-/** Splits the rows into runs within which the depth is positive and changes smoothly. */
+/** Splits the rows into runs of positive depth, which changes smoothly within the margin. */
 function listSmoothRuns(depths: number[]): RowRange[] {
   const runs: RowRange[] = [];
   depths.forEach((depth, row) => {
     if (depth === 0) return;
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.end === row && Math.abs(depth - depths[row - 1]) <= MAX_DEPTH_STEP) lastRun.end++;
+    const isDeep = Math.max(depth, depths[row - 1]) > MARGIN_DEPTH;
+    const isSmooth = isDeep || Math.abs(depth - depths[row - 1]) <= MAX_DEPTH_STEP;
+    if (lastRun?.end === row && isSmooth) lastRun.end++;
     else runs.push({ start: row, end: row + 1 });
   });
   return runs;
