@@ -2,15 +2,26 @@ import type { Draft } from '../../src/core/model/draft';
 import { formatLineText } from '../../src/core/ocr/pageText';
 import { createStores } from '../../src/store/stores';
 import { createPageFixture } from '../fixtures/createPageFixture';
+import { createPdfFixture } from '../fixtures/createPdfFixture';
 import { createScannedDraft, startTestRuntime, stopRuntime } from './startTestRuntime';
 
-/** A runtime that processes no page, and helpers that tell pages apart by their printed text. */
+/**
+ * Helpers that tell pages apart by their printed text. Rendering takes seconds, so no page is
+ * processed unless a test calls `enableProcessing` before it renders the app.
+ */
 export async function startImportTest() {
   const { services, runtime } = await startTestRuntime({});
   stopRuntime(services);
+  // This stalls the queue of a rendered app, and leaves `recognizeText` working for the helpers.
+  const readQrCodes = jest
+    .spyOn(services.recognizer, 'readQrCodes')
+    .mockReturnValue(new Promise(() => {}));
 
   const createImage = (text: string) =>
     createPageFixture(services, { lines: [text], name: `${text}.jpg` });
+
+  const createPdf = (text: string, password?: string) =>
+    createPdfFixture(services, { pages: [createImage(text)], password, name: `${text}.pdf` });
 
   const createTruncatedImage = (name: string) =>
     services.fileStorage.addExternalFile(name, 'image/jpeg', createImage('X').bytes.slice(0, 900));
@@ -53,7 +64,9 @@ export async function startImportTest() {
   return {
     services,
     runtime,
+    enableProcessing: () => readQrCodes.mockRestore(),
     createImage,
+    createPdf,
     createTruncatedImage,
     createDraft,
     padDraft,

@@ -40,7 +40,7 @@ describe('replacePage', () => {
     const point = { x: 0.5, y: 0.5 };
     const sourceCorners: Quad = [point, point, point, point];
     await updatePage(runtime, draftId, pageId, () => ({
-      redactions: [{ id: 'r', sourceCorners }],
+      redactions: [{ id: 'r', sourceCorners, qrCodeCorners: [], hiddenTexts: [] }],
     }));
 
     await replaceSecondPage([createImage('X')]);

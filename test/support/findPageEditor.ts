@@ -1,0 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
+export function findPageEditor() {
+  return screen.findByRole('heading', { name: 'Pages' });
+}
