@@ -12,7 +12,7 @@ import type { RedactionTarget } from '../../core/redaction/redactionGeometry';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeFailure } from '../../i18n/describeFailure';
-import { loadVisibleLines } from '../../workflows/redaction/loadSuggestions';
+import { loadVisibleLines } from '../../workflows/redaction/loadVisibleLines';
 
 interface LineChooserProps {
   page: Page;

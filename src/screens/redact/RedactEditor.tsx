@@ -28,7 +28,7 @@ export function RedactEditor({ selection }: { selection: PageSelection }): React
   const isWideLayout = useIsWideLayout();
   const { redactTargets, undoRedaction } = useRedactionActions(draft.id);
   const box = useUnconfirmedBox((rect) => redactTargets([{ pageId: page.id, rect }]));
-  const suggestions = useSuggestions(draft);
+  const suggestions = useSuggestions(selection);
   const suggestionSheet = useSheet();
   const lineSheet = useSheet<Page>();
   // Its subject is the navigation that the unconfirmed box has blocked.

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.sm,
   },
   tools: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tool: {

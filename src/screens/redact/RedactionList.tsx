@@ -95,8 +95,8 @@ export function RedactionList({
     <FlatList
       data={redactions}
       renderItem={({ item }) => <RedactionCard redaction={item} onUndo={onUndo} />}
-      ListHeaderComponent={listHeader}
-      ListEmptyComponent={box.rect ? null : EmptyCard}
+      ListHeaderComponent={listHeader ?? undefined}
+      ListEmptyComponent={box.rect ? undefined : EmptyCard}
       ListFooterComponent={footer}
       alwaysBounceVertical={false}
       style={style}
