@@ -1,3 +1,7 @@
+import { loadSkia } from '../../../dev/node/loadSkia';
+import { drawPage } from '../../../test/imaging/drawPage';
+import { renderLayers } from '../../../test/imaging/renderLayers';
+import { IDENTITY_GEOMETRY, PAGE_MODES } from '../../core/model/page';
 import type { SkiaApi } from '../../core/model/skiaApi';
 import { createDeviceSkia } from './createDeviceSkia';
 
@@ -6,18 +10,18 @@ function createNativeSkia(prototype: object): SkiaApi {
   return Object.create(prototype);
 }
 
-test('leaves a disposed offscreen surface to the garbage collector', () => {
-  const dispose = jest.fn();
-  const nativeSurface = Object.create({ dispose });
-  const skia = createDeviceSkia(
-    createNativeSkia({ Surface: { MakeOffscreen: () => nativeSurface } }),
-  );
+test.each(PAGE_MODES)('renders the same layers as unpooled surfaces in mode %s', async (mode) => {
+  const skia = await loadSkia();
+  const options = {
+    ...drawPage(skia, { paperColor: 'rgb(225, 205, 160)' }),
+    mode,
+    geometry: { ...IDENTITY_GEOMETRY, skewDegrees: 2 },
+    redactionRects: [{ x: 0.2, y: 0.2, width: 0.3, height: 0.1 }],
+  };
 
-  const surface = skia.Surface.MakeOffscreen(1, 1);
-  surface?.dispose();
+  const pooledPage = await renderLayers(createDeviceSkia(skia), options);
 
-  expect(surface).toBe(nativeSurface);
-  expect(dispose).not.toHaveBeenCalled();
+  expect(pooledPage).toEqual(await renderLayers(skia, options));
 });
 
 test('returns null when the native MakeOffscreen fails', () => {
