@@ -14,6 +14,9 @@ const INLINE_DIRECTIVE_PATTERN = new RegExp(
 /** A line that defines a node or contains an arrow, valid or not. */
 const STATEMENT_PATTERN = /^[\p{L}\p{N}_]+@?[[({]|[-=]>|\S\s*--+\s*[^\s-]/u;
 
+/** The prompt gives each label such a position, and models repeat it. */
+const POSITION_PATTERN = /(?<=[\])}]) x=\d+ y=\d+/g;
+
 const DELIMITER_PAIRS = ['[]', '()', '{}', '||'];
 
 /** Models often drop the quotes and entity codes that the prompt gave a label. */
@@ -38,7 +41,7 @@ export function extractFlowchartSource(answer: string, labelTexts: string[]): st
   const header = HEADER_PATTERN.exec(code);
   const statements = (header ? code.slice(header.index + header[0].length) : code)
     .split('\n')
-    .map((line) => line.trim())
+    .map((line) => line.replace(POSITION_PATTERN, '').trim())
     .filter((line) => STATEMENT_PATTERN.test(line) && !DIRECTIVE_LINE_PATTERN.test(line))
     .map((line) => restoreLabelSyntax(line, labelTexts));
   return [`flowchart ${header?.[1].toUpperCase() ?? 'TD'}`, ...statements].join('\n  ');

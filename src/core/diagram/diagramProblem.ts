@@ -56,12 +56,17 @@ function findMissingDelimiter({ expected = [] }: MermaidError): string {
 export function convertToProblem(error: MermaidError, source: string): DiagramProblem {
   if (error.code === 'LIMIT') return SIZE_PROBLEM;
   const { offset = 0, length = 0, line = 1 } = error;
+  const problem = { lineNumber: line, parserMessage: error.shortMessage };
+  // An unclosed quote swallows the brackets behind it, so Mermaid reports one of those.
+  const quoteCount = source.split('\n')[line - 1]?.match(/"/g)?.length ?? 0;
+  if (error.code === 'SYNTAX' && quoteCount % 2 === 1) {
+    return { ...problem, kind: 'unclosedLabel', token: '"' };
+  }
   const token = source.slice(offset, offset + Math.min(length, MAX_TOKEN_LENGTH));
   const kind = classifyError(error, source.slice(0, offset), token);
   return {
+    ...problem,
     kind,
-    lineNumber: line,
     token: kind === 'unclosedLabel' ? findMissingDelimiter(error) : token.trim(),
-    parserMessage: error.shortMessage,
   };
 }

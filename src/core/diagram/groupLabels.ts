@@ -11,7 +11,7 @@ export interface DiagramLabel extends Point {
 
 // Gaps are measured in median word heights.
 const MAX_WORD_GAP = 1;
-const MAX_LINE_GAP = 0.6;
+const MAX_LINE_GAP = 0.5;
 
 const MAX_ROW_OFFSET = 0.5;
 

@@ -34,13 +34,14 @@ export function insertSnippet(
   };
 }
 
-const QUOTED_TEXT_OR_SMART_PUNCTUATION = /"[^"\n]*"|([—–]-?>)|((?<=[[({|])[“„]|[”“](?=[\])}|]))/g;
+/** Text between plain quotes is matched first, so that it is skipped. */
+const SMART_PUNCTUATION_PATTERN = /"[^"\n]*"|([—–]-?>)|(?<=[[({|])[“„]([^"“”„\n]*)[”“](?=[\])}|])/g;
 
-/** Undoes iOS's smart punctuation in arrows and in the quotes around a label. */
+/** Undoes iOS's smart punctuation in arrows and in the quotes around a whole label. */
 export function restorePlainPunctuation(source: string): string {
-  return source.replace(QUOTED_TEXT_OR_SMART_PUNCTUATION, (match, arrow, quote) => {
+  return source.replace(SMART_PUNCTUATION_PATTERN, (match, arrow?: string, label?: string) => {
     if (arrow) return '-->';
-    return quote ? '"' : match;
+    return label === undefined ? match : `"${label}"`;
   });
 }
 

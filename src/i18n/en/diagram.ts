@@ -16,7 +16,7 @@ export const diagram = {
       message: 'Switch it on to convert a photo on this device, or write the diagram by hand.',
     },
     disabledInSystem: {
-      title: 'Apple Intelligence is switched off',
+      title: 'Apple Intelligence is off',
       message: 'Turn it on in the Settings app to convert a photo, or write the diagram by hand.',
     },
     notReady: {

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
 import { typography } from '../../../theme/typography';
-import { useCaretScroll } from './useCaretScroll';
+import { useLineScroll } from './useLineScroll';
 import type { SourceInput } from './useSourceInput';
 
 const DIGIT_WIDTH = 8;
@@ -31,7 +31,9 @@ export function SourceEditor({
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { scrollViewProps, onLineLayout } = useCaretScroll(isEditing ? caretLineNumber : null);
+  const { scrollViewProps, onLineLayout } = useLineScroll(
+    isEditing ? caretLineNumber : errorLineNumber,
+  );
   const lines = source.split('\n');
   const digitCount = Math.max(2, String(lines.length).length);
   const gutterWidth = digitCount * DIGIT_WIDTH * fontScale + spacing.sm + spacing.md;

@@ -26,6 +26,9 @@ const SUPPORTED_PROPS = new Set([
 /** Mermaid measures labels in 16 px Arial, which is as wide as Inter at this size. */
 const LABEL_FONT = { fontFamily: typography.bodyMedium.fontFamily, fontSize: '15' };
 
+/** Native code centers each `tspan` on its own, so the bold and plain runs of a line are joined. */
+const RUN_BOUNDARY_PATTERN = /<\/tspan><tspan(?! x=)[^>]*>/g;
+
 function listChildElements({ children }: XmlAST): XmlAST[] {
   return children.filter((child) => typeof child !== 'string');
 }
@@ -64,7 +67,7 @@ export function convertToDrawing(
   colors: Colors,
 ): DiagramDrawing {
   const decisionIds = nodes.filter(({ shape }) => shape === 'diamond').map(({ id }) => id);
-  const root = parse(svg, (element) => {
+  const root = parse(svg.replace(RUN_BOUNDARY_PATTERN, ''), (element) => {
     applyColors(element, decisionIds, colors);
     return { ...element, children: element.children.flatMap(keepSupportedContent) };
   });

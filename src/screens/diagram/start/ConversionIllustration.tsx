@@ -80,7 +80,7 @@ export function ConversionIllustration({ isAutomatic }: { isAutomatic: boolean }
       <View
         style={[styles.badge, { backgroundColor: colors.primary, borderColor: colors.background }]}
       >
-        <Icon name={isAutomatic ? 'sparkles' : 'pencil'} color="onPrimary" />
+        <Icon name={isAutomatic ? 'sparkles' : 'create-outline'} color="onPrimary" />
       </View>
     </View>
   );

@@ -1,0 +1,139 @@
+import {
+  DIAGRAM_ID,
+  DIAGRAM_SOURCE,
+  startDiagramTest,
+} from '../../../test/diagram/startDiagramTest';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
+import { launchRuntime } from '../../../test/support/startTestRuntime';
+import type { DiagramDraft } from '../../core/model/diagramDraft';
+import { discardDiagramDraft } from './discardDiagramDraft';
+import { saveDiagram } from './saveDiagram';
+
+const NEW_NOTE_PATH = 'Inbox/2025-03-04 Orders.md';
+const EXISTING_NOTE_PATH = 'Projects/Web shop.md';
+const PHOTO_PATH = 'Attachments/2025/2025-03-04 Orders.jpg';
+const CODE_BLOCK = `\`\`\`mermaid\n${DIAGRAM_SOURCE}\n\`\`\`\n`;
+const NOTE_TEXT = `${CODE_BLOCK}\n![[2025-03-04 Orders.jpg]]\n`;
+const APPEND = { destinationNotePath: EXISTING_NOTE_PATH };
+
+function prepareSave(changes: Partial<DiagramDraft> = {}) {
+  return startDiagramTest({ title: 'Orders', diagramSource: DIAGRAM_SOURCE, ...changes });
+}
+
+/** Every path in the vault, with the text of each note. */
+function readVault({ vaultStore }: FakeServices) {
+  return vaultStore
+    .listPaths()
+    .map((path) => [path, path.endsWith('.md') && vaultStore.readText(path)]);
+}
+
+describe('saveDiagram', () => {
+  it('writes a new note with the fenced source and the embedded photo', async () => {
+    const { services, runtime } = await prepareSave();
+
+    await saveDiagram(runtime, DIAGRAM_ID);
+
+    expect(services.vaultStore.readText(NEW_NOTE_PATH)).toBe(NOTE_TEXT);
+    expect(services.vaultStore.listFilePaths()).toContain(PHOTO_PATH);
+  });
+
+  it('writes no photo when isPhotoEmbedded is false', async () => {
+    const { services, runtime } = await prepareSave({ isPhotoEmbedded: false });
+
+    await saveDiagram(runtime, DIAGRAM_ID);
+
+    expect(services.vaultStore.readText(NEW_NOTE_PATH)).toBe(CODE_BLOCK);
+    expect(services.vaultStore.listFilePaths()).not.toContain(PHOTO_PATH);
+  });
+
+  it('appends a section with the title after the existing text', async () => {
+    const { services, runtime } = await prepareSave(APPEND);
+    const existingText = services.vaultStore.readText(EXISTING_NOTE_PATH);
+
+    await saveDiagram(runtime, DIAGRAM_ID);
+
+    expect(services.vaultStore.readText(EXISTING_NOTE_PATH)).toBe(
+      `${existingText}\n## Orders\n\n${NOTE_TEXT}`,
+    );
+  });
+
+  it('writes a new note when the picked one belongs to a removed Destination', async () => {
+    const { runtime } = await prepareSave({ ...APPEND, destinationId: 'removed' });
+
+    expect(await saveDiagram(runtime, DIAGRAM_ID)).toMatchObject({ notePath: NEW_NOTE_PATH });
+  });
+
+  it('replaces the DiagramDraft and its files with a Filing', async () => {
+    const { services, runtime } = await prepareSave();
+
+    await saveDiagram(runtime, DIAGRAM_ID);
+
+    expect(runtime.stores.filings.listRecords()).toMatchObject([
+      { kind: 'diagram', title: 'Orders' },
+    ]);
+    expect(runtime.stores.diagramDrafts.listRecords()).toEqual([]);
+    expect(await services.fileStorage.listDirectory('diagrams')).toEqual([]);
+  });
+
+  it('rejects a second call during the save', async () => {
+    const { runtime } = await prepareSave();
+
+    const results = await Promise.allSettled([
+      saveDiagram(runtime, DIAGRAM_ID),
+      saveDiagram(runtime, DIAGRAM_ID),
+    ]);
+
+    expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { code: 'cancelled' } }]);
+  });
+
+  it('leaves the vault unchanged and stores the Failure when the picked note is missing', async () => {
+    const { services, runtime, getDraft } = await prepareSave({ destinationNotePath: 'Gone.md' });
+    const initialVault = readVault(services);
+
+    await expect(saveDiagram(runtime, DIAGRAM_ID)).rejects.toThrow();
+
+    expect(readVault(services)).toEqual(initialVault);
+    expect(getDraft()).toMatchObject({ isSaving: false, failure: { code: 'fileMissing' } });
+  });
+
+  it('keeps the photo of an appended section when the DiagramDraft is discarded', async () => {
+    const { services, runtime } = await prepareSave(APPEND);
+    services.recordStorage.isWriteRefused = (key) => key.startsWith('filing/');
+    await expect(saveDiagram(runtime, DIAGRAM_ID)).rejects.toThrow();
+
+    await discardDiagramDraft(runtime, DIAGRAM_ID);
+
+    expect(services.vaultStore.listFilePaths()).toContain(PHOTO_PATH);
+  });
+});
+
+describe.each([
+  ['a new note', {}, 'renameFile'],
+  ['an existing note', APPEND, 'renameFile'],
+  ['an existing note', APPEND, 'appendToFile'],
+  ['an existing note without the photo', { ...APPEND, isPhotoEmbedded: false }, 'appendToFile'],
+])('saveDiagram into %s', (_description, changes, method) => {
+  async function readExpectedVault() {
+    const { services, runtime } = await prepareSave(changes);
+    await saveDiagram(runtime, DIAGRAM_ID);
+    return readVault(services);
+  }
+
+  it(`saves exactly once after a kill that follows ${method}`, async () => {
+    const { services, runtime } = await prepareSave(changes);
+    await new Promise<void>((notifyKilled) => {
+      services.vaultStore.afterCall = (call) =>
+        call.method === method ? new Promise(() => notifyKilled()) : undefined;
+      void saveDiagram(runtime, DIAGRAM_ID);
+    });
+    services.vaultStore.afterCall = () => undefined;
+
+    const nextRuntime = await launchRuntime(services);
+    // The launch itself finishes a save whose text was appended.
+    if (method !== 'appendToFile') await saveDiagram(nextRuntime, DIAGRAM_ID);
+
+    expect(readVault(services)).toEqual(await readExpectedVault());
+    expect(nextRuntime.stores.filings.listRecords()).toHaveLength(1);
+    expect(nextRuntime.stores.diagramDrafts.listRecords()).toEqual([]);
+  });
+});
