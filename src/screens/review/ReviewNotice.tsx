@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ReconnectBanner } from '../../components/destinations/ReconnectBanner';
+import { SaveFailureBanner } from '../../components/destinations/SaveFailureBanner';
 import { getPageStatus } from '../../core/model/pageStatus';
-import { useChooseDestination } from '../../hooks/useChooseDestination';
-import { describeFailure } from '../../i18n/describeFailure';
 import { buildDraftHref } from '../../navigation/routes';
 import { describeFileNameProblem } from './sentence/describeFileNameProblem';
 import type { Review } from './useReview';
@@ -17,7 +16,6 @@ export function ReviewNotice({
   review: Review;
 }): ReactNode {
   const { t } = useTranslation();
-  const { reconnectDestination } = useChooseDestination();
   const { failure } = draft;
   const fileNameProblem = describeFileNameProblem(t, plan.fileName);
   const pageStatuses = draft.pages.map(getPageStatus);
@@ -36,24 +34,7 @@ export function ReviewNotice({
       />
     );
   }
-  if (failure?.code === 'accessLost') {
-    return (
-      <Banner tone="success" icon="checkmark-circle" message={t('destinations.reconnect.done')} />
-    );
-  }
-  if (failure?.code === 'writeRefused' && destination) {
-    return (
-      <Banner
-        title={t('destinations.reconnect.title')}
-        message={describeFailure(t, failure)}
-        onPress={() => void reconnectDestination(destination.id)}
-      />
-    );
-  }
-  if (failure)
-    return (
-      <Banner tone="error" title={t('review.notSaved')} message={describeFailure(t, failure)} />
-    );
+  if (failure) return <SaveFailureBanner failure={failure} destination={destination} />;
   if (pageStatuses.includes('textFailed')) {
     return (
       <Banner
