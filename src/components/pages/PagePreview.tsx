@@ -24,13 +24,19 @@ export function PagePreview({
   ...displayOptions
 }: PagePreviewProps): ReactNode {
   const { path, size, rotation } = resolvePageDisplay(page, displayOptions);
+  const fittedSize = fitSize(size, bounds);
+  if (path === null) {
+    return (
+      <PageImage path={null} size={fittedSize}>
+        <Icon name="document-text-outline" color="textDisabled" />
+      </PageImage>
+    );
+  }
+  // An image view keeps its pixels while the next file loads, so a new rotation needs a new view.
   return (
-    // An image view keeps its pixels while the next file loads. The key drops those of another rotation.
-    <RotatedView key={page.output?.rotation} size={fitSize(size, bounds)} rotation={rotation}>
+    <RotatedView key={page.output?.rotation} size={fittedSize} rotation={rotation}>
       {(imageSize) => (
-        <PageImage path={path} size={imageSize} accessibilityLabel={accessibilityLabel}>
-          {path === null && <Icon name="document-text-outline" color="textDisabled" />}
-        </PageImage>
+        <PageImage path={path} size={imageSize} accessibilityLabel={accessibilityLabel} />
       )}
     </RotatedView>
   );

@@ -21,8 +21,7 @@ export const pages: typeof english = {
   },
   redactionCount_one: '{{count}} Schwärzung',
   redactionCount_other: '{{count}} Schwärzungen',
-  blankNotice:
-    'Seite {{pageNumber}} scheint leer zu sein. Sie wird gespeichert, wenn du sie nicht löschst.',
+  blankNotice: 'Seite {{pageNumber}} scheint leer zu sein. Du kannst sie behalten oder löschen.',
   move: {
     earlier: 'Nach vorn verschieben',
     later: 'Nach hinten verschieben',
@@ -35,7 +34,7 @@ export const pages: typeof english = {
   mode: {
     changed: 'Seite {{pageNumber}}: {{mode}}',
     applyToAll: 'Für alle',
-    useForAll: '{{mode}} für alle Seiten',
+    useForAll: 'Modus „{{mode}}“ für alle Seiten',
   },
   rescan: {
     title: 'Seite {{pageNumber}} neu scannen?',
@@ -72,7 +71,7 @@ export const pages: typeof english = {
         'Falls die Seite Text enthält, dreh sie richtig herum oder scanne sie bei besserem Licht neu.',
     },
     blankTitle: 'Nichts auf dieser Seite',
-    failedTitle: 'Der Text ließ sich nicht lesen',
+    failedTitle: 'Lesen fehlgeschlagen',
   },
   crop: {
     hint: 'Zieh die Punkte auf die Ecken der Seite',

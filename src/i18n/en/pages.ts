@@ -18,7 +18,7 @@ export const pages = {
   },
   redactionCount_one: '{{count}} redaction',
   redactionCount_other: '{{count}} redactions',
-  blankNotice: 'Page {{pageNumber}} looks blank. It is saved unless you delete it.',
+  blankNotice: 'Page {{pageNumber}} looks blank. Keep it or delete it.',
   move: {
     earlier: 'Move earlier',
     later: 'Move later',
@@ -31,7 +31,7 @@ export const pages = {
   mode: {
     changed: 'Page {{pageNumber}}: {{mode}}',
     applyToAll: 'Apply to all',
-    useForAll: 'Use {{mode}} for all pages',
+    useForAll: 'Use {{mode}} mode for all pages',
   },
   rescan: {
     title: 'Rescan page {{pageNumber}}?',
@@ -67,7 +67,7 @@ export const pages = {
       message: 'If this page has text, turn it upright or rescan it in better light.',
     },
     blankTitle: 'Nothing on this page',
-    failedTitle: 'The text couldn’t be read',
+    failedTitle: 'Reading failed',
   },
   crop: {
     hint: 'Drag the dots to the page’s corners',

@@ -47,7 +47,7 @@ export function EditorLayout({
     : (width - CONTROL_COLUMN_WIDTH) / 2;
   const dividerStyle = { borderLeftWidth: 1, borderColor: colors.border };
   return (
-    <Screen header={header}>
+    <Screen header={header} sidePanelWidth={isStacked ? gridWidth : CONTROL_COLUMN_WIDTH}>
       <View style={styles.row}>
         {canvas}
         <View style={[dividerStyle, { width: gridWidth }]}>

@@ -101,7 +101,7 @@ export const PageCell = memo(function PageCell({
 });
 
 const styles = StyleSheet.create({
-  pageArea: { alignItems: 'center', justifyContent: 'flex-end' },
+  pageArea: { alignItems: 'center', justifyContent: 'center' },
   ring: {
     padding: RING_INSET - RING_WIDTH,
     borderWidth: RING_WIDTH,

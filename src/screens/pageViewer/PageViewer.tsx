@@ -67,7 +67,7 @@ export function PageViewer({ selection }: { selection: PageSelection }): ReactNo
 
   if (isWideLayout) {
     return (
-      <Screen header={header}>
+      <Screen header={header} sidePanelWidth={TEXT_PANEL_WIDTH}>
         <View style={styles.row}>
           {strip}
           {canvas}

@@ -48,7 +48,7 @@ describe('PageViewerScreen', () => {
     await openText(draft);
     draft.services.recognizer.isTextRecognitionFailing = true;
     await pressControl('Rotate');
-    await screen.findByText('The text couldn’t be read');
+    await screen.findByText('Reading failed');
     draft.services.recognizer.isTextRecognitionFailing = false;
 
     await pressControl('Try again');

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '../../core/model/appError';
 import type { Page } from '../../core/model/page';
 import type { Runtime } from '../runtime';
 import { insertPages, removePages } from './editPages';
@@ -15,7 +16,12 @@ export async function restorePage(
 ): Promise<void> {
   if (!runtime.detachedPages.has(page.id)) return;
   runtime.detachedPages.delete(page.id);
-  await insertPages(runtime, draftId, pageIndex, [page]);
+  try {
+    await insertPages(runtime, draftId, pageIndex, [page]);
+  } catch (error) {
+    if (hasErrorCode(error, 'pageLimitExceeded')) runtime.detachedPages.set(page.id, draftId);
+    throw error;
+  }
 }
 
 /**
