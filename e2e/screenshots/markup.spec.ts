@@ -33,7 +33,7 @@ test('a markup from its start to its save', async ({ page, app, standIns, markup
 
   await app.closeSheet();
   await app.getButton(t('markup.keep')).click();
-  await expect(page.getByText(t('review.summary.searchable'))).toBeVisible();
+  await expect(page.getByText(t('review.summary.searchable'), { exact: true })).toBeVisible();
   await captureState(page, 'markup-review');
 });
 
