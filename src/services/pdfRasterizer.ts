@@ -5,10 +5,7 @@ export interface PdfSource {
   password: string | null;
 }
 
-/**
- * Methods reject with an AppError: `unreadableFile`, `passwordRequired`, `passwordIncorrect`, or
- * `passwordUnsupported` where the platform cannot open a locked PDF.
- */
+/** Methods reject with an AppError: `unreadableFile`, `passwordRequired` or `passwordIncorrect`. */
 export interface PdfRasterizer {
   /** The size in points of each page's crop box, after the page's rotation. */
   readPageSizes(source: PdfSource): Promise<Size[]>;

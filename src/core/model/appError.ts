@@ -27,7 +27,6 @@ const errorCodeSchema = z.enum([
   'imageTooLarge',
   'passwordRequired',
   'passwordIncorrect',
-  'passwordUnsupported',
   'pageLimitExceeded',
   'pageUnreadable',
   'recognitionFailed',

@@ -34,8 +34,6 @@ export const errors: typeof english = {
   imageTooLarge: '„{{fileName}}“ hat mehr als 250 Megapixel.',
   passwordRequired: '„{{fileName}}“ ist geschützt und braucht ein Passwort.',
   passwordIncorrect: 'Das ist nicht das Passwort von „{{fileName}}“.',
-  passwordUnsupported:
-    '„{{fileName}}“ ist geschützt, und dieses Gerät kann geschützte PDFs nicht öffnen. Importiere eine Kopie ohne Passwort.',
   pageLimitExceeded:
     'Ein Dokument kann bis zu 200 Seiten haben. Ausgelassene Seiten: {{omittedPageCount}}.',
   pageUnreadable:

@@ -29,8 +29,6 @@ export const errors: Record<ErrorCode, string> = {
   imageTooLarge: '“{{fileName}}” is larger than 250 megapixels.',
   passwordRequired: '“{{fileName}}” is locked and needs its password.',
   passwordIncorrect: 'That isn’t the password of “{{fileName}}”.',
-  passwordUnsupported:
-    '“{{fileName}}” is locked, and this device can’t open locked PDFs. Import a copy without a password.',
   pageLimitExceeded: 'A document can have up to 200 pages. Pages left out: {{omittedPageCount}}.',
   pageUnreadable: 'Page {{pageNumber}} couldn’t be prepared. Retry, rescan or delete it.',
   recognitionFailed: 'The text of page {{pageNumber}} couldn’t be read, so it won’t be searchable.',
