@@ -3,6 +3,7 @@ import { createFormatters, type Formatters } from '../i18n/formatters';
 import { createI18n } from '../i18n/i18n';
 import type { WorkflowServices } from '../services/services';
 import { createStores, type Stores } from '../store/stores';
+import { CacheCleaner } from './importing/CacheCleaner';
 import { PageQueue } from './processing/PageQueue';
 import { SearchIndex } from './search/SearchIndex';
 
@@ -12,6 +13,7 @@ export interface Runtime {
   stores: Stores;
   pageQueue: PageQueue;
   searchIndex: SearchIndex;
+  cacheCleaner: CacheCleaner;
   /**
    * Maps a page that is being imported, or whose deletion can be undone, to its Draft's id. The id is
    * null while that Draft does not exist yet.
@@ -31,6 +33,7 @@ export function createRuntime(services: WorkflowServices, locale: string): Runti
     stores,
     pageQueue: new PageQueue(services, stores),
     searchIndex: new SearchIndex(services.fileStorage),
+    cacheCleaner: new CacheCleaner(services.fileStorage),
     detachedPages: new Map(),
     locale,
     i18n: createI18n(locale),

@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import type { CameraPreviewHandle } from '../../services/camera';
 import type { InputFile } from '../../services/inputFile';
@@ -38,6 +39,7 @@ export function PlainCamera({
 }: PlainCameraProps): ReactNode {
   const { t } = useTranslation();
   const { Preview } = useServices().camera;
+  const { cacheCleaner } = useRuntime();
   const showError = useShowError();
   const isFocused = useIsFocused();
   const previewRef = useRef<CameraPreviewHandle>(null);
@@ -46,10 +48,11 @@ export function PlainCamera({
   const [isBusy, setIsBusy] = useState(false);
 
   async function takePhoto(): Promise<void> {
-    if (!previewRef.current) return;
+    const preview = previewRef.current;
+    if (!preview) return;
     setIsBusy(true);
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-    await previewRef.current.takePhoto().then(onPhoto).catch(showError);
+    await cacheCleaner.retainCopies(() => preview.takePhoto().then(onPhoto)).catch(showError);
     setIsBusy(false);
   }
 

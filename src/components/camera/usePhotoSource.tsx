@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { hasErrorCode } from '../../core/model/appError';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import { describeFailure } from '../../i18n/describeFailure';
 import type { InputFile } from '../../services/inputFile';
@@ -27,6 +28,7 @@ interface PhotoSource {
 export function usePhotoSource(onPhoto: (file: InputFile) => Promise<void>): PhotoSource {
   const { t } = useTranslation();
   const { pickers, fileStorage } = useServices();
+  const { cacheCleaner } = useRuntime();
   const showError = useShowError();
   const showToast = useShowToast();
   const isFocused = useIsFocused();
@@ -45,9 +47,11 @@ export function usePhotoSource(onPhoto: (file: InputFile) => Promise<void>): Pho
   }
 
   function pickPhoto(): void {
-    pickers
-      .pickPhotos({ allowsMultiple: false })
-      .then(([file]) => file && deliverPhoto(file))
+    cacheCleaner
+      .retainCopies(async () => {
+        const [file] = await pickers.pickPhotos({ allowsMultiple: false });
+        if (file) await deliverPhoto(file);
+      })
       .catch(showError);
   }
 

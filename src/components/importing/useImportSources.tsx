@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
@@ -19,6 +20,7 @@ export function useImportSources(
 ): ImportSources & { sourceSheet: ReactNode } {
   const { t } = useTranslation();
   const { pickers } = useServices();
+  const { cacheCleaner } = useRuntime();
   const showError = useShowError();
   const { openSheet, visibility } = useSheet();
   // The screen takes taps while a closed picker is still copying its files.
@@ -27,12 +29,12 @@ export function useImportSources(
   async function importFromPicker(pickFiles: () => Promise<InputFile[]>): Promise<void> {
     if (isBusyRef.current) return;
     isBusyRef.current = true;
-    try {
-      const files = await pickFiles();
-      if (files.length > 0) await onFiles(files);
-    } catch (error) {
-      showError(error);
-    }
+    await cacheCleaner
+      .retainCopies(async () => {
+        const files = await pickFiles();
+        if (files.length > 0) await onFiles(files);
+      })
+      .catch(showError);
     isBusyRef.current = false;
   }
 

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCameraAccess, type CameraAccess } from '../../components/camera/useCameraAccess';
 import { useShowToast } from '../../components/toast/ToastProvider';
 import { hasErrorCode } from '../../core/model/appError';
 import { useIsMounted } from '../../hooks/useIsMounted';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
 import { joinDocumentScan } from '../../workflows/importing/joinDocumentScan';
@@ -32,6 +33,7 @@ export function useDocumentScanner({
 }: DocumentScannerOptions): DocumentScanner {
   const { t } = useTranslation();
   const { camera } = useServices();
+  const { cacheCleaner } = useRuntime();
   const showToast = useShowToast();
   const isMounted = useIsMounted();
   const [isAvailable, setIsAvailable] = useState(() => camera.isDocumentScannerAvailable());
@@ -54,7 +56,7 @@ export function useDocumentScanner({
 
   function openScanner(): void {
     setStatus('scanning');
-    void scanPages().catch(handleError).then(setStatus);
+    void cacheCleaner.retainCopies(scanPages).catch(handleError).then(setStatus);
   }
 
   const access = useCameraAccess(hasScreenEntered, () => {

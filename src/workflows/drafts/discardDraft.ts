@@ -6,5 +6,5 @@ export async function discardDraft(runtime: Runtime, draftId: string): Promise<v
   // A lost grant must not make a Draft impossible to discard.
   await rollBackDraftWrite(runtime, runtime.stores.drafts, draftId).catch(() => undefined);
   await removeDraft(runtime, draftId);
-  await runtime.services.fileStorage.clearCacheCopies();
+  await runtime.cacheCleaner.clearCopies();
 }

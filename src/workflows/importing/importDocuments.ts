@@ -21,8 +21,7 @@ function splitIntoDocuments(files: InputFile[]): InputFile[][] {
   return imageFiles.length > 0 ? [...pdfDocuments, imageFiles] : pdfDocuments;
 }
 
-/** Imports `request.files` in place of a page, at the end of a Draft, or as new Drafts. */
-export async function importDocuments(
+async function dispatchImport(
   runtime: Runtime,
   { pageId, requestGrouping, ...request }: DocumentImportRequest,
 ): Promise<ImportResult> {
@@ -43,4 +42,12 @@ export async function importDocuments(
     importedPageCount: results.reduce((count, result) => count + result.importedPageCount, 0),
     failures: results.flatMap(({ failures }) => failures),
   };
+}
+
+/** Imports `request.files` in place of a page, at the end of a Draft, or as new Drafts. */
+export function importDocuments(
+  runtime: Runtime,
+  request: DocumentImportRequest,
+): Promise<ImportResult> {
+  return runtime.cacheCleaner.retainCopies(() => dispatchImport(runtime, request));
 }

@@ -47,7 +47,7 @@ export async function saveDraft(
   await Promise.allSettled([
     changeDraftState(runtime, draftId, 'saved'),
     removeDraft(runtime, draftId),
-    runtime.services.fileStorage.clearCacheCopies(),
+    runtime.cacheCleaner.clearCopies(),
   ]);
   return result;
 }
