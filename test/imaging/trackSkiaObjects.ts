@@ -10,7 +10,7 @@ function isDisposable(value: unknown): value is { __typename__: string } {
   );
 }
 
-/** Wraps `skia`. `liveObjects` holds every object that it has created and that is not disposed of. */
+/** Wraps `skia`. `liveObjects` holds the objects that it has created, until their disposal. */
 export function trackSkiaObjects(skia: SkiaApi): {
   trackedSkia: SkiaApi;
   liveObjects: Set<object>;

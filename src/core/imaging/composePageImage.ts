@@ -30,7 +30,7 @@ function drawBitmap(scope: SkiaScope, canvas: SkCanvas, { width, height, bits }:
   canvas.drawPaint(paint);
 }
 
-/** The page as a PDF viewer shows it, at the size of its largest layer. The caller disposes of it. */
+/** The page as a PDF viewer shows it, at full size. The caller disposes of it. */
 export function composePageImage(
   skia: SkiaApi,
   { colorImage, foregroundMask }: PageLayers,

@@ -3,7 +3,7 @@ import type { YieldIfDue } from '../model/timeSlice';
 import type { GrayPixels, RgbaPixels } from './skia/pixels';
 
 /** The value of a mask's set pixels. The others are 0. */
-export const MASK_SET = 255;
+const MASK_SET = 255;
 
 /** Adjacent set pixels of one row, as pixel indices. `end` is exclusive. */
 export interface Run {

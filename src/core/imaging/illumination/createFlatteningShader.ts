@@ -23,7 +23,8 @@ const FLATTENING_SKSL = `
     half4 result = half4(1);
     if (any(lessThan(color, WHITE_POINT * paperColor))) {
       // Sharpening comes first, so that thin pale strokes escape the fade.
-      float3 reflectance = mix(color, blurredPage.eval(position).rgb, -sharpening) / paperColor;
+      color += sharpening * (color - blurredPage.eval(position).rgb);
+      float3 reflectance = color / (paperColor + 0.001);
       float darkest = min(reflectance.r, min(reflectance.g, reflectance.b));
       float fade = saturate((darkest - FADE_START) / (WHITE_POINT - FADE_START));
       result.rgb = mix(saturate((reflectance - BLACK_POINT) / (1 - BLACK_POINT)), float3(1), fade);

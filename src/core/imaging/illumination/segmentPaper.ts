@@ -1,4 +1,4 @@
-import { computeBoundingRect } from '../../model/geometry';
+import { computeBoundingRect, getRectCorners } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
 import {
   computeLuma,
@@ -8,6 +8,7 @@ import {
   type Color,
 } from '../color';
 import { computeQuantile } from '../computeQuantile';
+import { computeDistance } from '../geometry/polygon';
 import {
   countPixels,
   createMask,
@@ -51,7 +52,7 @@ interface Region {
   color: Color;
 }
 
-export interface PaperSegmentation {
+interface PaperSegmentation {
   /** Set on pictures and fills, whose color says nothing about the light. */
   figureMask: GrayPixels;
   /** True for a digital or already cleaned page, and for one without visible paper. */
@@ -77,29 +78,25 @@ function findMainRegion(regions: Region[], background: RgbaPixels): Region | und
 
 /** Whatever casts a shadow reaches in from outside, so a shadow touches the page's border. */
 function isShadedPaper(region: Region, paperColor: Color, { width, height }: RgbaPixels): boolean {
-  const bounds = computeBoundingRect(
-    region.runs.flatMap(({ start, end }) => {
-      const y = Math.floor(start / width);
-      return [
-        { x: start - y * width, y },
-        { x: end - y * width, y: y + 1 },
-      ];
-    }),
-  );
-  const touchesBorder =
-    Math.min(
-      bounds.x,
-      bounds.y,
-      width - bounds.x - bounds.width,
-      height - bounds.y - bounds.height,
-    ) <=
-    MAX_BORDER_DISTANCE * Math.max(width, height);
+  const runEnds = region.runs.flatMap(({ start, end }) => {
+    const y = Math.floor(start / width);
+    return [
+      { x: start - y * width, y },
+      { x: end - y * width, y: y + 1 },
+    ];
+  });
+  const bounds = computeBoundingRect(runEnds);
+  const corners = getRectCorners(bounds);
+  const tolerance = MAX_BORDER_DISTANCE * Math.max(width, height);
+  if (corners.every(({ x, y }) => Math.min(x, y, width - x, height - y) > tolerance)) return false;
+
   const extents = [bounds.width / width, bounds.height / height];
   const isBand =
-    Math.min(...extents) < MAX_BAND_THICKNESS && Math.max(...extents) > MIN_BAND_LENGTH;
+    Math.min(...extents) < MAX_BAND_THICKNESS &&
+    Math.max(...extents) > MIN_BAND_LENGTH &&
+    corners.every((corner) => runEnds.some((point) => computeDistance(point, corner) <= tolerance));
   const lumaRatio = computeLuma(region.color) / computeLuma(paperColor);
   return (
-    touchesBorder &&
     lumaRatio >= (isBand ? MIN_BAND_RATIO : MIN_SHADOW_RATIO) &&
     isSameSurface(region.color, paperColor, SHADOW_HUE_TOLERANCE)
   );

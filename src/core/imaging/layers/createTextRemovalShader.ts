@@ -26,17 +26,18 @@ const TEXT_REMOVAL_SKSL = `
     // The mask is thresholded after sharpening, so it also holds somewhat lighter pixels.
     float threshold = mix(thresholds.eval(position).r, backgroundLuma, 0.25);
     if (luma >= threshold && luma < 0.96 * backgroundLuma) {
-      half4 darkest = min(
-        min(findDarkerOpposite(position, float2(1, 0)), findDarkerOpposite(position, float2(0, 1))),
-        min(findDarkerOpposite(position, float2(0.5)), findDarkerOpposite(position, float2(0.5, -0.5))));
+      half4 darkest = findDarkerOpposite(position, float2(1, 0));
+      darkest = min(darkest, findDarkerOpposite(position, float2(0, 1)));
+      darkest = min(darkest, findDarkerOpposite(position, float2(0.5, 0.5)));
+      darkest = min(darkest, findDarkerOpposite(position, float2(0.5, -0.5)));
       if (dot(darkest.rgb, LUMA) >= threshold) result = color;
     }
     return result;
   }`;
 
 /**
- * The page in mask coordinates, with the background in place of the pixels below `thresholds` and of their
- * halos. A lighter line that crosses a word is not in the mask, and stays.
+ * The page in mask coordinates, with the background in place of the pixels below `thresholds`
+ * and of their halos. A lighter line that crosses a word is not in the mask, and stays.
  */
 export function createTextRemovalShader(
   scope: SkiaScope,

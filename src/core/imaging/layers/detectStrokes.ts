@@ -15,11 +15,11 @@ import type { PageAnalysis } from './analyzePage';
 
 const SAMPLE_COUNT = 6000;
 // Contrasts are 0..1.
-const MIN_PHOTO_CONTRAST = 0.11;
+const MIN_PHOTO_CONTRAST = 0.075;
 /** A light gray hairline has this contrast at half the mask's resolution. */
 const MIN_CLEAN_CONTRAST = 0.06;
 /** A thin or colored stroke exceeds the minimum by this multiple of the noise. */
-const PALE_NOISE_FACTOR = 1.5;
+const PALE_NOISE_FACTOR = 2;
 /**
  * Noisy paper is also stained or shows its back side. The contrast that a thick gray stroke needs
  * grows with the square of the noise, and would be 1 at this noise.
@@ -41,14 +41,14 @@ const CLASSIFICATION_SKSL = `
   const float THIN_COVERAGE = 0.42;
   const float THICK_COVERAGE = 0.72;
 
-  float measureCoverage(float2 cell, float contrast) {
-    float darkestMean = 1;
+  float measureCoverage(float2 cell) {
+    // The lowest of the darkest levels and of the mean levels.
+    float2 lowest = float2(1);
     for (float y = -1; y <= 1; y++) {
-      for (float x = -1; x <= 1; x++) {
-        darkestMean = min(darkestMean, levels.eval(cell + float2(x, y)).b);
-      }
+      for (float x = -1; x <= 1; x++) lowest = min(lowest, levels.eval(cell + float2(x, y)).gb);
     }
-    return (1 - darkestMean / (levels.eval(cell).r + 0.001)) / contrast;
+    float2 depths = levels.eval(cell).r - lowest;
+    return depths.y / max(0.01, depths.x);
   }
 
   half4 main(float2 cell) {
@@ -58,7 +58,7 @@ const CLASSIFICATION_SKSL = `
     float minContrast = strongContrast;
     if (contrast > CONTINUATION_SHARE * paleContrast && contrast < strongContrast) {
       bool isColored = chroma > MIN_COLOR_SATURATION * contrast;
-      float coverage = isColored ? 0 : measureCoverage(cell, contrast);
+      float coverage = isColored ? 0 : measureCoverage(cell);
       float thickness = smoothstep(THIN_COVERAGE, THICK_COVERAGE, coverage);
       minContrast = mix(paleContrast, strongContrast, thickness);
     }
@@ -95,7 +95,7 @@ export async function detectStrokes(
   const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
   const paleContrast = minContrast + PALE_NOISE_FACTOR * noise;
   const strongContrast = Math.min(
-    minContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
+    paleContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
     Math.max(paleContrast, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
   );
   await yieldIfDue();

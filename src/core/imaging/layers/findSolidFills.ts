@@ -13,7 +13,7 @@ import { LEVEL_CHANNELS } from './analyzePage';
 /** Levels are 0..255. Fills lie below these; the second finds a large letter on a lighter fill. */
 const FILL_LEVEL_LIMITS = [205, 115];
 /** A lighter fill always becomes white. */
-const MAX_SOLID_MEAN_LEVEL = 178;
+const MAX_SOLID_LEVEL = 178;
 /** A darker fill carries no dark text. */
 const MIN_TEXT_FILL_LEVEL = 115;
 /**
@@ -33,8 +33,8 @@ function isSolidFill({ width, rgba }: RgbaPixels, fillMask: GrayPixels, runs: Ru
   const listLevels = (channel: number): number[] =>
     cellIndices.map((index) => rgba[4 * index + channel]);
   // A low quantile leaves out the cells on the fill's edge and those with light text.
-  if (computeQuantile(listLevels(LEVEL_CHANNELS.mean), 0.3) > MAX_SOLID_MEAN_LEVEL) return false;
   const fillLevel = computeQuantile(listLevels(LEVEL_CHANNELS.background), 0.3);
+  if (fillLevel > MAX_SOLID_LEVEL) return false;
   const darkestLevels = listLevels(LEVEL_CHANNELS.darkest).filter((level) => level <= fillLevel);
   if (fillLevel < MIN_TEXT_FILL_LEVEL || darkestLevels.length === 0) return true;
 

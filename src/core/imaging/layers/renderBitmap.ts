@@ -26,8 +26,9 @@ const PACKING_SKSL = `
     if (threshold > 0) {
       for (float offset = -3.5; offset < 4; offset++) {
         float2 pixel = center + float2(offset, 0);
+        float3 color = page.eval(pixel).rgb;
         // An unsharp mask restores the thin strokes and small counters that the lens blurred.
-        float3 color = mix(page.eval(pixel).rgb, blurredPage.eval(pixel).rgb, -cell.g);
+        color += cell.g * (color - blurredPage.eval(pixel).rgb);
         bits = 2 * bits + float(dot(color, LUMA) < threshold && pixel.x < maskWidth);
       }
     }

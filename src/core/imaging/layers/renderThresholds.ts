@@ -22,6 +22,7 @@ const STROKE_MINIMUM_SKSL = `
 const THRESHOLD_SKSL = `
   uniform shader background;
   uniform shader nearbyStrokeMinimum;
+  uniform shader fartherStrokeMinimum;
   uniform shader localMaximum;
   uniform shader paperColors;
   uniform shader solidMask;
@@ -34,6 +35,8 @@ const THRESHOLD_SKSL = `
   const float MAX_FILL_LEVEL = 0.78;
   // A lighter solid has more grain.
   const float GRAIN_FACTOR = 1.16;
+  // A camera's sharpening leaves ripples around text, with up to this share of its contrast.
+  const float RINGING_SHARE = 0.25;
 
   // Light text on the area stays white.
   float computeSolidThreshold(float darkLuma, float lightLuma, float paperLuma) {
@@ -58,7 +61,9 @@ const THRESHOLD_SKSL = `
       float darkLuma = (backgroundLuma + min(strokeLuma, backgroundLuma)) / 2;
       threshold = computeSolidThreshold(darkLuma, lightLuma, paperLuma);
     } else if (strokeLuma < 0.95 * backgroundLuma) {
-      threshold = computeStrokeThreshold(strokeLuma, backgroundLuma);
+      float fartherLuma = dot(fartherStrokeMinimum.eval(cell).rgb, LUMA);
+      float ringingLuma = mix(backgroundLuma, fartherLuma, RINGING_SHARE);
+      threshold = min(computeStrokeThreshold(strokeLuma, backgroundLuma), ringingLuma);
     }
     // Sharpening would amplify the noise of degraded paper, and the grain of a solid area.
     return half4(threshold, isSolid ? 0 : saturate(1 - 30 * noise), 0, 1);
@@ -78,9 +83,11 @@ export async function renderThresholds(
   const strokes = await detectStrokes(scope, analysis, yieldIfDue);
   const strokeInputs = [analysis.cellMinimum, createAlphaImage(scope, strokes.mask)];
   const strokeMinimum = applyShader(scope, gridSize, STROKE_MINIMUM_SKSL, strokeInputs);
+  const nearbyStrokeMinimum = erodeImage(scope, strokeMinimum, 1);
   const inputs = [
     analysis.background,
-    erodeImage(scope, strokeMinimum, 1),
+    nearbyStrokeMinimum,
+    erodeImage(scope, nearbyStrokeMinimum, 1),
     analysis.localMaximum,
     analysis.illumination.paperColors,
     createAlphaImage(scope, solidMask),

@@ -95,7 +95,7 @@ function listSmoothRuns(depths: number[]): RowRange[] {
   return runs;
 }
 
-/** Pixels that have the paper's color over the slivers of `strip`, and are transparent elsewhere. */
+/** The paper's color over the slivers of `strip`, and transparent pixels elsewhere. */
 export function coverSlivers(strip: RgbaPixels): RgbaPixels {
   const { width, height } = strip;
   const depths = measureSliverDepths(strip);

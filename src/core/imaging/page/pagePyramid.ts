@@ -6,7 +6,7 @@ import { halveImage } from '../skia/resizeImage';
 import { sampleLinear } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
 
-/** A page is analyzed in square cells with this side in mask pixels: one mask byte, about 0.7 mm. */
+/** A page is analyzed in square cells with this side in mask pixels: one byte, about 0.7 mm. */
 export const CELL_SIDE = 8;
 
 const MASK_PIXEL_COUNT = computePagePixelCount(300);

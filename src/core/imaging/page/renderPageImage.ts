@@ -36,8 +36,8 @@ export function drawWarpedImage(
 }
 
 /**
- * Applies `geometry` in one resampling step. The area that deskewing adds is white. `redactionRects`
- * are painted last, so that they have sharp edges and no overlay covers them.
+ * Applies `geometry` in one resampling step. The area that deskewing adds is white.
+ * `redactionRects` are painted last, so that they have sharp edges and no overlay covers them.
  */
 export function renderPageImage(
   scope: SkiaScope,

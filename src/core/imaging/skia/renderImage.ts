@@ -13,9 +13,8 @@ export function renderImage(
   const surface = scope.skia.Surface.MakeOffscreen(width, height);
   if (!surface) throw new Error(`MakeOffscreen failed for width ${width}, height ${height}`);
   try {
-    // The native canvas keeps its surface alive until it is collected, so nothing may store it.
     const canvas = surface.getCanvas();
-    // A new Metal texture has undefined contents.
+    // On a device, the surface is reused and still holds an earlier drawing.
     canvas.clear(scope.skia.Color('transparent'));
     draw(canvas);
     const image = scope.own(surface.makeImageSnapshot());
