@@ -4,7 +4,7 @@ import type { QrCode } from '../../model/recognition';
 import { createLeakDetector } from '../matching/leakDetector';
 import { computeMatchKey } from '../matching/matchKey';
 import { listIdentifyingTerms } from '../matching/searchTerms';
-import { createTextMatcher } from '../matching/textMatcher';
+import { createTextMatcher, type TextMatcher } from '../matching/textMatcher';
 import type { RedactionTarget } from '../redactionGeometry';
 import type { RedactedPage } from '../redactPage';
 import { matchSensitiveData, type SensitiveMatch } from './matchSensitiveData';
