@@ -1,4 +1,6 @@
 import { loadSkia } from '../../../dev/node/loadSkia';
+import { openImage, readRgbaPixels } from '../../../dev/node/rasterImage';
+import { decodeQrCodes, encodeQrModules } from '../../../dev/node/zxing';
 import { BODY_TEXT, drawPage, type PageOptions } from '../../../test/imaging/drawPage';
 import { drawPhoto, projectSheet } from '../../../test/imaging/drawPhoto';
 import {
@@ -129,4 +131,25 @@ describe('the layers', () => {
     });
     expect((await renderLayers(skia, page)).layers.foregroundMask).toBeNull();
   });
+});
+
+test('a QR code with modules of 0.3 mm stays scannable on an A4 page with masked text', async () => {
+  const size = { width: 2480, height: 3508 };
+  const payload = 'BCD 002 1 SCT Beispiel GmbH DE89370400440532013000 EUR12.50 '.repeat(3);
+  const moduleSize = { width: 0.3 / 210, height: 0.3 / 297 };
+  const fills = (await encodeQrModules(payload)).flatMap((modules, row) =>
+    modules.flatMap((isDark, column) => {
+      const rect = {
+        x: 0.5 + column * moduleSize.width,
+        y: 0.5 + row * moduleSize.height,
+        ...moduleSize,
+      };
+      return isDark ? [{ rect, color: 'black' }] : [];
+    }),
+  );
+  const texts = [{ text: 'Invoice', x: 200, y: 300, fontSize: 50 }];
+  const { layers } = await renderLayers(skia, drawPage(skia, { size, fills, texts }));
+  const [code] = await decodeQrCodes(readRgbaPixels(openImage(skia, layers.colorImage!.bytes)));
+  expect(layers.foregroundMask).not.toBeNull();
+  expect(String.fromCharCode(...code.bytes)).toBe(payload);
 });

@@ -33,7 +33,7 @@ export async function renderRecognitionImage(
     );
     const size = fitPixelCount(computePageSize(getImageSize(source), geometry), pixelCount);
     const overlays = await createEdgeOverlays(scope, source, geometry.corners, yieldIfDue);
-    const page = renderPageImage(scope, source, geometry, size, overlays);
+    const page = renderPageImage(scope, source, geometry, size, { overlays });
     const pyramid = buildPagePyramid(scope, page);
     const illumination = await estimateIllumination(scope, pyramid, yieldIfDue);
     if (illumination.isClean) return encodeJpeg(page, JPEG_QUALITY);

@@ -15,16 +15,14 @@ import type { PageAnalysis } from './analyzePage';
 
 const SAMPLE_COUNT = 6000;
 // Contrasts are 0..1.
-const MIN_PHOTO_CONTRAST = 0.075;
+const MIN_PHOTO_CONTRAST = 0.085;
 /** A light gray hairline has this contrast at half the mask's resolution. */
 const MIN_CLEAN_CONTRAST = 0.06;
-/** A thin or colored stroke exceeds the minimum by this multiple of the noise. */
-const PALE_NOISE_FACTOR = 2;
 /**
- * Noisy paper is also stained or shows its back side. The contrast that a thick gray stroke needs
- * grows with the square of the noise, and would be 1 at this noise.
+ * Noisy paper is also stained or shows its back side, so the contrast that a stroke needs grows
+ * steeply with the noise. It would be 1 at these: for a thin or colored stroke, and for any other.
  */
-const DEGRADED_PAPER_NOISE = 0.03;
+const NOISE_LIMITS = { pale: 0.07, strong: 0.03 };
 /** A stroke with this share of the contrast of the page's darkest ones is always strong. */
 const STRONG_CONTRAST_SHARE = 0.72;
 
@@ -93,15 +91,15 @@ export async function detectStrokes(
   );
   const noise = computeQuantile(contrasts, 0.4);
   const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
-  const paleContrast = minContrast + PALE_NOISE_FACTOR * noise;
+  const paleContrast = minContrast + (noise / NOISE_LIMITS.pale) ** 3;
   const strongContrast = Math.min(
-    paleContrast + (noise / DEGRADED_PAPER_NOISE) ** 2,
-    Math.max(paleContrast, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
+    paleContrast + (noise / NOISE_LIMITS.strong) ** 2,
+    Math.max(minContrast + 2 * noise, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
   );
   await yieldIfDue();
 
   const inputs = [strokeColors.image, levels.image];
-  const uniforms = [paleContrast, strongContrast];
+  const uniforms = [Math.min(paleContrast, strongContrast), strongContrast];
   const classes = readPixels(
     applyShader(scope, pyramid.gridSize, CLASSIFICATION_SKSL, inputs, uniforms),
   );

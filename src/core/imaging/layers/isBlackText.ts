@@ -59,7 +59,7 @@ function hasLightBackground({ rgba }: RgbaPixels, runs: Run[]): boolean {
 /** Whether the word in `wordRect` looks the same when it is drawn in pure black. */
 export function isBlackText(analysis: PageAnalysis, wordRect: Rect): boolean {
   const { pyramid, illumination, strokeColors, levels } = analysis;
-  const runs = listCellRuns(pyramid, wordRect, 0.25);
+  const runs = listCellRuns(pyramid, wordRect);
   const maxStrokeLevel = illumination.isClean ? MAX_CLEAN_STROKE_LEVEL : MAX_PHOTO_STROKE_LEVEL;
   return (
     hasBlackStrokes(strokeColors.pixels, runs, maxStrokeLevel) &&

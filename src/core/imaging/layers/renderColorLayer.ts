@@ -3,7 +3,7 @@ import type { Rect } from '../../model/geometry';
 import type { JpegImage } from '../../model/pageLayers';
 import { createFlatteningShader } from '../illumination/createFlatteningShader';
 import { paintRedactions } from '../page/redaction';
-import { createMask, listRuns } from '../regions';
+import { createMask, listRuns, openRuns, thresholdRedChannel } from '../regions';
 import { computePagePixelCount, fitPixelCount, getImageSize } from '../skia/imageSize';
 import { encodeJpeg } from '../skia/pixels';
 import { createPaint, renderImage } from '../skia/renderImage';
@@ -18,15 +18,18 @@ interface JpegSettings {
   quality: number;
 }
 
-/** For a page without a mask, for one with strokes outside its mask, and for one without any. */
-const PLAIN_JPEG: JpegSettings = { dotsPerInch: 240, quality: 60 };
-const DETAILED_JPEG: JpegSettings = { dotsPerInch: 200, quality: 45 };
-const BACKGROUND_JPEG: JpegSettings = { dotsPerInch: 150, quality: 50 };
+const PLAIN_JPEG: JpegSettings = { dotsPerInch: 240, quality: 55 };
+/** By what remains outside the mask: a fine pattern such as a QR code, writing, or neither. */
+const PATTERN_JPEG: JpegSettings = { dotsPerInch: 220, quality: 45 };
+const WRITING_JPEG: JpegSettings = { dotsPerInch: 150, quality: 38 };
+const BACKGROUND_JPEG: JpegSettings = { dotsPerInch: 120, quality: 45 };
 
 /** 0..255, relative to the background. */
-const MAX_DETAIL_LEVEL = 170;
-/** A QR code with sides of 12 mm covers this many cells. */
-const MIN_DETAIL_CELL_COUNT = 300;
+const MAX_STROKE_LEVELS = { writing: 170, pattern: 130 };
+/** About five words. */
+const MIN_WRITING_CELL_COUNT = 300;
+/** In cells. A fine pattern has strokes in every cell of a 10 mm square; text has gaps. */
+const PATTERN_RADIUS = 7;
 
 /** The words that the foreground mask holds, and the thresholds that select their pixels. */
 interface MaskedText {
@@ -40,9 +43,14 @@ function selectJpegSettings(
 ): JpegSettings {
   if (!maskedText) return PLAIN_JPEG;
   const maskedRuns = maskedText.rects.flatMap((rect) => listCellRuns(pyramid, rect));
-  const unmaskedRuns = listRuns(createMask(pyramid.gridSize, maskedRuns), 0);
-  return hasDarkCells(strokeColors.pixels, unmaskedRuns, MAX_DETAIL_LEVEL, MIN_DETAIL_CELL_COUNT)
-    ? DETAILED_JPEG
+  const { pixels } = strokeColors;
+  const patternMask = thresholdRedChannel(pixels, MAX_STROKE_LEVELS.pattern);
+  for (const { start, end } of maskedRuns) patternMask.values.fill(0, start, end);
+  if (openRuns(pixels, listRuns(patternMask), PATTERN_RADIUS).length > 0) return PATTERN_JPEG;
+
+  const unmaskedRuns = listRuns(createMask(pixels, maskedRuns), 0);
+  return hasDarkCells(pixels, unmaskedRuns, MAX_STROKE_LEVELS.writing, MIN_WRITING_CELL_COUNT)
+    ? WRITING_JPEG
     : BACKGROUND_JPEG;
 }
 
