@@ -43,7 +43,7 @@ test('Home, Search and a Filing', async ({ app, page, vault, t }) => {
   await page.getByRole('textbox').fill('berlin');
   await captureState(page, 'search-results');
 
-  await app.getButton(/^Northfield Energy/).click();
+  await app.getButton(/^Northfield Energy.*Berlin/).click();
   await app
     .getButton(t('common.pageNumber', { pageNumber: 1 }))
     .locator('img')
@@ -55,7 +55,7 @@ test('Home, Search and a Filing', async ({ app, page, vault, t }) => {
 
   await app.getButton(t('common.back')).click();
   vault.removeEntry('Attachments');
-  await app.getButton(/^Northfield Energy/).click();
+  await app.getButton(/^Northfield Energy.*Berlin/).click();
   await page.getByText(t('errors.fileMissing')).waitFor();
   await captureState(page, 'filing-missing');
 });

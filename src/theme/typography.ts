@@ -3,7 +3,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_600SemiBold_Italic } from '@expo-google-fonts/inter/600SemiBold_Italic';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 export const fontAssets = {
@@ -12,7 +12,7 @@ export const fontAssets = {
   Inter_600SemiBold,
   Inter_600SemiBold_Italic,
   Inter_700Bold,
-  JetBrainsMono_400Regular,
+  IBMPlexMono_400Regular,
 };
 
 /** Each weight is its own font family, so styles set no `fontWeight` or `fontStyle`. */
@@ -33,10 +33,9 @@ export const typography = {
   caption: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   code: {
-    fontFamily: 'JetBrainsMono_400Regular',
+    fontFamily: 'IBMPlexMono_400Regular',
     fontSize: 13,
     lineHeight: 22,
-    fontVariant: ['no-contextual'],
   },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontAssets }>;
 export type TextVariant = keyof typeof typography;
