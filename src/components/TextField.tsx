@@ -1,12 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { typography } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** Android shows no keyboard for an input that gets the focus before its Modal's window does. */
+const ANDROID_FOCUS_DELAY_MS = 250;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -25,6 +28,7 @@ export function TextField({
   isLabelHidden = icon !== undefined,
   hint,
   errorMessage,
+  autoFocus = false,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +37,14 @@ export function TextField({
   const hasError = errorMessage !== undefined;
   const focusColor = isFocused ? colors.accent : colors.border;
   const footnote = errorMessage ?? hint;
+
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useEffect(() => {
+    if (!autoFocus || Platform.OS !== 'android') return;
+    const timer = setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="secondaryMedium">{label}</AppText>}
@@ -47,7 +59,9 @@ export function TextField({
       >
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && Platform.OS !== 'android'}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
