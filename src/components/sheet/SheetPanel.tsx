@@ -2,9 +2,11 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { contentColumn, radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
@@ -35,6 +37,9 @@ export function SheetPanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // In landscape, a phone's keyboard leaves about as much room as the header and the footer take.
+  const isContentOnly = useIsShortWindow() && isKeyboardVisible;
 
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withTiming(0, { duration: 220 })), [offsetY]);
@@ -50,6 +55,7 @@ export function SheetPanel({
 
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         hasList && styles.tallPanel,
@@ -63,7 +69,7 @@ export function SheetPanel({
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
-          <View style={styles.header}>
+          <View style={[styles.header, isContentOnly && styles.hidden]}>
             <View style={styles.fill}>
               <AppText role="heading" variant="heading" numberOfLines={2}>
                 {title}
@@ -90,7 +96,9 @@ export function SheetPanel({
           {children}
         </ScrollView>
       )}
-      {footer !== undefined && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {footer !== undefined && !isContentOnly && (
+        <View style={[styles.content, styles.footer]}>{footer}</View>
+      )}
     </Animated.View>
   );
 }
@@ -107,7 +115,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginTop: spacing.sm,
+    marginVertical: spacing.sm,
     borderRadius: radius.pill,
   },
   header: {
@@ -115,8 +123,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
+  hidden: { display: 'none' },
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.lg },
