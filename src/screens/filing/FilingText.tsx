@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { LongText } from '../../components/LongText';
 import { TextButton } from '../../components/TextButton';
 import type { Filing } from '../../core/model/filing';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -40,9 +41,7 @@ export function FilingText({ filing: { id, kind } }: { filing: Filing }): ReactN
   }
   return (
     <ListGroup label={t('common.noteTextHeading')}>
-      <AppText selectable variant={kind === 'diagram' ? 'code' : 'body'} style={styles.text}>
-        {lines.slice(0, lineCount).join('\n')}
-      </AppText>
+      <LongText variant={kind === 'diagram' ? 'code' : 'body'} lines={lines.slice(0, lineCount)} />
       {lines.length > lineCount && (
         <TextButton
           label={t('filing.showMore')}

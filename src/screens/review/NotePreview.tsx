@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
+import { LongText } from '../../components/LongText';
 import { useRuntime } from '../../hooks/useRuntime';
-import { spacing } from '../../theme/metrics';
 import { renderFilingNote } from '../../workflows/saving/renderFilingNote';
 import { useFilePaths } from './useFilePaths';
 import type { Review } from './useReview';
@@ -22,11 +20,7 @@ export function NotePreview({ review }: { review: Review }): ReactNode {
   return (
     <ListGroup footnote={lines.length > MAX_LINE_COUNT ? t('review.preview.truncated') : undefined}>
       <ListRow title={paths.notePath} icon="reader-outline" />
-      <AppText selectable variant="code" style={styles.note}>
-        {lines.slice(0, MAX_LINE_COUNT).join('\n')}
-      </AppText>
+      <LongText variant="code" lines={lines.slice(0, MAX_LINE_COUNT)} />
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({ note: { padding: spacing.md } });
