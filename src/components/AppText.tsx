@@ -20,6 +20,8 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         typography[variant],
