@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,10 +29,13 @@ export function FilingPageViewer({
   onChangePageIndex,
 }: FilingPageViewerProps): ReactNode {
   const { t } = useTranslation();
+  // A screen that the system opens, such as Capture, would otherwise appear below the Modal.
+  const isFocused = useIsFocused();
   const page = pages[pageIndex];
   return (
     <Modal
       aria-label={title}
+      visible={isFocused}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
