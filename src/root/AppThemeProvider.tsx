@@ -1,6 +1,6 @@
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { useSetting } from '../hooks/useSetting';
 import { colorsByScheme } from '../theme/colors';
 import { ThemeContext } from '../theme/ThemeContext';
@@ -9,6 +9,13 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
   const [appearance] = useSetting('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  // Pickers, share sheets, scroll indicators and Android's navigation bar follow the native scheme.
+  // react-native-web has no setColorScheme.
+  useEffect(
+    () => Appearance.setColorScheme?.(appearance === 'system' ? 'auto' : appearance),
+    [appearance],
+  );
 
   // The window shows behind the screens during rotation and transitions.
   useEffect(
