@@ -25,6 +25,7 @@ describe.each(['de-DE', 'en-US'])('parsePropertyInput under locale %s', (locale)
     ['checkbox', 'nein', false],
     ['list', 'a, b c,,a', ['a', 'b c']],
     ['tags', '#bills #energy, home', ['bills', 'energy', 'home']],
+    ['tags', 'tax return, Bills, bills', ['tax-return', 'Bills']],
     ['text', ' 00123 ', '00123'],
   ])('reads the %s "%s" as %j', (type, text, value) => {
     expect(parsePropertyInput(type, text, { locale })).toEqual({ value });

@@ -1,4 +1,5 @@
 import type { PropertyData, PropertyType } from '../model/property';
+import { normalizeTags } from '../note/tags';
 import { foldText } from '../text/foldText';
 import { getLocaleDateOrder } from './parsing/dateOrder';
 import { matchDates } from './parsing/matchDates';
@@ -48,8 +49,10 @@ function parseValue(type: PropertyType, text: string, locale: string): PropertyD
       return parseCheckbox(text);
     case 'list':
       return parseList(text);
-    case 'tags':
-      return parseList(text.replace(/#/g, ','));
+    case 'tags': {
+      const tags = normalizeTags(text.split(/[,#]/));
+      return tags.length > 0 ? tags : null;
+    }
   }
 }
 

@@ -149,6 +149,21 @@ describe('resolveProperties', () => {
   ])('gives the key "%s" of type %s the value %j', (key, type, expected) => {
     expect(resolveProperty({ key, type, defaultValue: null }).value).toEqual(expected);
   });
+
+  it.each<[PropertyData, PropertyDefinition['type'], PropertyData]>([
+    ['12,50', 'number', 12.5],
+    [1.234, 'text', '1.234'],
+    ['04.03.2025', 'date', '2025-03-04'],
+    ['2025-03-04', 'datetime', '2025-03-04T00:00:00'],
+    ['2025-03-04T10:30:00', 'date', '2025-03-04'],
+    ['Weber, Maria', 'list', ['Weber, Maria']],
+    [['Home', 'Car'], 'text', 'Home, Car'],
+    ['ja', 'checkbox', true],
+    ['unknown', 'number', 'unknown'],
+  ])('converts %j, typed under another template, for a %s row to %j', (value, type, expected) => {
+    const definition = { key: 'extra', type, defaultValue: null };
+    expect(resolveProperty(definition, createEditInput({ extra: value })).value).toEqual(expected);
+  });
 });
 
 describe('resolveTitle', () => {

@@ -15,7 +15,7 @@ import { getLocaleDateOrder } from './parsing/dateOrder';
 import { parseCurrency } from './parsing/currencySymbols';
 import { matchDates } from './parsing/matchDates';
 import { parseNumber } from './parsing/parseNumber';
-import { convertFieldValue, isEmptyValue } from './propertyData';
+import { convertFieldValue, convertTypedValue, isEmptyValue } from './propertyData';
 
 export interface ValueInputs {
   fields: DocumentFields;
@@ -57,7 +57,10 @@ function listSuggestions(
   const { fields, history, modelSuggestion } = inputs;
   const fieldName = mapPropertyToField(definition);
   if (fieldName === 'title') {
-    return [...listTitleCandidates(inputs), ...listCandidate(inputs.title, 'template')];
+    return [
+      ...listTitleCandidates(inputs),
+      ...listCandidate(defaultValue ?? inputs.title, 'template'),
+    ];
   }
   const fieldCandidates = (fieldName ? fields[fieldName] : []).map((candidate) => ({
     ...candidate,
@@ -87,7 +90,11 @@ function resolveProperty(
   const hasModelAnswer = inputs.modelSuggestion?.candidatesByKey.has(key) ?? false;
   const suggestion = suggestions.find(({ source }) => source !== 'rules' || !hasModelAnswer);
   const selected: ValueCandidate = Object.hasOwn(inputs.edits.properties, key)
-    ? { value: inputs.edits.properties[key], source: 'user', region: null }
+    ? {
+        value: convertTypedValue(inputs.edits.properties[key], type, inputs.fields),
+        source: 'user',
+        region: null,
+      }
     : (suggestion ?? { value: defaultValue, source: 'template', region: null });
 
   // A default is the intended value of a key such as `created`, but only a fallback for `date`.
@@ -140,6 +147,7 @@ export function resolveDocumentDate(
   const { fields, modelSuggestion } = inputs;
   const property = findFieldProperty(properties, 'date');
   if (!property) return modelSuggestion?.date ?? fields.date[0]?.value ?? null;
+  if (!property.isFound) return null;
   return matchDates(String(property.value), getLocaleDateOrder(fields.locale))[0]?.value ?? null;
 }
 

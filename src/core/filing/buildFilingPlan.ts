@@ -21,15 +21,21 @@ export interface FilingPlanInputs extends ValueInputs, FormInputs {
   findHistoryForDate(documentDate: string): SenderHistory | null;
 }
 
+interface PlanDirectories {
+  pdfDirectory: string;
+  noteDirectory: string;
+  /** True when the user chose it, for this document or an earlier one. */
+  isPdfDirectoryChosen: boolean;
+  isNoteDirectoryChosen: boolean;
+}
+
 /** Everything that Review shows and Save writes, before a name collision adds its suffix. */
-export interface FilingPlan {
+export interface FilingPlan extends PlanDirectories {
   title: string;
   titleAlternatives: string[];
   /** `YYYY-MM-DD`. */
   documentDate: string;
   fileName: string;
-  pdfDirectory: string;
-  noteDirectory: string;
   definitions: PropertyDefinition[];
   properties: PropertyValue[];
   total: Filing['total'];
@@ -50,15 +56,18 @@ function resolveForm(
 function resolveDirectories(
   { edits, vaultSettings }: FilingPlanInputs,
   history: SenderHistory | null,
-): Pick<FilingPlan, 'pdfDirectory' | 'noteDirectory'> {
-  const noteDirectory =
-    edits.noteDirectory ?? history?.noteDirectory ?? vaultSettings.noteDirectory;
-  if (!vaultSettings.isVault) return { noteDirectory, pdfDirectory: noteDirectory };
-  const pdfDirectory =
-    edits.pdfDirectory ??
-    history?.pdfDirectory ??
-    resolveAttachmentDirectory(vaultSettings, noteDirectory);
-  return { noteDirectory, pdfDirectory };
+): PlanDirectories {
+  const chosenNoteDirectory = edits.noteDirectory ?? history?.noteDirectory ?? null;
+  const chosenPdfDirectory = edits.pdfDirectory ?? history?.pdfDirectory ?? null;
+  const noteDirectory = chosenNoteDirectory ?? vaultSettings.noteDirectory;
+  return {
+    noteDirectory,
+    pdfDirectory: vaultSettings.isVault
+      ? (chosenPdfDirectory ?? resolveAttachmentDirectory(vaultSettings, noteDirectory))
+      : noteDirectory,
+    isPdfDirectoryChosen: chosenPdfDirectory !== null,
+    isNoteDirectoryChosen: chosenNoteDirectory !== null || vaultSettings.isNoteDirectoryLastUsed,
+  };
 }
 
 export function buildFilingPlan(inputs: FilingPlanInputs): FilingPlan {

@@ -44,5 +44,6 @@ export function listFormDefinitions(
   const addedDefinitions = addedKeys
     .filter((addedKey) => !definitions.some(({ key }) => key === addedKey))
     .map((key) => definePropertyForKey(key, vaultSettings));
-  return [...definitions, ...addedDefinitions];
+  // The Draft's edits are a plain object, in which this key cannot hold a value.
+  return [...definitions, ...addedDefinitions].filter(({ key }) => key !== '__proto__');
 }

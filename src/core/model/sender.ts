@@ -20,6 +20,9 @@ export const senderSchema = z.object({
   nameKeys: z.array(z.string()),
   /** Tax and creditor numbers. Never an IBAN: direct-debit bills print the customer's own. */
   identifiers: z.array(z.string()),
+  /** A directory that the user did not choose follows the vault's settings for the next document. */
+  isPdfDirectoryChosen: z.boolean(),
+  isNoteDirectoryChosen: z.boolean(),
   titleKind: titleKindSchema,
   /** A custom title can contain these two, and the next title gets the next document's. */
   subject: z.string().nullable(),

@@ -12,8 +12,8 @@ function redactHistory(history: SenderHistory | null, isLeak: LeakDetector): Sen
   if (!history) return null;
   return {
     templatePath: history.templatePath,
-    pdfDirectory: redactDirectory(history.pdfDirectory, isLeak),
-    noteDirectory: redactDirectory(history.noteDirectory, isLeak),
+    pdfDirectory: history.pdfDirectory && redactDirectory(history.pdfDirectory, isLeak),
+    noteDirectory: history.noteDirectory && redactDirectory(history.noteDirectory, isLeak),
     title: isLeak(history.title) ? null : history.title,
     companyName: isLeak(history.companyName) ? null : history.companyName,
     properties: history.properties.filter(({ value }) => !isLeak(value)),

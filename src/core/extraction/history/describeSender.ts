@@ -8,7 +8,7 @@ import { containsDate } from '../parsing/matchDates';
 import { joinCompanyAndSubject } from '../rules/findTitles';
 import { listNameKeys } from './matchSender';
 
-interface SavedValues {
+interface SavedValues extends Pick<Sender, 'isPdfDirectoryChosen' | 'isNoteDirectoryChosen'> {
   fields: DocumentFields;
   title: string;
   properties: PropertyValue[];
@@ -54,7 +54,7 @@ function classifyTitle(
 
 /** What a Filing keeps about its sender. Null when the sender has neither a name nor a number. */
 export function describeSender(savedValues: SavedValues): Sender | null {
-  const { fields, properties } = savedValues;
+  const { fields, properties, isPdfDirectoryChosen, isNoteDirectoryChosen } = savedValues;
   const companyProperty = properties
     .filter(isChosenByUser)
     .find((property) => mapPropertyToField(property) === 'companyName');
@@ -67,6 +67,8 @@ export function describeSender(savedValues: SavedValues): Sender | null {
     isCompanyNameEdited,
     nameKeys: listNameKeys(fields, companyName),
     identifiers: fields.senderIdentifiers,
+    isPdfDirectoryChosen,
+    isNoteDirectoryChosen,
     titleKind: classifyTitle(savedValues, companyName),
     subject: fields.subject[0]?.value ?? null,
     invoiceNumber: fields.invoiceNumber[0]?.value ?? null,

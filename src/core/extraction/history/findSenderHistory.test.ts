@@ -55,7 +55,13 @@ function createFiling(
     templatePath: 'Templates/Bill.md',
     properties,
     total: null,
-    sender: describeSender({ fields, title, properties }),
+    sender: describeSender({
+      fields,
+      title,
+      properties,
+      isPdfDirectoryChosen: true,
+      isNoteDirectoryChosen: true,
+    }),
   };
 }
 

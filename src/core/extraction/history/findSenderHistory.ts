@@ -11,8 +11,9 @@ import { shiftPeriods, updateDirectoryDate } from './shiftPeriods';
 export interface SenderHistory {
   /** Null is the choice "No template". */
   templatePath: string | null;
-  pdfDirectory: string;
-  noteDirectory: string;
+  /** Each is null when the user left it to the vault's settings. */
+  pdfDirectory: string | null;
+  noteDirectory: string | null;
   title: string | null;
   /** The user's own spelling, or null when the user kept the document's. */
   companyName: string | null;
@@ -42,8 +43,8 @@ export function findSenderHistory(
   const shiftText = (text: string): string => shiftPeriods(text, change, fields.locale);
   return {
     templatePath,
-    pdfDirectory: deriveDirectory(attachmentPath ?? notePath),
-    noteDirectory: deriveDirectory(notePath),
+    pdfDirectory: sender.isPdfDirectoryChosen ? deriveDirectory(attachmentPath ?? notePath) : null,
+    noteDirectory: sender.isNoteDirectoryChosen ? deriveDirectory(notePath) : null,
     title: deriveTitle(filing, fields, date),
     companyName: sender.isCompanyNameEdited ? sender.companyName : null,
     properties: sender.reusableProperties.map(({ key, type, value }) => ({
