@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { PropertyData, PropertyType } from '../core/model/property';
 import type { Formatters } from './formatters';
@@ -15,7 +17,7 @@ export function formatPropertyValue(
   if (typeof value === 'boolean') return value ? t('common.yes') : t('common.no');
   if (typeof value === 'number') return formatters.formatNumber(value);
   const dateMatch = type === 'date' || type === 'datetime' ? ISO_DATE_PATTERN.exec(value) : null;
-  return dateMatch
+  return dateMatch && isValid(parseISO(value))
     ? [formatters.formatDate(dateMatch[1]), dateMatch[2]].filter(Boolean).join(', ')
     : value;
 }

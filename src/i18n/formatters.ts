@@ -1,3 +1,4 @@
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 export interface Formatters {
@@ -11,10 +12,12 @@ export interface Formatters {
 
 /** Intl formatters are slow to construct on Hermes, so each is built once. */
 export function createFormatters(locale: string): Formatters {
+  // A format keeps the time zone that it was built with, and the device's can change meanwhile.
   const dateFormat = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
+    timeZone: 'UTC',
   });
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -26,7 +29,10 @@ export function createFormatters(locale: string): Formatters {
   }
 
   return {
-    formatDate: (isoDate) => dateFormat.format(parseISO(isoDate)),
+    formatDate: (isoDate) => {
+      const localDay = formatISO(parseISO(isoDate), { representation: 'date' });
+      return dateFormat.format(new Date(`${localDay}T00:00:00Z`));
+    },
     formatNumber: (value) => formatWithOptions(value, { maximumFractionDigits: 10 }),
     formatAmount: (amount, currency) =>
       currency !== null && /^[A-Z]{3}$/.test(currency)
