@@ -19,6 +19,8 @@ export interface Runtime {
    * null while that Draft does not exist yet.
    */
   detachedPages: Map<string, string | null>;
+  /** Maps a Draft's id to its last queued save or rollback. These promises never reject. */
+  lastDraftWrites: Map<string, Promise<void>>;
   /** A BCP 47 tag. */
   locale: string;
   i18n: i18n;
@@ -32,9 +34,10 @@ export function createRuntime(services: WorkflowServices, locale: string): Runti
     services,
     stores,
     pageQueue: new PageQueue(services, stores),
-    searchIndex: new SearchIndex(services.fileStorage),
+    searchIndex: new SearchIndex(services.fileStorage, stores.filings),
     cacheCleaner: new CacheCleaner(services.fileStorage),
     detachedPages: new Map(),
+    lastDraftWrites: new Map(),
     locale,
     i18n: createI18n(locale),
     formatters: createFormatters(locale),

@@ -6,19 +6,28 @@ import { recoverDrafts } from './saving/recoverDrafts';
 import { removeUnusedFiles } from './storage/removeUnusedFiles';
 import { TEMPORARY_DIRECTORY } from './storage/storagePaths';
 
+/** Runs `steps` in order, those after a failure too, and then rejects with the first error. */
+async function runEveryStep(steps: (() => Promise<unknown>)[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runStep of steps) await runStep().catch((error: unknown) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
+}
+
 async function finishStartup(runtime: Runtime, storageKeys: readonly string[]): Promise<void> {
   const { fileStorage } = runtime.services;
   const storedDrafts = runtime.stores.drafts.listRecords();
   const storedDiagramDrafts = runtime.stores.diagramDrafts.listRecords();
-  await Promise.all([
-    runtime.stores.filings.loadRecords(storageKeys),
-    fileStorage.removeEntry(TEMPORARY_DIRECTORY),
-    fileStorage.clearCacheCopies(),
+  const filingLoad = runtime.stores.filings.loadRecords(storageKeys);
+  await runEveryStep([
+    // Both start before a screen can create a file there.
+    () =>
+      Promise.all([fileStorage.removeEntry(TEMPORARY_DIRECTORY), fileStorage.clearCacheCopies()]),
+    () => filingLoad,
+    () => recoverDrafts(runtime, storedDrafts),
+    () => recoverDiagramDrafts(runtime, storedDiagramDrafts),
+    () => removeUnusedFiles(runtime),
+    () => refreshAllDestinations(runtime),
   ]);
-  await recoverDrafts(runtime, storedDrafts);
-  await recoverDiagramDrafts(runtime, storedDiagramDrafts);
-  await removeUnusedFiles(runtime);
-  await refreshAllDestinations(runtime);
 }
 
 /**

@@ -6,6 +6,8 @@ import {
   buildOwnerDirectory,
   findFilingThumbnailPath,
 } from '../storage/storagePaths';
+import { ignoreErrorCodes } from '../vault/vaultAccess';
+import { readFilingText } from './readFilingText';
 
 interface FilingContent {
   /** Already redacted. */
@@ -44,8 +46,10 @@ export async function removeFilingWithUndo(
 ): Promise<() => Promise<void>> {
   const { fileStorage } = runtime.services;
   const thumbnailPath = findFilingThumbnailPath(filing);
-  const text = await fileStorage.readText(buildFilingTextPath(filing.id));
-  const thumbnailBytes = thumbnailPath ? await fileStorage.readBytes(thumbnailPath) : null;
+  const text = await readFilingText(fileStorage, filing.id);
+  const thumbnailBytes = thumbnailPath
+    ? await ignoreErrorCodes(fileStorage.readBytes(thumbnailPath), 'fileMissing')
+    : null;
   await removeFiling(runtime, filing.id);
   return () => recordFiling(runtime, filing, { text, thumbnailBytes });
 }

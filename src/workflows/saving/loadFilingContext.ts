@@ -74,7 +74,7 @@ export function applyLastNoteDirectory(
 
 /** It depends on the Draft's pages, Destination and template choice, and on no other edit. */
 export async function loadFilingContext(runtime: Runtime, draft: Draft): Promise<FilingContext> {
-  const analysis = await analyzePages(runtime, draft.pages);
+  const analysis = await analyzePages(runtime, draft);
   await waitForState(runtime.stores.filings.state, ({ isLoaded }) => isLoaded);
   const destination = resolveDestination(runtime, draft.destinationId);
   if (!destination) {

@@ -5,18 +5,23 @@ import { rollBackDraftWrite } from './rollBackDraftWrite';
 
 async function recoverDraft(runtime: Runtime, { id, pages, state }: Draft): Promise<void> {
   const { drafts, filings } = runtime.stores;
-  if (pages.length === 0 || filings.findRecord(id)) return removeDraft(runtime, id);
-  if (state !== 'saving') return;
-  // The state stays `saving` during the rollback, which keeps a retry from racing with it. A
-  // rollback that fails is repeated by the retry.
-  await rollBackDraftWrite(runtime, drafts, id).catch(() => undefined);
-  await drafts.updateRecord(id, (draft) => ({
-    ...transitionDraft(draft, 'failed'),
-    failure: { code: 'interrupted', parameters: {} },
-  }));
+  // The user has taken the Draft up meanwhile, and a rollback could undo their new save.
+  if (drafts.findRecord(id)?.state !== state) return;
+  if (pages.length === 0 || state === 'saved' || filings.findRecord(id)) {
+    return removeDraft(runtime, id);
+  }
+  // Queued before the state allows a retry, which repeats the rollback if it fails.
+  const rollback = rollBackDraftWrite(runtime, drafts, id).catch(() => undefined);
+  if (state === 'saving') {
+    await drafts.updateRecord(id, (draft) => ({
+      ...transitionDraft(draft, 'failed'),
+      failure: { code: 'interrupted', parameters: {} },
+    }));
+  }
+  await rollback;
 }
 
 /** Settles the Drafts that the previous launch left empty, half saved or saved but not removed. */
 export async function recoverDrafts(runtime: Runtime, storedDrafts: Draft[]): Promise<void> {
-  for (const draft of storedDrafts) await recoverDraft(runtime, draft);
+  await Promise.all(storedDrafts.map((draft) => recoverDraft(runtime, draft)));
 }

@@ -1,13 +1,15 @@
 import type { PendingWrite } from '../../core/model/pendingWrite';
-import { getVaultAccess } from '../destinations/destinationAccess';
 import type { RecordStore } from '../../store/RecordStore';
+import { getVaultAccess, resolveDestination } from '../destinations/destinationAccess';
 import { removeFiling } from '../filings/recordFiling';
 import type { Runtime } from '../runtime';
 import { rollBackPendingWrite } from '../vault/rollBackPendingWrite';
+import { enqueueDraftWrite } from './enqueueDraftWrite';
 
 /** A Draft or a DiagramDraft. */
 interface SavableRecord {
   id: string;
+  destinationId: string | null;
   pendingWrite: PendingWrite | null;
 }
 
@@ -19,19 +21,28 @@ export function storePendingWrite<Data extends SavableRecord>(
   return store.updateRecord(id, (record) => ({ ...record, pendingWrite }));
 }
 
-/** Removes what the record's unfinished save left in its Destination, and of its Filing. */
-export async function rollBackDraftWrite<Data extends SavableRecord>(
+/**
+ * Removes what the record's unfinished save left in a Destination, and of its Filing. A failure in
+ * a Destination that the user has switched away from is ignored, so that it blocks no save.
+ */
+export function rollBackDraftWrite<Data extends SavableRecord>(
   runtime: Runtime,
   store: RecordStore<Data>,
   id: string,
 ): Promise<void> {
-  const pendingWrite = store.findRecord(id)?.pendingWrite;
-  const destination =
-    pendingWrite && runtime.stores.destinations.findRecord(pendingWrite.destinationId);
-  if (!pendingWrite || !destination) return;
-  await removeFiling(runtime, id);
-  await rollBackPendingWrite(getVaultAccess(runtime, destination), pendingWrite, {
-    fileStorage: runtime.services.fileStorage,
-    storePendingWrite: (remainingWrite) => storePendingWrite(store, id, remainingWrite),
+  return enqueueDraftWrite(runtime, id, async () => {
+    const record = store.findRecord(id);
+    if (!record?.pendingWrite) return;
+    await removeFiling(runtime, id);
+    const destination = runtime.stores.destinations.findRecord(record.pendingWrite.destinationId);
+    if (!destination) return;
+    try {
+      await rollBackPendingWrite(getVaultAccess(runtime, destination), record.pendingWrite, {
+        fileStorage: runtime.services.fileStorage,
+        storePendingWrite: (remainingWrite) => storePendingWrite(store, id, remainingWrite),
+      });
+    } catch (error) {
+      if (destination.id === resolveDestination(runtime, record.destinationId)?.id) throw error;
+    }
   });
 }

@@ -8,7 +8,10 @@ import {
   reviewAndSaveDraft,
   startTestRuntime,
 } from '../../../test/support/startTestRuntime';
+import { waitUntil } from '../../../test/support/waitUntil';
+import { requireDestination } from '../destinations/destinationAccess';
 import { updateDraftEdits } from '../drafts/draftLifecycle';
+import type { Runtime } from '../runtime';
 import { saveDraft } from './saveDraft';
 
 const FAULT_SWITCHES = ['isAccessLost', 'isReadOnly', 'isDiskFull'] as const;
@@ -37,6 +40,28 @@ function expectOneFiling(services: FakeServices) {
   for (const [path, text] of Object.entries(SAMPLE_DIRECTORIES['Personal vault'])) {
     expect(services.vaultStore.readText(path)).toBe(text);
   }
+}
+
+/** Cancels the save during that VaultStore call, which stays pending until `resumeCall`. */
+async function cancelDuringCall(callNumber: number) {
+  const { services, runtime, draftId } = await prepareSave();
+  const controller = new AbortController();
+  let resumeCall = () => {};
+  services.vaultStore.beforeCall = async () => {
+    if (services.vaultStore.calls.length !== callNumber) return;
+    controller.abort();
+    await new Promise<void>((resolve) => (resumeCall = resolve));
+  };
+  await expect(
+    reviewAndSaveDraft(runtime, draftId, { signal: controller.signal }),
+  ).rejects.toMatchObject({ code: 'cancelled' });
+  return { services, runtime, draftId, resumeCall };
+}
+
+/** Adds a second Destination whose bookmark the VaultStore refuses. */
+function addUnreachableDestination(runtime: Runtime, id: string) {
+  const destination = requireDestination(runtime, null);
+  return runtime.stores.destinations.putRecord({ ...destination, id, bookmark: 'revoked' });
 }
 
 describe('saveDraft under faults', () => {
@@ -113,5 +138,72 @@ describe('saveDraft under faults', () => {
       failure: { code: 'diskFull' },
     });
     expect(listSavedPaths(services)).toEqual([]);
+  });
+
+  it('leaves no file and no Filing when the Filing cannot be stored', async () => {
+    const { services, runtime, draftId } = await prepareSave();
+    services.recordStorage.isWriteRefused = (key) => key.startsWith('filing/');
+    jest.spyOn(services.recordStorage, 'removeItem').mockResolvedValue();
+
+    await expect(reviewAndSaveDraft(runtime, draftId)).rejects.toThrow();
+
+    expect(listSavedPaths(services)).toEqual([]);
+    expect(runtime.stores.filings.listRecords()).toEqual([]);
+  });
+
+  it('saves into another Destination while that of a failed save is unreachable', async () => {
+    const { services, runtime, draftId } = await prepareSave();
+    await addUnreachableDestination(runtime, 'previous');
+    await runtime.stores.drafts.updateRecord(draftId, (draft) => ({
+      ...draft,
+      pendingWrite: { destinationId: 'previous', directories: ['Bills'], files: [] },
+    }));
+
+    await reviewAndSaveDraft(runtime, draftId);
+
+    expectOneFiling(services);
+  });
+
+  it('marks no other Destination as lost when its own is removed during the save', async () => {
+    const { services, runtime, draftId } = await prepareSave();
+    const { id } = requireDestination(runtime, null);
+    await addUnreachableDestination(runtime, 'other');
+    services.vaultStore.beforeCall = () => runtime.stores.destinations.removeRecord(id);
+    services.vaultStore.isAccessLost = true;
+
+    await expect(reviewAndSaveDraft(runtime, draftId)).rejects.toThrow();
+
+    expect(runtime.stores.destinations.getRecord('other').isAccessLost).toBe(false);
+  });
+});
+
+describe('saveDraft cancelled during a VaultStore call that hangs', () => {
+  let lastCallNumber = 0;
+  beforeAll(async () => (lastCallNumber = (await listCallNumbers()).length));
+
+  it('returns the Draft to reviewing before the call ends', async () => {
+    const { runtime, draftId } = await cancelDuringCall(1);
+
+    expect(runtime.stores.drafts.getRecord(draftId).state).toBe('reviewing');
+  });
+
+  it('removes both files once the last rename has ended', async () => {
+    const { services, runtime, draftId, resumeCall } = await cancelDuringCall(lastCallNumber);
+
+    resumeCall();
+    await waitUntil(() => runtime.stores.drafts.getRecord(draftId).pendingWrite === null);
+
+    expect(listSavedPaths(services)).toEqual([]);
+    expect(runtime.stores.filings.listRecords()).toEqual([]);
+  });
+
+  it('gives one PDF and one note on a retry that starts before the call ends', async () => {
+    const { services, runtime, draftId, resumeCall } = await cancelDuringCall(lastCallNumber);
+
+    const retry = saveDraft(runtime, draftId);
+    setTimeout(resumeCall);
+    await retry;
+
+    expectOneFiling(services);
   });
 });

@@ -1,19 +1,39 @@
 import { AppError, convertToFailure } from '../../core/model/appError';
+import type { Destination } from '../../core/model/destination';
 import { transitionDraft } from '../../core/model/draft';
 import { markAccessLost, resolveDestination } from '../destinations/destinationAccess';
 import { changeDraftState, removeDraft } from '../drafts/draftLifecycle';
 import type { Runtime } from '../runtime';
+import { abandonAfterAbort } from './abandonAfterAbort';
+import { enqueueDraftWrite } from './enqueueDraftWrite';
 import { fileDraft, type SaveOptions, type SaveResult } from './fileDraft';
 import { rollBackDraftWrite } from './rollBackDraftWrite';
 import { waitForPages } from './waitForPages';
 
-async function recordSaveFailure(runtime: Runtime, draftId: string, error: unknown): Promise<void> {
+async function attemptSave(
+  runtime: Runtime,
+  draftId: string,
+  options: SaveOptions,
+): Promise<SaveResult> {
+  const { drafts } = runtime.stores;
+  await changeDraftState(runtime, draftId, 'saving');
+  await rollBackDraftWrite(runtime, drafts, draftId);
+  await waitForPages(runtime, draftId, options);
+  return enqueueDraftWrite(runtime, draftId, () =>
+    fileDraft(runtime, drafts.getRecord(draftId), options),
+  );
+}
+
+async function recordSaveFailure(
+  runtime: Runtime,
+  draftId: string,
+  destination: Destination | undefined,
+  error: unknown,
+): Promise<void> {
   const { drafts } = runtime.stores;
   const failure = convertToFailure(error);
   if (failure.code === 'cancelled') return changeDraftState(runtime, draftId, 'reviewing');
   await drafts.updateRecord(draftId, (draft) => ({ ...transitionDraft(draft, 'failed'), failure }));
-  const { pendingWrite, destinationId } = drafts.getRecord(draftId);
-  const destination = resolveDestination(runtime, pendingWrite?.destinationId ?? destinationId);
   if (failure.code === 'accessLost' && destination) await markAccessLost(runtime, destination.id);
 }
 
@@ -32,15 +52,16 @@ export async function saveDraft(
   if (state === 'saving' || state === 'saved')
     throw new AppError('cancelled', `Draft ${draftId} is already ${state}`);
 
+  const destination = resolveDestination(runtime, drafts.getRecord(draftId).destinationId);
   let result: SaveResult;
   try {
-    await changeDraftState(runtime, draftId, 'saving');
-    await rollBackDraftWrite(runtime, drafts, draftId);
-    await waitForPages(runtime, draftId, options);
-    result = await fileDraft(runtime, drafts.getRecord(draftId), options);
+    result = await abandonAfterAbort(attemptSave(runtime, draftId, options), options.signal);
   } catch (error) {
-    // On a full disk the state changes in memory only, and the first error is the one to report.
-    await recordSaveFailure(runtime, draftId, error).catch(() => undefined);
+    // The first error is the one to report. A retry repeats a failed rollback, and on a full disk
+    // the state changes in memory only.
+    const rollback = rollBackDraftWrite(runtime, drafts, draftId);
+    await abandonAfterAbort(rollback, options.signal).catch(() => undefined);
+    await recordSaveFailure(runtime, draftId, destination, error).catch(() => undefined);
     throw error;
   }
   // The save has succeeded. The next launch repeats a cleanup that fails here.

@@ -1,29 +1,36 @@
 import { z } from 'zod';
-import { hasErrorCode } from '../../core/model/appError';
-import type { SearchEntry } from '../../core/search/searchEntries';
+import type { Filing } from '../../core/model/filing';
+import { createSearchEntry, type SearchEntry } from '../../core/search/searchEntries';
 import type { FileStorage } from '../../services/fileStorage';
+import type { RecordStore } from '../../store/RecordStore';
 import { parseStoredRecord, serializeStoredRecord } from '../../store/storedRecord';
+import { waitForState } from '../../store/waitForState';
+import { readFilingText } from '../filings/readFilingText';
 
-const INDEX_DIRECTORY = 'search';
+/** An id ends in a random one of these characters, so the shards fill evenly. */
+const SHARD_NAMES = [...'0123456789abcdefghijklmnopqrstuvwxyz'];
 
 // Validating each entry would take longer than the search itself.
 const shardSchema = z.custom<SearchEntry[]>(Array.isArray);
 
-/** An id ends in one of 36 random characters, so the shards fill evenly. */
-function getShardName(filingId: string): string {
-  return `${filingId.slice(-1)}.json`;
+function buildShardPath(shardName: string): string {
+  return `search/${shardName}.json`;
 }
 
 /**
  * The SearchEntry of every Filing. They are stored in 36 files, so that the first search reads few
- * files and a save rewrites a small one. Nothing is read before the first use.
+ * files and a save rewrites a small one. Nothing is read before the first use, and a file that is
+ * missing or damaged is rebuilt from its Filings.
  */
 export class SearchIndex {
-  private readonly shardsByName = new Map<string, SearchEntry[]>();
+  private readonly shardsByName = new Map<string, Promise<SearchEntry[]>>();
   private sortedEntries: Promise<SearchEntry[]> | null = null;
   private lastUpdate: Promise<void> = Promise.resolve();
 
-  constructor(private readonly fileStorage: FileStorage) {}
+  constructor(
+    private readonly fileStorage: FileStorage,
+    private readonly filings: RecordStore<Filing>,
+  ) {}
 
   /** Newest first. */
   loadEntries(): Promise<SearchEntry[]> {
@@ -36,41 +43,59 @@ export class SearchIndex {
 
   /** A null `entry` removes the Filing. Updates run one after another. */
   updateEntry(filingId: string, entry: SearchEntry | null): Promise<void> {
-    const writeShard = async (): Promise<void> => {
-      const shardName = getShardName(filingId);
-      const previousEntries = await this.readShard(shardName);
+    const updateShard = async (): Promise<void> => {
+      const shardName = filingId.slice(-1);
+      const previousEntries = await this.loadShard(shardName);
       const entries = previousEntries.filter(({ id }) => id !== filingId);
       if (entry) entries.push(entry);
       else if (entries.length === previousEntries.length) return;
-      await this.fileStorage.writeFile(
-        `${INDEX_DIRECTORY}/${shardName}`,
-        serializeStoredRecord(entries),
-      );
-      this.shardsByName.set(shardName, entries);
+      await this.writeShard(shardName, entries);
+      this.shardsByName.set(shardName, Promise.resolve(entries));
       this.sortedEntries = null;
     };
-    this.lastUpdate = this.lastUpdate.then(writeShard, writeShard);
+    this.lastUpdate = this.lastUpdate.then(updateShard, updateShard);
     return this.lastUpdate;
   }
 
   private async readAllEntries(): Promise<SearchEntry[]> {
-    const fileNames = await this.fileStorage.listDirectory(INDEX_DIRECTORY);
-    const shardNames = fileNames.filter((fileName) => fileName === getShardName(fileName[0]));
-    const shards = await Promise.all(shardNames.map((shardName) => this.readShard(shardName)));
+    const shards = await Promise.all(SHARD_NAMES.map((shardName) => this.loadShard(shardName)));
     return shards.flat().sort((first, second) => (first.id < second.id ? 1 : -1));
   }
 
+  private loadShard(shardName: string): Promise<SearchEntry[]> {
+    const shard =
+      this.shardsByName.get(shardName) ??
+      this.readShard(shardName).catch((error: unknown) => {
+        this.shardsByName.delete(shardName);
+        throw error;
+      });
+    this.shardsByName.set(shardName, shard);
+    return shard;
+  }
+
   private async readShard(shardName: string): Promise<SearchEntry[]> {
-    const cachedEntries = this.shardsByName.get(shardName);
-    if (cachedEntries) return cachedEntries;
     try {
-      const json = await this.fileStorage.readText(`${INDEX_DIRECTORY}/${shardName}`);
-      const entries = this.shardsByName.get(shardName) ?? parseStoredRecord(json, shardSchema);
-      this.shardsByName.set(shardName, entries);
-      return entries;
-    } catch (error) {
-      if (hasErrorCode(error, 'fileMissing')) return [];
-      throw error;
+      const json = await this.fileStorage.readText(buildShardPath(shardName));
+      return parseStoredRecord(json, shardSchema);
+    } catch {
+      return this.rebuildShard(shardName);
     }
+  }
+
+  private async rebuildShard(shardName: string): Promise<SearchEntry[]> {
+    await waitForState(this.filings.state, ({ isLoaded }) => isLoaded);
+    const entries: SearchEntry[] = [];
+    for (const filing of this.filings.listRecords().filter(({ id }) => id.endsWith(shardName))) {
+      entries.push(createSearchEntry(filing, await readFilingText(this.fileStorage, filing.id)));
+    }
+    await this.writeShard(shardName, entries);
+    return entries;
+  }
+
+  private writeShard(shardName: string, entries: SearchEntry[]): Promise<void> {
+    const path = buildShardPath(shardName);
+    return entries.length === 0
+      ? this.fileStorage.removeEntry(path)
+      : this.fileStorage.writeFile(path, serializeStoredRecord(entries));
   }
 }

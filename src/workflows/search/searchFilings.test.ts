@@ -2,7 +2,8 @@ import { createFilingRecord } from '../../../test/fixtures/createFilingRecord';
 import { launchRuntime, startTestRuntime } from '../../../test/support/startTestRuntime';
 import { recordFiling, removeFilingWithUndo } from '../filings/recordFiling';
 import type { Runtime } from '../runtime';
-import { searchFilings } from './searchFilings';
+import { buildFilingTextPath } from '../storage/storagePaths';
+import { readSnippet, searchFilings } from './searchFilings';
 
 const bill = createFilingRecord({
   id: '1a',
@@ -85,5 +86,49 @@ describe('searchFilings', () => {
     await undoRemoval();
 
     expect(await searchTitles(runtime, '4711')).toEqual([bill.title]);
+  });
+});
+
+describe('with a damaged search shard', () => {
+  async function restartWithDamagedShard() {
+    const { services } = await startWithFilings();
+    await services.fileStorage.writeFile('search/a.json', '{"formatVersion":1,"data":[{"4711');
+    return launchRuntime(services);
+  }
+
+  it('searchFilings finds the text of its Filings', async () => {
+    expect(await searchTitles(await restartWithDamagedShard(), '4711')).toEqual([bill.title]);
+  });
+
+  it('recordFiling adds a Filing to that shard', async () => {
+    const runtime = await restartWithDamagedShard();
+    const receipt = createFilingRecord({ id: '3a', title: 'Receipt' });
+
+    await recordFiling(runtime, receipt, { text: '4711', thumbnailBytes: null });
+
+    expect(await searchTitles(runtime, '4711')).toEqual([receipt.title, bill.title]);
+  });
+});
+
+describe("without a Filing's text file", () => {
+  async function startWithoutText() {
+    const { services, runtime } = await startWithFilings();
+    await services.fileStorage.removeEntry(buildFilingTextPath(bill.id));
+    return runtime;
+  }
+
+  it('readSnippet highlights a property', async () => {
+    expect(await readSnippet(await startWithoutText(), bill, ['household'])).toContainEqual({
+      text: 'household',
+      isMatch: true,
+    });
+  });
+
+  it('removeFilingWithUndo removes the Filing', async () => {
+    const runtime = await startWithoutText();
+
+    await removeFilingWithUndo(runtime, bill);
+
+    expect(runtime.stores.filings.listRecords()).toEqual([letter]);
   });
 });

@@ -2,8 +2,8 @@ import type { Filing } from '../../core/model/filing';
 import { buildSnippet, type TextSegment } from '../../core/search/highlightTerms';
 import { searchEntries } from '../../core/search/searchEntries';
 import { listSearchTerms } from '../../core/search/searchTerms';
+import { readFilingText } from '../filings/readFilingText';
 import type { Runtime } from '../runtime';
-import { buildFilingTextPath } from '../storage/storagePaths';
 import type { SearchIndex } from './SearchIndex';
 
 export interface SearchResult {
@@ -29,7 +29,7 @@ export async function readSnippet(
   { id, properties }: Filing,
   terms: string[],
 ): Promise<TextSegment[]> {
-  const text = await services.fileStorage.readText(buildFilingTextPath(id));
+  const text = await readFilingText(services.fileStorage, id);
   const propertyLines = properties.flatMap(({ key, value }) =>
     value === null ? [] : `${key}: ${[value].flat().join(', ')}`,
   );
