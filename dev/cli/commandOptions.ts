@@ -12,10 +12,19 @@ export function parseModeOption(text: string): PageMode {
   return mode;
 }
 
+/** Also takes the POSIX spelling `de_DE`. */
+export function parseLocaleOption(text: string): string {
+  try {
+    return Intl.getCanonicalLocales(text.replace(/_/g, '-'))[0];
+  } catch {
+    throw new Error(`--locale "${text}" is not a BCP 47 tag such as de-DE`);
+  }
+}
+
 export function parseSetOption(text: string): { key: string; valueText: string } {
-  const separatorIndex = text.indexOf('=');
-  if (separatorIndex < 1) throw new Error(`--set "${text}" is not KEY=VALUE`);
-  return { key: text.slice(0, separatorIndex), valueText: text.slice(separatorIndex + 1) };
+  const match = /^([^=]+)=(.*)$/s.exec(text.trim());
+  if (!match) throw new Error(`--set "${text}" is not KEY=VALUE`);
+  return { key: match[1].trim(), valueText: match[2] };
 }
 
 export function parseRedactOption(text: string): { pageNumber: number; rect: Rect } {

@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { IDENTITY_GEOMETRY, type PageMode } from '../../src/core/model/page';
@@ -15,13 +15,26 @@ interface ImportOptions {
   password?: string;
 }
 
+const PDF_SIGNATURE = '%PDF-';
+
+function hasPdfSignature(inputPath: string): boolean {
+  const header = Buffer.alloc(PDF_SIGNATURE.length);
+  const descriptor = openSync(inputPath, 'r');
+  try {
+    readSync(descriptor, header);
+  } finally {
+    closeSync(descriptor);
+  }
+  return header.toString() === PDF_SIGNATURE;
+}
+
 function describeInputFile(inputPath: string): InputFile {
   const stats = statSync(inputPath, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new Error(`INPUT "${inputPath}" is not a file`);
   return {
     uri: pathToFileURL(inputPath).href,
     name: path.basename(inputPath),
-    mimeType: null,
+    mimeType: hasPdfSignature(inputPath) ? 'application/pdf' : null,
     byteCount: stats.size,
   };
 }

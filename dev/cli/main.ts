@@ -22,6 +22,9 @@ async function runCommandLine([commandName = '', ...commandArguments]: string[])
   await runCommand(commandArguments);
 }
 
+// npm starts a script in the project's root, but relative paths are meant from the user's directory.
+if (process.env.npm_lifecycle_event === 'cli') process.chdir(process.env.INIT_CWD ?? '.');
+
 runCommandLine(process.argv.slice(2)).catch((error: Error) => {
   console.error(
     error instanceof AppError ? describeFailure(createI18n('en').t, error) : error.message,

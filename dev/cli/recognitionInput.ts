@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { z } from 'zod';
 import { readPayloadEncoding } from '../../src/core/extraction/paymentCode/payloadEncoding';
@@ -33,7 +34,7 @@ const pagesSchema = z.array(
         height: z.number(),
       }),
     ),
-    qrPayloads: z.array(qrPayloadSchema).default([]),
+    qrPayloads: z.array(qrPayloadSchema).nullish(),
   }),
 );
 
@@ -48,6 +49,15 @@ export function parseRecognitionPages(json: unknown): Recognition[] {
       lines.map(({ text, ...bounds }) => ({ words: splitIntoWords(text, bounds) })),
       { width, height },
     ),
-    qrCodes: qrPayloads.map((bytes) => ({ bytes, bounds: QR_CODE_BOUNDS })),
+    qrCodes: (qrPayloads ?? []).map((bytes) => ({ bytes, bounds: QR_CODE_BOUNDS })),
   }));
+}
+
+export async function readRecognitionFile(filePath: string): Promise<Recognition[]> {
+  try {
+    return parseRecognitionPages(JSON.parse(new TextDecoder().decode(await readFile(filePath))));
+  } catch (error) {
+    const message = `--recognition "${filePath}" is not a UTF-8 JSON file of pages`;
+    throw new Error(`${message}: ${(error as Error).message}`, { cause: error });
+  }
 }

@@ -17,7 +17,9 @@ async function renderPage(
   importedPage: Page,
 ): Promise<{ page: Page; png: Uint8Array }> {
   const context = { services, textLanguages: [], yieldIfDue: createYieldIfDue() };
-  const page = { ...importedPage, ...(await recognizePage(importedPage, context)) };
+  // Photo mode uses neither the detected geometry nor the word boxes.
+  const changes = importedPage.mode === 'photo' ? {} : await recognizePage(importedPage, context);
+  const page = { ...importedPage, ...changes };
   const { layers } = await renderRedactedPage(page, context);
   const image = composePageImage(services.skia, layers);
   try {

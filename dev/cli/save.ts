@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { parsePropertyInput } from '../../src/core/extraction/parsePropertyInput';
@@ -12,6 +11,7 @@ import { loadFilingContext } from '../../src/workflows/saving/loadFilingContext'
 import { planFiling } from '../../src/workflows/saving/planFiling';
 import { saveDraft } from '../../src/workflows/saving/saveDraft';
 import {
+  parseLocaleOption,
   parseModeOption,
   parseRedactOption,
   parseSetOption,
@@ -19,7 +19,7 @@ import {
 } from './commandOptions';
 import { processPages, runHeadless } from './headlessRuntime';
 import { importInputs } from './importInputs';
-import { parseRecognitionPages } from './recognitionInput';
+import { readRecognitionFile } from './recognitionInput';
 
 const SAVE_OPTIONS = {
   vault: { type: 'string' },
@@ -39,9 +39,7 @@ async function replaceRecognizer(
   draftId: string,
   recognitionPath: string,
 ): Promise<void> {
-  const recognitions = parseRecognitionPages(
-    JSON.parse(new TextDecoder().decode(await readFile(recognitionPath))),
-  );
+  const recognitions = await readRecognitionFile(recognitionPath);
   const { pages } = runtime.stores.drafts.getRecord(draftId);
   if (recognitions.length !== pages.length) {
     throw new Error(
@@ -83,7 +81,8 @@ async function applyAssignments(
   const draft = runtime.stores.drafts.getRecord(draftId);
   const { definitions } = planFiling(runtime, draft, await loadFilingContext(runtime, draft), null);
   for (const { key, valueText } of assignments) {
-    const type = definitions.find((definition) => definition.key === key)?.type ?? 'text';
+    const type = definitions.find((definition) => definition.key === key)?.type;
+    if (!type) throw new Error(`--set KEY "${key}" is not a usable property name`);
     const parsedInput = parsePropertyInput(type, valueText, runtime);
     if (!parsedInput) {
       throw new AppError('invalidPropertyValue', `value of ${key} is not a ${type}`, {
@@ -107,7 +106,7 @@ export async function runSave(commandArguments: string[]): Promise<void> {
   const redactions = (values.redact ?? []).map(parseRedactOption);
   if (inputPaths.length === 0) throw new Error('at least one INPUT is required');
 
-  await runHeadless(values.locale, async (runtime) => {
+  await runHeadless(parseLocaleOption(values.locale), async (runtime) => {
     await addDestination(runtime, await runtime.services.vaultStore.verifyAccess(vaultDirectory));
     if (
       values.template !== undefined &&
@@ -128,7 +127,7 @@ export async function runSave(commandArguments: string[]): Promise<void> {
 
     await changeDraftState(runtime, draftId, 'reviewing');
     await updateDraftEdits(runtime, draftId, {
-      title: values.title,
+      title: values.title?.trim() || undefined,
       templatePath: values.template ?? null,
     });
     await applyAssignments(runtime, draftId, assignments);
