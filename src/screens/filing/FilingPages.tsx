@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { PageImage } from '../../components/PageImage';
@@ -12,7 +12,6 @@ import { useTheme } from '../../theme/ThemeContext';
 import type { FilingPage } from '../../workflows/filings/openFilingPages';
 import { findFilingThumbnailPath } from '../../workflows/storage/storagePaths';
 import { FilingPageImage } from './FilingPageImage';
-import { FilingPageViewer } from './FilingPageViewer';
 
 const THUMBNAIL_SIZE = { width: 148, height: 210 };
 
@@ -20,14 +19,21 @@ interface FilingPagesProps {
   filing: Filing;
   pages: FilingPage[] | null;
   isLoading: boolean;
+  isVertical: boolean;
+  onOpenPage(pageIndex: number): void;
 }
 
-/** The saved file's pages, side by side. The stored thumbnail stands in while they are missing. */
-export function FilingPages({ filing, pages, isLoading }: FilingPagesProps): ReactNode {
+/** The saved file's pages. The stored thumbnail stands in while they are missing. */
+export function FilingPages({
+  filing,
+  pages,
+  isLoading,
+  isVertical,
+  onOpenPage,
+}: FilingPagesProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { size, onLayout } = useLayoutSize();
-  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const pageBounds = {
     width: Math.max(0, size.width - 2 * spacing.xxl),
     height: Math.max(0, size.height - 2 * spacing.lg),
@@ -36,7 +42,7 @@ export function FilingPages({ filing, pages, isLoading }: FilingPagesProps): Rea
     <View onLayout={onLayout} style={[styles.canvas, { backgroundColor: colors.canvas }]}>
       {pages ? (
         <FlatList
-          horizontal
+          horizontal={!isVertical}
           data={pages}
           initialNumToRender={2}
           windowSize={3}
@@ -45,7 +51,7 @@ export function FilingPages({ filing, pages, isLoading }: FilingPagesProps): Rea
           renderItem={({ item: page, index }) => (
             <Touchable
               aria-label={t('common.pageNumber', { pageNumber: index + 1 })}
-              onPress={() => setViewedIndex(index)}
+              onPress={() => onOpenPage(index)}
               style={styles.page}
             >
               <FilingPageImage page={page} size={fitSize(page.size, pageBounds)} />
@@ -61,21 +67,13 @@ export function FilingPages({ filing, pages, isLoading }: FilingPagesProps): Rea
           {isLoading && <Spinner color="primary" />}
         </PageImage>
       )}
-      {pages && viewedIndex !== null && (
-        <FilingPageViewer
-          title={filing.title}
-          pages={pages}
-          pageIndex={viewedIndex}
-          onChangePageIndex={setViewedIndex}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, justifyContent: 'center' },
-  pages: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  page: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  pages: { flexGrow: 1, justifyContent: 'center', padding: spacing.sm },
+  page: { alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
   thumbnail: { alignSelf: 'center', opacity: 0.6 },
 });

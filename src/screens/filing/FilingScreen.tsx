@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -26,6 +26,7 @@ import { radius, SIDE_PANEL_WIDTH, spacing } from '../../theme/metrics';
 import { openFilingPages } from '../../workflows/filings/openFilingPages';
 import { NotFoundScreen } from '../notFound/NotFoundScreen';
 import { FilingPages } from './FilingPages';
+import { FilingPageViewer } from './FilingPageViewer';
 import { FilingProperties } from './FilingProperties';
 import { FilingText } from './FilingText';
 
@@ -35,6 +36,7 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
   const destination = useRecord(runtime.stores.destinations, filing.destinationId);
   const { shareAction, openNoteAction, allActions } = useFilingActions(filing, navigateBack);
   const actionSheet = useSheet();
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const isAccessLost = destination?.isAccessLost ?? false;
   const pages = useAsyncValue(
     useCallback(
@@ -44,7 +46,15 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
   );
   const hasAttachment = filing.attachmentPath !== null;
   const isSideBySide = useIsWideLayout() && hasAttachment;
-  const pagesView = <FilingPages filing={filing} pages={pages.value} isLoading={pages.isLoading} />;
+  const pagesView = (
+    <FilingPages
+      filing={filing}
+      pages={pages.value}
+      isLoading={pages.isLoading}
+      isVertical={isSideBySide}
+      onOpenPage={setViewedIndex}
+    />
+  );
 
   return (
     <Screen
@@ -105,6 +115,14 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
           </ScrollColumn>
         </View>
       </View>
+      {pages.value && viewedIndex !== null && (
+        <FilingPageViewer
+          title={filing.title}
+          pages={pages.value}
+          pageIndex={viewedIndex}
+          onChangePageIndex={setViewedIndex}
+        />
+      )}
       <ActionSheet {...actionSheet.visibility} title={filing.title} actions={allActions} />
     </Screen>
   );
