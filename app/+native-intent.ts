@@ -1,5 +1,15 @@
+import { Linking, Platform } from 'react-native';
 import { resolveSystemLink } from '../src/navigation/systemLinks';
 
-export function redirectSystemPath({ path }: { path: string }): string {
+interface SystemLink {
+  path: string;
+  initial: boolean;
+}
+
+export function redirectSystemPath({ path, initial }: SystemLink): string | Promise<string> {
+  // On Android, expo-router passes the root path when reading the launch link takes over 150 ms.
+  if (initial && Platform.OS === 'android') {
+    return Linking.getInitialURL().then((link) => resolveSystemLink(link ?? path));
+  }
   return resolveSystemLink(path);
 }
