@@ -15,7 +15,7 @@ import { PhotoMenu, type PhotoMenuProps } from './PhotoMenu';
 import { PreviewArea } from './preview/PreviewArea';
 import { SaveBar } from './saving/SaveBar';
 import { TargetRow } from './saving/TargetRow';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useParsedDiagram } from './useParsedDiagram';
 
 export function DiagramEditor({ draft, ...photoActions }: PhotoMenuProps): ReactNode {

@@ -6,7 +6,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { StoredImage } from '../../../core/model/page';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { spacing } from '../../../theme/metrics';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { DiagramStatus } from '../useParsedDiagram';
 import { DiagramPreview } from './DiagramPreview';
 import { Panel } from './Panel';

@@ -14,7 +14,7 @@ import { useShowToast } from '../../../components/toast/ToastProvider';
 import { useModelAvailability } from '../../../hooks/useModelAvailability';
 import { useSetting } from '../../../hooks/useSetting';
 import type { LanguageModelAvailability } from '../../../workflows/languageModel/askLanguageModel';
-import { useIsShortWindow } from '../useIsShortWindow';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { ConversionIllustration } from './ConversionIllustration';
 
 interface PhotoActions {
