@@ -19,7 +19,7 @@ export async function openReview() {
 
 export async function chooseTemplate(name: string) {
   await pressControl(/^(No template|Template: )/);
-  await pressControl(new RegExp(`^${name}`), 'radio');
+  await pressControl(new RegExp(name), 'radio');
   await screen.findByRole('button', { name: `Template: ${name}` });
 }
 
