@@ -1,7 +1,22 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
-import type { CanvasKit } from 'canvaskit-wasm';
+import type { CanvasKit, GrDirectContext, Image } from 'canvaskit-wasm';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
+
+/** CanvasKit reads an image through the current WebGL context, which an on-screen Canvas changes. */
+function bindImageToContext(image: Image, gpuContext: GrDirectContext): Image {
+  const bindMethod =
+    <Arguments extends unknown[], Result>(method: (...parameters: Arguments) => Result) =>
+    (...parameters: Arguments): Result => {
+      // Every method of a GrDirectContext makes it current, and setCurrentContext is not public.
+      gpuContext.getResourceCacheLimitBytes();
+      return method.apply(image, parameters);
+    };
+  image.readPixels = bindMethod(image.readPixels);
+  image.encodeToBytes = bindMethod(image.encodeToBytes);
+  image.delete = bindMethod(image.delete);
+  return image;
+}
 
 /**
  * A Skia API object whose offscreen surfaces share one GPU context, as on a phone. The library's
@@ -16,7 +31,10 @@ export function createBrowserSkia(canvasKit: CanvasKit): SkiaApi {
     MakeOffscreen: (width, height) => {
       if (!gpuContext) return skia.Surface.Make(width, height);
       const surface = canvasKit.MakeRenderTarget(gpuContext, width, height);
-      return surface && new JsiSkSurface(canvasKit, surface);
+      if (!surface) return null;
+      const makeSnapshot = surface.makeImageSnapshot.bind(surface);
+      surface.makeImageSnapshot = (bounds) => bindImageToContext(makeSnapshot(bounds), gpuContext);
+      return new JsiSkSurface(canvasKit, surface);
     },
   };
   // The package declares the same types once for each of its builds.
