@@ -1,5 +1,5 @@
 import type { YieldIfDue } from '../../model/timeSlice';
-import { computeLuma, getPixelColor } from '../color';
+import { computeLuma, getPixelColor, LUMA_SKSL } from '../color';
 import { computeQuantile } from '../computeQuantile';
 import {
   createMask,
@@ -22,7 +22,7 @@ const MIN_CLEAN_CONTRAST = 0.06;
  * Noisy paper is also stained or shows its back side, so the contrast that a stroke needs grows
  * steeply with the noise. It would be 1 at these: for a thin or colored stroke, and for any other.
  */
-const NOISE_LIMITS = { pale: 0.07, strong: 0.03 };
+const NOISE_LIMITS = { pale: 0.07, strong: 0.042 };
 /** A stroke with this share of the contrast of the page's darkest ones is always strong. */
 const STRONG_CONTRAST_SHARE = 0.72;
 
@@ -32,11 +32,15 @@ const CLASSIFICATION_SKSL = `
   uniform shader levels;
   uniform float paleContrast;
   uniform float strongContrast;
+  ${LUMA_SKSL}
 
-  const float CONTINUATION_SHARE = 0.8;
-  const float MIN_COLOR_SATURATION = 0.35;
+  // The share of its starting contrast down to which a stroke is followed.
+  const float THIN_CONTINUATION = 0.6;
+  const float THICK_CONTINUATION = 0.8;
+  const float MIN_COLOR_SATURATION = 0.3;
+  const float CHROMA_NOISE = 0.045;
   // How much of a cell a pencil line covers, and how much a stain or blurred show-through does.
-  const float THIN_COVERAGE = 0.42;
+  const float THIN_COVERAGE = 0.46;
   const float THICK_COVERAGE = 0.72;
 
   float measureCoverage(float2 cell) {
@@ -51,17 +55,19 @@ const CLASSIFICATION_SKSL = `
 
   half4 main(float2 cell) {
     float3 contrasts = 1 - strokeColors.eval(cell).rgb;
-    float contrast = max(contrasts.r, max(contrasts.g, contrasts.b));
-    float chroma = contrast - min(contrasts.r, min(contrasts.g, contrasts.b));
-    float minContrast = strongContrast;
-    if (contrast > CONTINUATION_SHARE * paleContrast && contrast < strongContrast) {
-      bool isColored = chroma > MIN_COLOR_SATURATION * contrast;
-      float coverage = isColored ? 0 : measureCoverage(cell);
-      float thickness = smoothstep(THIN_COVERAGE, THICK_COVERAGE, coverage);
-      minContrast = mix(paleContrast, strongContrast, thickness);
+    float peak = max(contrasts.r, max(contrasts.g, contrasts.b));
+    float chroma = peak - min(contrasts.r, min(contrasts.g, contrasts.b));
+    bool isColored = chroma > max(MIN_COLOR_SATURATION * peak, CHROMA_NOISE);
+    float contrast = mix(dot(contrasts, LUMA), peak, isColored ? 0.5 : 0.0);
+    float thickness = 0;
+    bool isAmbiguous = contrast > THIN_CONTINUATION * paleContrast && contrast < strongContrast;
+    if (isAmbiguous && !isColored) {
+      thickness = smoothstep(THIN_COVERAGE, THICK_COVERAGE, measureCoverage(cell));
     }
+    float minContrast = mix(paleContrast, strongContrast, thickness);
     bool isCertain = contrast > minContrast;
-    bool isPossible = contrast > CONTINUATION_SHARE * minContrast;
+    float continuation = mix(THIN_CONTINUATION, THICK_CONTINUATION, thickness);
+    bool isPossible = contrast > continuation * minContrast;
     return half4(isPossible ? 0 : 1, isCertain ? 1 : 0, 0, 1);
   }`;
 
@@ -93,7 +99,7 @@ export async function detectStrokes(
   const minContrast = illumination.isClean ? MIN_CLEAN_CONTRAST : MIN_PHOTO_CONTRAST;
   const paleContrast = minContrast + (noise / NOISE_LIMITS.pale) ** 3;
   const strongContrast = Math.min(
-    paleContrast + (noise / NOISE_LIMITS.strong) ** 2,
+    paleContrast + (noise / NOISE_LIMITS.strong) ** 3,
     Math.max(minContrast + 2 * noise, STRONG_CONTRAST_SHARE * computeQuantile(contrasts, 0.99)),
   );
   await yieldIfDue();

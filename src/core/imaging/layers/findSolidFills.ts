@@ -11,7 +11,7 @@ import type { GrayPixels, RgbaPixels } from '../skia/pixels';
 import { LEVEL_CHANNELS } from './analyzePage';
 
 /** Levels are 0..255. Fills lie below these; the second finds a large letter on a lighter fill. */
-const FILL_LEVEL_LIMITS = [205, 115];
+const FILL_LEVEL_LIMITS = [205, 132];
 /** A lighter fill always becomes white. */
 const MAX_SOLID_LEVEL = 178;
 /** A darker fill carries no dark text. */

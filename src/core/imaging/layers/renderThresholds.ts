@@ -47,7 +47,8 @@ const THRESHOLD_SKSL = `
   // Noise exaggerates a stroke's contrast, so its edge lies at a smaller share of that contrast.
   float computeStrokeThreshold(float strokeLuma, float backgroundLuma) {
     float edgeShare = max(0.31, 0.38 - 2 * noise);
-    return min(mix(backgroundLuma, strokeLuma, edgeShare), (1 - 2 * noise) * backgroundLuma);
+    float noiseLuma = (1 - max(0.05, 2 * noise)) * backgroundLuma;
+    return min(mix(backgroundLuma, strokeLuma, edgeShare), noiseLuma);
   }
 
   half4 main(float2 cell) {
