@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../../components/ListGroup';
 import { useSheet } from '../../../components/sheet/useSheet';
 import { TextButton } from '../../../components/TextButton';
-import { mapPropertyToField } from '../../../core/extraction/mapPropertyToField';
 import type { PropertyData, PropertyValue } from '../../../core/model/property';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useShowError } from '../../../hooks/useShowError';
+import { buildPropertyEdits, removeAddedProperty } from '../../../workflows/saving/editProperties';
 import { spacing } from '../../../theme/metrics';
 import { TemplateControl } from '../template/TemplateControl';
 import type { Review } from '../useReview';
@@ -29,6 +31,8 @@ export function PropertyForm({
   onSelectProperty,
 }: PropertyFormProps): ReactNode {
   const { t } = useTranslation();
+  const runtime = useRuntime();
+  const showError = useShowError();
   const isWideLayout = useIsWideLayout();
   const {
     draft,
@@ -43,11 +47,8 @@ export function PropertyForm({
   const editedProperty = properties.find(({ key }) => key === valueSheet.subject);
   const sourceProperty = properties.find(({ key }) => key === sourceSheet.subject);
 
-  /** A title row and the sentence's title are one value. */
   function changeValue(property: PropertyValue, value: PropertyData): void {
-    if (mapPropertyToField(property) === 'title')
-      applyEdits({ title: value ? String(value) : undefined });
-    else applyEdits({ properties: { [property.key]: value } });
+    applyEdits(buildPropertyEdits(draft, review.context, property, value));
   }
 
   function showSource(property: PropertyValue): void {
@@ -55,9 +56,9 @@ export function PropertyForm({
     else sourceSheet.openSheet(property.key);
   }
 
-  function removeEditedProperty(): void {
+  function removeProperty({ key }: PropertyValue): void {
     valueSheet.visibility.onClose();
-    applyEdits({ addedKeys: addedKeys.filter((key) => key !== valueSheet.subject) });
+    removeAddedProperty(runtime, draft.id, key).catch(showError);
   }
 
   return (
@@ -95,7 +96,11 @@ export function PropertyForm({
           {...valueSheet.visibility}
           property={editedProperty}
           onChange={(value) => changeValue(editedProperty, value)}
-          onRemove={addedKeys.includes(editedProperty.key) ? removeEditedProperty : undefined}
+          onRemove={
+            addedKeys.includes(editedProperty.key)
+              ? () => removeProperty(editedProperty)
+              : undefined
+          }
         />
       )}
       {sourceProperty && (
