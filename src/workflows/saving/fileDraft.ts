@@ -1,6 +1,6 @@
 import { describeSender } from '../../core/extraction/history/describeSender';
 import type { FilingPlan } from '../../core/filing/buildFilingPlan';
-import { AppError } from '../../core/model/appError';
+import { AppError, throwIfAborted } from '../../core/model/appError';
 import type { Draft } from '../../core/model/draft';
 import type { Filing } from '../../core/model/filing';
 import { formatPageText } from '../../core/ocr/pageText';
@@ -69,6 +69,8 @@ export async function fileDraft(
     attachment: { ...attachment, directory: plan.pdfDirectory },
     renderNoteText: (paths) => renderFilingNote(runtime, context, plan, paths),
   });
+  // The user can have edited the Draft since a cancel, and a Filing would have it removed at launch.
+  throwIfAborted(options.signal);
 
   const filing: Filing = {
     id: draft.id,
