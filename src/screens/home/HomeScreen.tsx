@@ -3,7 +3,6 @@ import { Redirect } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { DestinationSheet } from '../../components/destinations/DestinationSheet';
 import { useImportFlow } from '../../components/importing/useImportFlow';
 import { Screen } from '../../components/Screen';
@@ -19,6 +18,7 @@ import { FilingCell } from './FilingCell';
 import { cellStyles, computeColumnCount } from './homeGrid';
 import { HomeHeader } from './HomeHeader';
 import { HomeOverview } from './HomeOverview';
+import { useIsAppEmpty } from './useIsAppEmpty';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -29,14 +29,14 @@ export function HomeScreen(): ReactNode {
   const [defaultMode] = useSetting('defaultMode');
   const [, setActiveDestinationId] = useSetting('activeDestinationId');
   const destination = useDestination(null);
-  const hasDrafts = useStore(stores.drafts.state, ({ records }) => Object.keys(records).length > 0);
+  const isAppEmpty = useIsAppEmpty();
   const filings = useRecords(stores.filings);
   const sortedFilings = useMemo(() => sortFilings(filings, sortOrder), [filings, sortOrder]);
   const { openImportSheet, importSheets } = useImportFlow({ mode: defaultMode });
   const destinationSheet = useSheet();
   const filingSheet = useSheet<Filing>();
 
-  if (!destination && !hasDrafts && filings.length === 0) return <Redirect href="/onboarding" />;
+  if (isAppEmpty) return <Redirect href="/onboarding" />;
   const columnCount = computeColumnCount(width, layout);
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { startMultiDirectoryRuntime } from '../../../test/destinations/startMultiDirectoryRuntime';
 import { startTestRuntime } from '../../../test/support/startTestRuntime';
+import { startDraft } from '../drafts/draftLifecycle';
 import { addDestination, chooseDestination, reconnectDestination } from './connectDestination';
 import { markAccessLost, resolveDestination } from './destinationAccess';
 import { removeDestination } from './removeDestination';
@@ -13,6 +14,16 @@ describe('chooseDestination', () => {
     await chooseDirectory('Work');
 
     expect(resolveDestination(runtime, null)?.displayName).toBe('Work');
+  });
+
+  it('binds a Draft without a Destination to the first picked directory', async () => {
+    const { runtime, chooseDirectory } = await startMultiDirectoryRuntime();
+    const draftId = await startDraft(runtime);
+
+    const homeId = await chooseDirectory('Home');
+    await chooseDirectory('Work');
+
+    expect(runtime.stores.drafts.getRecord(draftId).destinationId).toBe(homeId);
   });
 
   it('resolves to null when the picker is cancelled', async () => {

@@ -2,6 +2,7 @@ import { AppError } from '../../core/model/appError';
 import type { DirectoryGrant } from '../../services/vaultStore';
 import type { Runtime } from '../runtime';
 import { readVaultSettings } from '../vault/readVaultSettings';
+import { assignDraftDestination } from './assignDraftDestination';
 import { getVaultAccess, releaseUnusedGrant } from './destinationAccess';
 import { createDestinationId, findDestinationByGrant } from './destinationIdentity';
 
@@ -32,12 +33,19 @@ async function storeGrant(
   if (previous) await releaseUnusedGrant(runtime, previous.bookmark);
 }
 
-/** Makes the granted directory the active Destination, and adds it unless it already is one. */
+/**
+ * Makes the granted directory the active Destination, and adds it unless it already is one. It also
+ * becomes the Destination of the Drafts that have none.
+ */
 export async function addDestination(runtime: Runtime, grant: DirectoryGrant): Promise<void> {
   const existing = await findDestinationByGrant(runtime, grant);
   const destinationId = existing?.id ?? createDestinationId(runtime, grant);
   await storeGrant(runtime, destinationId, grant);
   await runtime.stores.settings.updateSetting('activeDestinationId', destinationId);
+  for (const draft of runtime.stores.drafts.listRecords()) {
+    if (draft.destinationId === null)
+      await assignDraftDestination(runtime, draft.id, destinationId);
+  }
 }
 
 /** Shows the directory picker. Resolves to the id of the now active Destination, or null on cancel. */
