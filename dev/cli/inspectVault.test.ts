@@ -1,12 +1,10 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { createTemporaryDirectory } from '../../test/fixtures/createTemporaryDirectory';
 import { inspectVault } from './inspectVault';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'scan-notes-vault-'));
-afterAll(() => rmSync(directory, { recursive: true }));
-
 test('reports a broken template by its line and still renders the next one', async () => {
+  const directory = createTemporaryDirectory();
   mkdirSync(path.join(directory, '.obsidian'));
   mkdirSync(path.join(directory, 'Templates'));
   writeFileSync(path.join(directory, 'Templates/Broken.md'), '---\na: b: c\n---');
@@ -28,7 +26,9 @@ test('reports a broken template by its line and still renders the next one', asy
 });
 
 test('rejects a directory that does not exist', async () => {
-  await expect(inspectVault(path.join(directory, 'missing'))).rejects.toMatchObject({
+  await expect(
+    inspectVault(path.join(createTemporaryDirectory(), 'missing')),
+  ).rejects.toMatchObject({
     code: 'accessLost',
   });
 });

@@ -23,7 +23,6 @@ function isVisible(bounds: Rect): boolean {
 export class FakeRecognizer implements Recognizer {
   isTextRecognitionFailing = false;
   isQrReadingFailing = false;
-  textLanguages = ['en-US', 'de-DE'];
   languageModelStatus: LanguageModelStatus = 'unsupportedDevice';
   readonly textRequests: { imageUri: string; languages: string[] }[] = [];
   readonly prompts: string[] = [];
@@ -72,7 +71,7 @@ export class FakeRecognizer implements Recognizer {
   }
 
   async listTextLanguages(): Promise<string[]> {
-    return this.textLanguages;
+    return ['en-US', 'de-DE'];
   }
 
   async getLanguageModelStatus(): Promise<LanguageModelStatus> {

@@ -31,7 +31,6 @@ export class InMemoryVaultStore implements VaultStore {
   readonly bookmark = 'content://vault/1';
   readonly access: VaultAccess = { vaultStore: this, bookmark: this.bookmark };
   readonly calls: VaultCall[] = [];
-  displayName = 'My Vault';
 
   /** `pickDirectory` restores the access. */
   isAccessLost = false;
@@ -166,7 +165,7 @@ export class InMemoryVaultStore implements VaultStore {
   }
 
   private createGrant(): DirectoryGrant {
-    return { bookmark: this.bookmark, directoryId: 'vault-1', displayName: this.displayName };
+    return { bookmark: this.bookmark, directoryId: 'vault-1', displayName: 'My Vault' };
   }
 
   private async runCall<Result>(

@@ -1,4 +1,4 @@
-import { createEncodedPage, createScannedPdf } from './createScannedPdf';
+import { createEncodedPage, createScannedPdf } from '../fixtures/createScannedPdf';
 import { isTextInPdf } from './listPdfStreams';
 
 describe('isTextInPdf', () => {

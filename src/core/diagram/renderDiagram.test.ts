@@ -1,13 +1,6 @@
+import { PALETTE } from '../../../test/diagram/palette';
 import { formatLabel } from './labelText';
 import { renderDiagram } from './renderDiagram';
-
-const PALETTE = {
-  background: 'white',
-  nodeFill: 'white',
-  nodeBorder: 'blue',
-  edge: 'gray',
-  text: 'black',
-};
 
 async function renderLabelText(text: string) {
   const { svg } = await renderDiagram(`flowchart TD\nA[${formatLabel(text)}]`, PALETTE);

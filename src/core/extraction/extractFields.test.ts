@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import type { RedactedDocument } from '../model/recognition';
-import type { FieldName } from './documentFields';
-import { extractFields } from './extractFields';
-import { BILL_SAMPLES } from './fixtures/billSamples';
+import { BILL_SAMPLES } from '../../../test/extraction/billSamples';
 import {
   createDocumentFixture,
   EPC_PAYLOAD,
   extractFixtureFields,
-} from './fixtures/createDocumentFixture';
-import { LETTER_SAMPLES } from './fixtures/letterSamples';
-import { RECEIPT_SAMPLES } from './fixtures/receiptSamples';
+} from '../../../test/extraction/createDocumentFixture';
+import { LETTER_SAMPLES } from '../../../test/extraction/letterSamples';
+import { RECEIPT_SAMPLES } from '../../../test/extraction/receiptSamples';
+import type { RedactedDocument } from '../model/recognition';
+import type { FieldName } from './documentFields';
+import { extractFields } from './extractFields';
 
 function listValues(text: string, fieldName: FieldName, locale?: string) {
   return extractFixtureFields(text, locale)[fieldName].map(({ value }) => value);

@@ -1,9 +1,9 @@
-import type { PropertyData, PropertyDefinition } from '../model/property';
 import {
   createDocumentFixture,
   EPC_PAYLOAD,
   extractFixtureFields,
-} from './fixtures/createDocumentFixture';
+} from '../../../test/extraction/createDocumentFixture';
+import type { PropertyData, PropertyDefinition } from '../model/property';
 import { parseModelSuggestion } from './languageModel/parseModelSuggestion';
 import {
   resolveDocumentDate,

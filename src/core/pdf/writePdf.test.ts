@@ -3,7 +3,7 @@ import {
   createEncodedPage,
   createScannedPdf,
   createSolidJpeg,
-} from '../../../test/readers/createScannedPdf';
+} from '../../../test/fixtures/createScannedPdf';
 import { getPixel, readPdf } from '../../../test/readers/readPdf';
 import { estimatePdfByteCount } from './estimatePdfByteCount';
 import { writePdf } from './writePdf';

@@ -1,5 +1,6 @@
 import { decode } from 'jpeg-js';
 import { saveAndReadPages } from '../../../test/drafts/draftActions';
+import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { findTextBounds } from '../../../test/fixtures/createPageFixture';
 import {
   createEpcPayload,
@@ -98,7 +99,7 @@ describe('addRedactions', () => {
     );
 
     const { filing } = await reviewAndSaveDraft(runtime, draftId);
-    const values = Object.fromEntries(filing.properties.map(({ key, value }) => [key, value]));
+    const values = getValuesByKey(filing.properties);
     expect(values).toMatchObject({ payee: 'Linden Dental GmbH', iban: null });
   });
 

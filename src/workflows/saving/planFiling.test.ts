@@ -1,3 +1,4 @@
+import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { createPageFixture } from '../../../test/fixtures/createPageFixture';
 import { readSavedFrontMatter } from '../../../test/support/savedFiles';
 import {
@@ -80,7 +81,7 @@ describe('a page without text that is saved with a template', () => {
     }));
     await updateDraftEdits(runtime, draftId, { templatePath: TEMPLATE_PATH, properties });
     const { plan } = await reviewAndSaveDraft(await launchRuntime(services), draftId);
-    const formValues = Object.fromEntries(plan.properties.map(({ key, value }) => [key, value]));
+    const formValues = getValuesByKey(plan.properties);
     return { plan, formValues, noteValues: readSavedFrontMatter(services) };
   }
 

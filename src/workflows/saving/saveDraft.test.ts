@@ -1,3 +1,4 @@
+import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { createPageFixture } from '../../../test/fixtures/createPageFixture';
 import { readPdf } from '../../../test/readers/readPdf';
 import {
@@ -230,7 +231,7 @@ describe('saveDraft', () => {
       attachmentPath: 'Bills/2026/2026-01-05 Stadtwerke Nord GmbH.pdf',
       notePath: 'Finance/2026-01-05 Stadtwerke Nord GmbH.md',
     });
-    expect(Object.fromEntries(filing.properties.map(({ key, value }) => [key, value]))).toEqual({
+    expect(getValuesByKey(filing.properties)).toEqual({
       date: '2026-01-05',
       payee: 'Stadtwerke',
       amount: 91,

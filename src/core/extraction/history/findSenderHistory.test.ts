@@ -1,8 +1,13 @@
+import {
+  EPC_PAYLOAD,
+  extractFixtureFields,
+} from '../../../../test/extraction/createDocumentFixture';
+import { getValuesByKey } from '../../../../test/extraction/getValuesByKey';
+import { createFilingRecord } from '../../../../test/fixtures/createFilingRecord';
 import type { DraftEdits } from '../../model/draft';
 import type { Filing } from '../../model/filing';
 import type { PropertyDefinition } from '../../model/property';
 import type { DocumentFields } from '../documentFields';
-import { EPC_PAYLOAD, extractFixtureFields } from '../fixtures/createDocumentFixture';
 import { resolveProperties, resolveTitle } from '../resolveValues';
 import { describeSender } from './describeSender';
 import { findSenderHistory } from './findSenderHistory';
@@ -31,7 +36,7 @@ function resolveForm(fields: DocumentFields, filings: Filing[], edits: Partial<D
   return {
     title,
     properties,
-    values: Object.fromEntries(properties.map(({ key, value }) => [key, value])),
+    values: getValuesByKey(properties),
   };
 }
 
@@ -41,20 +46,14 @@ function createFiling(
   earlierFilings: Filing[] = [],
 ): Filing {
   const { title, properties } = resolveForm(fields, earlierFilings, edits);
-  return {
-    id: 'filing',
-    kind: 'scan',
-    destinationId: 'vault',
+  return createFilingRecord({
     title,
     savedAt: '2025-03-05T10:00:00Z',
     documentDate: fields.date[0]?.value ?? '2025-03-05',
     attachmentPath: 'Attachments/2025/Bill.pdf',
-    attachmentByteCount: 1,
     notePath: 'Bills/Bill.md',
-    pageCount: 1,
     templatePath: 'Templates/Bill.md',
     properties,
-    total: null,
     sender: describeSender({
       fields,
       title,
@@ -62,7 +61,7 @@ function createFiling(
       isPdfDirectoryChosen: true,
       isNoteDirectoryChosen: true,
     }),
-  };
+  });
 }
 
 describe('sender matching', () => {

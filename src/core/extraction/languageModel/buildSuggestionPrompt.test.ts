@@ -1,5 +1,5 @@
+import { createDocumentFixture } from '../../../../test/extraction/createDocumentFixture';
 import type { PropertyDefinition } from '../../model/property';
-import { createDocumentFixture } from '../fixtures/createDocumentFixture';
 import { buildSuggestionPrompt } from './buildSuggestionPrompt';
 
 const DEFINITIONS: PropertyDefinition[] = [

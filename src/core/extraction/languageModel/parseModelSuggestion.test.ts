@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { createDocumentFixture } from '../../../../test/extraction/createDocumentFixture';
 import type { PropertyData, PropertyType } from '../../model/property';
-import { createDocumentFixture } from '../fixtures/createDocumentFixture';
 import { parseModelSuggestion } from './parseModelSuggestion';
 
 const DOCUMENT = createDocumentFixture(`Kabelnetz Süd GmbH

@@ -3,7 +3,7 @@ import {
   createBitmap,
   createEncodedPage,
   createScannedPdf,
-} from '../../../../test/readers/createScannedPdf';
+} from '../../../../test/fixtures/createScannedPdf';
 import { readPdf } from '../../../../test/readers/readPdf';
 import type { Bitmap } from '../../model/pageLayers';
 import { createYieldIfDue } from '../../model/timeSlice';

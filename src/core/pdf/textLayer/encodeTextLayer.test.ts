@@ -3,7 +3,7 @@ import {
   createBitmap,
   createEncodedPage,
   createScannedPdf,
-} from '../../../../test/readers/createScannedPdf';
+} from '../../../../test/fixtures/createScannedPdf';
 import { readPdf } from '../../../../test/readers/readPdf';
 import { readPdfJsText } from '../../../../test/readers/readPdfJsText';
 import { getRectCorners, type Rect } from '../../model/geometry';
