@@ -54,7 +54,7 @@ test('the plain camera', async ({ page, standIns, t }) => {
 for (const camera of ['granted', 'denied'] as const) {
   test(`the camera for one photo with access ${camera}`, async ({ page, standIns, t }) => {
     await standIns.launchApp('/diagram', { camera, model: 'available' });
-    await page.getByRole('button', { name: t('diagram.start.takePhoto') }).click();
+    await page.getByRole('button', { name: t('capture.photoSource.takePhoto') }).click();
     await expect(page.getByRole('dialog', { name: t('capture.photoSource.camera') })).toBeVisible();
     await captureState(page, `photo-camera-${camera}`);
   });

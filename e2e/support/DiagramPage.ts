@@ -32,7 +32,7 @@ class DiagramPage {
   }
 
   async pickSamplePhoto() {
-    await this.pressButton(this.t('diagram.start.pickPhoto'));
+    await this.pressButton(this.t('capture.photoSource.choosePhoto'));
     await this.standIns.chooseSample('flowchart');
   }
 

@@ -28,7 +28,7 @@ class MarkupPage {
   }
 
   async pickSamplePhoto() {
-    await this.app.getButton(this.t('markup.start.pickPhoto')).click();
+    await this.app.getButton(this.t('capture.photoSource.choosePhoto')).click();
     await this.standIns.chooseSample('flowchart');
   }
 

@@ -5,6 +5,7 @@ import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { RowChevron } from './RowChevron';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -36,7 +37,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const defaultTrailing =
     role === 'button' ? (
-      onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />
+      onPress && <RowChevron />
     ) : (
       <Icon
         name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}

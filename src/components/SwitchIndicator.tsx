@@ -10,11 +10,11 @@ const TRACK_PADDING = 2;
 
 interface SwitchIndicatorProps {
   isOn: boolean;
-  isDisabled: boolean;
+  isDisabled?: boolean;
 }
 
 /** Decorative: the whole row around it is the touch target and has the switch role. */
-export function SwitchIndicator({ isOn, isDisabled }: SwitchIndicatorProps): ReactNode {
+export function SwitchIndicator({ isOn, isDisabled = false }: SwitchIndicatorProps): ReactNode {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],

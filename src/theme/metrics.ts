@@ -6,7 +6,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
 
 /** Lists, forms and buttons stop growing at this width and are centered. */
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 /** From this window width, editors show the page beside their controls. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;

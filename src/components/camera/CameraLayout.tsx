@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { BUTTON_HEIGHT, spacing } from '../../theme/metrics';
-import { ControlLayout } from './ControlLayout';
+import { ControlLayout } from '../ControlLayout';
 
 export interface CameraControls {
   /** Shown above the shutter, at full width. */

@@ -1,19 +1,18 @@
 import * as Haptics from 'expo-haptics';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import type { CameraPreviewHandle } from '../../services/camera';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { ScrollColumn } from '../ScrollColumn';
-import { CameraLayout, type CameraControls } from './CameraLayout';
+import { type CameraControls, CameraLayout } from './CameraLayout';
 import { ShutterButton } from './ShutterButton';
 import { Viewfinder } from './Viewfinder';
 
@@ -85,19 +84,11 @@ export function PlainCamera({
       >
         {status === 'failed' ? (
           <ScrollColumn>
-            <EmptyState
-              icon="camera-outline"
-              tone="error"
+            <ErrorState
               title={t('capture.camera.failed.title')}
               message={t('capture.camera.failed.message')}
-            >
-              <Button
-                label={t('common.retry')}
-                icon="refresh"
-                tone="quiet"
-                onPress={() => setStatus('starting')}
-              />
-            </EmptyState>
+              onRetry={() => setStatus('starting')}
+            />
           </ScrollColumn>
         ) : (
           <Viewfinder hint={hint}>

@@ -4,8 +4,8 @@ import type { InputFile } from '../../services/inputFile';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
-import { MessageScreen } from './MessageScreen';
-import { OpenSettingsButton } from './OpenSettingsButton';
+import { MessageScreen } from '../MessageScreen';
+import { OpenSettingsButton } from '../OpenSettingsButton';
 import { PlainCamera } from './PlainCamera';
 import { useCameraAccess } from './useCameraAccess';
 
@@ -30,7 +30,7 @@ export function SinglePhotoCamera({
         onClose={onClose}
         controls={
           <>
-            <OpenSettingsButton />
+            <OpenSettingsButton instructions={t('capture.camera.settingsUnavailable')} />
             <Button
               label={t('capture.photoSource.choosePhoto')}
               tone="quiet"

@@ -1,7 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { hasErrorCode } from '../../core/model/appError';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
@@ -13,6 +11,7 @@ import { convertToFileFailure } from '../../workflows/importing/decodePages';
 import { ActionSheet } from '../sheet/ActionSheet';
 import { useSheet } from '../sheet/useSheet';
 import { useShowToast } from '../toast/ToastProvider';
+import { WindowModal } from '../WindowModal';
 import { SinglePhotoCamera } from './SinglePhotoCamera';
 
 interface PhotoSource {
@@ -31,7 +30,6 @@ export function usePhotoSource(onPhoto: (file: InputFile) => Promise<void>): Pho
   const { cacheCleaner } = useRuntime();
   const showError = useShowError();
   const showToast = useShowToast();
-  const isFocused = useIsFocused();
   const sourceSheet = useSheet();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const openCamera = (): void => setIsCameraOpen(true);
@@ -75,20 +73,17 @@ export function usePhotoSource(onPhoto: (file: InputFile) => Promise<void>): Pho
           },
         ]}
       />
-      <Modal
+      <WindowModal
         aria-label={t('capture.photoSource.camera')}
-        visible={isCameraOpen && isFocused}
+        visible={isCameraOpen}
         transparent
-        statusBarTranslucent
-        navigationBarTranslucent
         animationType="slide"
-        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
         onRequestClose={closeCamera}
       >
         <ThemeContext value="dark">
           <SinglePhotoCamera onPhoto={deliverPhoto} onPickPhoto={pickPhoto} onClose={closeCamera} />
         </ThemeContext>
-      </Modal>
+      </WindowModal>
     </>
   );
   return {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import type { ImportProgress } from '../../workflows/importing/decodePages';
 import { Button } from '../Button';
-import { MessageScreen } from '../camera/MessageScreen';
 import { EmptyState } from '../EmptyState';
+import { MessageScreen } from '../MessageScreen';
 import { ImportProgressBar } from './ImportProgressBar';
 
 interface ImportingViewProps {

@@ -1,17 +1,18 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
+import { pickFiles } from '../../services/device/filePickers';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
-import { ActionSheet } from '../sheet/ActionSheet';
+import { ActionSheet, type SheetAction } from '../sheet/ActionSheet';
 import { useSheet } from '../sheet/useSheet';
 
 export interface ImportSources {
   /** Asks for the photo library or the files browser, and then opens it. */
   openImportSheet(): void;
-  importPhotos(): void;
-  importFiles(): void;
+  /** The rows of that sheet, for a sheet that offers more sources. */
+  sourceActions: SheetAction[];
 }
 
 /** `onFiles` gets the files in the order picked, and is not called on cancel. */
@@ -38,29 +39,25 @@ export function useImportSources(
     isBusyRef.current = false;
   }
 
-  const importPhotos = (): void =>
-    void importFromPicker(() => pickers.pickPhotos({ allowsMultiple: true }));
-  const importFiles = (): void => void importFromPicker(() => pickers.pickFiles());
-
-  const sourceSheet = (
-    <ActionSheet
-      {...visibility}
-      title={t('capture.import')}
-      actions={[
-        {
-          icon: 'images-outline',
-          title: t('capture.sources.library'),
-          subtitle: t('capture.sources.libraryHint'),
-          onPress: importPhotos,
-        },
-        {
-          icon: 'folder-open-outline',
-          title: t('capture.sources.files'),
-          subtitle: t('capture.sources.filesHint'),
-          onPress: importFiles,
-        },
-      ]}
-    />
-  );
-  return { openImportSheet: () => openSheet(), importPhotos, importFiles, sourceSheet };
+  const sourceActions: SheetAction[] = [
+    {
+      icon: 'images-outline',
+      title: t('capture.sources.library'),
+      subtitle: t('capture.sources.libraryHint'),
+      onPress: () => void importFromPicker(() => pickers.pickPhotos({ allowsMultiple: true })),
+    },
+    {
+      icon: 'folder-open-outline',
+      title: t('capture.sources.files'),
+      subtitle: t('capture.sources.filesHint'),
+      onPress: () => void importFromPicker(() => pickers.pickFiles()),
+    },
+  ];
+  return {
+    openImportSheet: () => openSheet(),
+    sourceActions,
+    sourceSheet: (
+      <ActionSheet {...visibility} title={t('capture.import')} actions={sourceActions} />
+    ),
+  };
 }

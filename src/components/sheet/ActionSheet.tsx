@@ -12,13 +12,16 @@ interface ActionSheetProps extends SheetVisibility {
   title: string;
   subtitle?: string;
   actions: SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** Closes on a choice, and runs it once dismissed. Keep the sheet mounted until then. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactNode {
   const { closeThenRun, runDeferredAction } = useDeferredAction(sheetProps.onClose);
   return (
     <Sheet {...sheetProps} onDismissed={runDeferredAction}>
+      {children}
       <ListGroup>
         {actions.map((action, actionIndex) => (
           <ListRow

@@ -1,11 +1,11 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { WindowModal } from '../WindowModal';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 export interface SheetVisibility {
@@ -22,8 +22,6 @@ interface SheetProps extends SheetVisibility, SheetPanelProps {
 export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  // A screen that the system opens, such as Capture, would otherwise appear below the sheet.
-  const isFocused = useIsFocused();
 
   // Modal has no onDismiss event on Android.
   const wasVisibleRef = useRef(false);
@@ -34,14 +32,11 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
   }, [isVisible]);
 
   return (
-    <Modal
+    <WindowModal
       aria-label={panelProps.title}
-      visible={isVisible && isFocused}
+      visible={isVisible}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={panelProps.onClose}
       onDismiss={onDismissed}
     >
@@ -56,7 +51,7 @@ export function Sheet({ isVisible, onDismissed, ...panelProps }: SheetProps): Re
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { SheetVisibility } from './Sheet';
 
-export interface SheetController<Subject> {
+interface SheetController<Subject> {
   /** What the sheet was last opened for. It is kept while the sheet fades out. */
   subject: Subject | null;
   /** Use this as the key of a sheet whose own state must start anew each time that it opens. */

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { validateFileName } from '../../core/vault/fileName';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { TextField } from '../TextField';
 
 interface NewDirectoryFormProps {
@@ -42,26 +43,18 @@ export function NewDirectoryForm({
             : t(`destinations.browser.nameProblems.${problem}`)
         }
       />
-      <View style={styles.buttons}>
-        <Button
-          label={t('common.cancel')}
-          tone="neutral"
-          onPress={onCancel}
-          style={styles.button}
-        />
+      <ButtonRow>
+        <Button label={t('common.cancel')} tone="neutral" onPress={onCancel} />
         <Button
           label={t('destinations.browser.create')}
           isDisabled={problem !== null}
           onPress={submitName}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
 });

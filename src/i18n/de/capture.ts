@@ -19,13 +19,12 @@ export const capture: typeof english = {
   scanFailed: {
     title: 'Der Scan hat nicht geklappt',
     message:
-      'Der Scanner wurde unerwartet beendet. Versuch es noch einmal oder importiere vorhandene Seiten.',
+      'Der Scanner wurde unerwartet beendet. Versuche es noch einmal oder importiere vorhandene Seiten.',
   },
   camera: {
     takePhoto: 'Foto aufnehmen',
     turnTorchOn: 'Licht einschalten',
     turnTorchOff: 'Licht ausschalten',
-    openSettings: 'Einstellungen öffnen',
     settingsUnavailable: 'Öffne die Einstellungen deines Geräts und erlaube Scan Notes die Kamera.',
     denied: {
       title: 'Die Kamera ist ausgeschaltet',
@@ -44,6 +43,7 @@ export const capture: typeof english = {
     camera: 'Kamera',
     cameraHint: 'Ein neues Foto aufnehmen',
     libraryHint: 'Ein vorhandenes Foto verwenden',
+    takePhoto: 'Foto aufnehmen',
     choosePhoto: 'Foto auswählen',
   },
   sources: {
@@ -66,7 +66,7 @@ export const capture: typeof english = {
     title: 'Dieses PDF ist geschützt',
     label: 'Passwort',
     hint: 'Das abgelegte PDF öffnet sich ohne Passwort.',
-    incorrect: 'Das Passwort stimmt nicht. Versuch es noch einmal.',
+    incorrect: 'Das Passwort stimmt nicht. Versuche es noch einmal.',
     unlock: 'Entsperren',
     skip: 'Datei überspringen',
   },

@@ -28,8 +28,6 @@ export const diagram: typeof english = {
       message:
         'Dein Gerät hat es noch nicht fertig geladen. Versuche es später oder schreibe das Diagramm selbst.',
     },
-    takePhoto: 'Foto aufnehmen',
-    pickPhoto: 'Foto auswählen',
     fromPhoto: 'Mit Foto beginnen',
     fromScratch: 'Leer beginnen',
     switchOn: 'Einschalten',
@@ -83,7 +81,7 @@ export const diagram: typeof english = {
     labelsOnly: 'Das sind die Texte im Foto. Ergänze je Zeile einen Pfeil: A --> B',
     noAnswer:
       'Keine Antwort. Die Umwandlung braucht ein unterstütztes Gerät. Ergänze die Pfeile selbst: A --> B',
-    noText: 'Kein Text gefunden. Mach ein schärferes Foto oder schreibe das Diagramm selbst.',
+    noText: 'Kein Text gefunden. Mache ein schärferes Foto oder schreibe das Diagramm selbst.',
     tooMuchText: 'Das Foto enthält zu viel Text. Fotografiere nur das Flussdiagramm.',
     recognitionFailed:
       'Der Text ließ sich nicht lesen. Versuche es erneut oder schreibe das Diagramm selbst.',

@@ -13,6 +13,4 @@ export const filing: typeof english = {
   savedIn: 'Gespeichert in {{name}}',
   location: 'Speicherort',
   showMore: 'Mehr anzeigen',
-  previousPage: 'Vorherige Seite',
-  nextPage: 'Nächste Seite',
 };

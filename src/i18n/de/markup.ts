@@ -6,8 +6,6 @@ export const markup: typeof english = {
     title: 'Zeichne auf ein Foto',
     message:
       'Kreise Wichtiges ein oder hebe eine Zeile hervor. Dann teilst du das Foto oder behältst es mit seinem Text als Notiz.',
-    takePhoto: 'Foto aufnehmen',
-    pickPhoto: 'Foto auswählen',
   },
   opening: 'Foto wird geöffnet …',
   failure: {

@@ -19,8 +19,6 @@ export const pages: typeof english = {
     textFailed: 'Unlesbar',
     failed: 'Fehler',
   },
-  redactionCount_one: '{{count}} Schwärzung',
-  redactionCount_other: '{{count}} Schwärzungen',
   blankNotice: 'Seite {{pageNumber}} scheint leer zu sein. Du kannst sie behalten oder löschen.',
   move: {
     earlier: 'Nach vorn verschieben',
@@ -44,7 +42,6 @@ export const pages: typeof english = {
   },
   add: {
     title: 'Seiten hinzufügen',
-    camera: 'Kamera',
     cameraHint: 'Weitere Blätter scannen',
     limitReached: 'Ein Dokument kann bis zu {{pageCount}} Seiten haben',
   },
@@ -68,13 +65,13 @@ export const pages: typeof english = {
     noText: {
       title: 'Kein Text gefunden',
       message:
-        'Falls die Seite Text enthält, dreh sie richtig herum oder scanne sie bei besserem Licht neu.',
+        'Falls die Seite Text enthält, drehe sie richtig herum oder scanne sie bei besserem Licht neu.',
     },
     blankTitle: 'Nichts auf dieser Seite',
     failedTitle: 'Lesen fehlgeschlagen',
   },
   crop: {
-    hint: 'Zieh die Punkte auf die Ecken der Seite',
+    hint: 'Ziehe die Punkte auf die Ecken der Seite',
     reset: 'Zurücksetzen',
     wholeImage: 'Ganzes Bild',
     corners: {

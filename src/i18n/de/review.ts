@@ -8,8 +8,6 @@ export const review: typeof english = {
   summary: {
     searchable: 'Durchsuchbar',
     noText: 'Kein Text gefunden',
-    redactionCount_one: '{{count}} Schwärzung',
-    redactionCount_other: '{{count}} Schwärzungen',
   },
   sentence: {
     scan: {

@@ -18,7 +18,6 @@ export const capture = {
     takePhoto: 'Take photo',
     turnTorchOn: 'Turn light on',
     turnTorchOff: 'Turn light off',
-    openSettings: 'Open Settings',
     settingsUnavailable: 'Open your device’s settings and allow the camera for Scan Notes.',
     denied: {
       title: 'The camera is turned off',
@@ -36,6 +35,7 @@ export const capture = {
     camera: 'Camera',
     cameraHint: 'Take a new photo',
     libraryHint: 'Use one that you already have',
+    takePhoto: 'Take a photo',
     choosePhoto: 'Choose a photo',
   },
   sources: {

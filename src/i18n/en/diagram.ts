@@ -24,8 +24,6 @@ export const diagram = {
       message:
         'Your device hasn’t finished downloading it. Try again later, or write the diagram by hand.',
     },
-    takePhoto: 'Take a photo',
-    pickPhoto: 'Choose a photo',
     fromPhoto: 'Start from a photo',
     fromScratch: 'Start from scratch',
     switchOn: 'Switch it on',

@@ -11,6 +11,4 @@ export const filing = {
   savedIn: 'Saved in {{name}}',
   location: 'Location',
   showMore: 'Show more',
-  previousPage: 'Previous page',
-  nextPage: 'Next page',
 };

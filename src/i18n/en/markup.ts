@@ -4,8 +4,6 @@ export const markup = {
     title: 'Draw on a photo',
     message:
       'Circle what matters or highlight a line. Then share the photo, or keep it with a note.',
-    takePhoto: 'Take a photo',
-    pickPhoto: 'Choose a photo',
   },
   opening: 'Opening the photo…',
   failure: {

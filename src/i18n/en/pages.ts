@@ -16,8 +16,6 @@ export const pages = {
     textFailed: 'Not read',
     failed: 'Failed',
   },
-  redactionCount_one: '{{count}} redaction',
-  redactionCount_other: '{{count}} redactions',
   blankNotice: 'Page {{pageNumber}} looks blank. Keep it or delete it.',
   move: {
     earlier: 'Move earlier',
@@ -41,7 +39,6 @@ export const pages = {
   },
   add: {
     title: 'Add pages',
-    camera: 'Camera',
     cameraHint: 'Scan more paper',
     limitReached: 'A document can have up to {{pageCount}} pages',
   },

@@ -2,8 +2,6 @@ export const redact = {
   title: 'Redact',
   undoLast: 'Undo last step',
   blackOut: 'Black out',
-  previousPage: 'Previous page',
-  nextPage: 'Next page',
   preparing: 'Preparing page {{pageNumber}}…',
   unavailable: 'This page can’t be redacted yet',
   pageLabel: 'Page {{pageNumber}}. To redact without drawing, choose Lines.',

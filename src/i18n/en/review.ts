@@ -6,8 +6,6 @@ export const review = {
   summary: {
     searchable: 'Searchable',
     noText: 'No text found',
-    redactionCount_one: '{{count}} redaction',
-    redactionCount_other: '{{count}} redactions',
   },
   sentence: {
     scan: {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { useWindowDimensions } from 'react-native';
+import { Introduction } from '../../components/Introduction';
 import type { PageMode } from '../../core/model/page';
-import { spacing } from '../../theme/metrics';
 import { FramedPageIllustration } from './FramedPageIllustration';
 
 /** The illustration's share of the window's height. */
@@ -14,30 +13,15 @@ export function ModePreview({ mode }: { mode: PageMode }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
-    <View style={styles.container}>
-      <FramedPageIllustration
-        height={height * ILLUSTRATION_HEIGHT_RATIO}
-        hasColor={mode !== 'bw'}
-      />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading" isCentered>
-          {t('capture.ready')}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {t(`capture.modeDescriptions.${mode}`)}
-        </AppText>
-      </View>
-    </View>
+    <Introduction
+      illustration={
+        <FramedPageIllustration
+          height={height * ILLUSTRATION_HEIGHT_RATIO}
+          hasColor={mode !== 'bw'}
+        />
+      }
+      title={t('capture.ready')}
+      message={t(`capture.modeDescriptions.${mode}`)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xl,
-    padding: spacing.xl,
-  },
-  texts: { maxWidth: 300, gap: spacing.sm },
-});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { MessageScreen } from '../../components/camera/MessageScreen';
-import { OpenSettingsButton } from '../../components/camera/OpenSettingsButton';
 import { EmptyState } from '../../components/EmptyState';
+import { MessageScreen } from '../../components/MessageScreen';
 import { ModeSwitch } from '../../components/ModeSwitch';
+import { OpenSettingsButton } from '../../components/OpenSettingsButton';
 import { TextButton } from '../../components/TextButton';
 import type { CaptureViewProps } from './captureViewProps';
 import { ModePreview } from './ModePreview';
@@ -57,7 +57,7 @@ export function ScannerView({
         <>
           <ModeSwitch mode={mode} onChange={(nextMode) => !isScanning && onModeChange(nextMode)} />
           {isDenied ? (
-            <OpenSettingsButton />
+            <OpenSettingsButton instructions={t('capture.camera.settingsUnavailable')} />
           ) : (
             <Button
               label={t(hasFailed ? 'common.retry' : 'capture.scan')}

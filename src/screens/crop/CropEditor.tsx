@@ -1,21 +1,21 @@
 import * as Haptics from 'expo-haptics';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ControlLayout } from '../../components/camera/ControlLayout';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ControlLayout } from '../../components/ControlLayout';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Draft } from '../../core/model/draft';
 import { getRectCorners } from '../../core/model/geometry';
-import { resolvePageGeometry, type Page } from '../../core/model/page';
+import { type Page, resolvePageGeometry } from '../../core/model/page';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
 import { navigateBack } from '../../navigation/routes';
-import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { cropPage } from '../../workflows/drafts/editPages';
 import { CropFrame } from './CropFrame';
@@ -54,23 +54,21 @@ export function CropEditor({ draft, page }: { draft: Draft; page: Page }): React
       <AppText variant="secondary" color="textSecondary" isCentered>
         {t('pages.crop.hint')}
       </AppText>
-      <View style={styles.presets}>
+      <ButtonRow>
         <Button
           label={t('pages.crop.reset')}
           icon="arrow-undo-outline"
           tone="quiet"
           isDisabled={manualCorners === null}
           onPress={() => setManualCorners(null)}
-          style={styles.preset}
         />
         <Button
           label={t('pages.crop.wholeImage')}
           icon="expand-outline"
           tone="quiet"
           onPress={() => setManualCorners(WHOLE_IMAGE)}
-          style={styles.preset}
         />
-      </View>
+      </ButtonRow>
       <Button label={t('common.done')} onPress={applyCrop} />
     </>
   );
@@ -96,8 +94,4 @@ export function CropEditor({ draft, page }: { draft: Draft; page: Page }): React
   );
 }
 
-const styles = StyleSheet.create({
-  canvas: { flex: 1 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  preset: { flexGrow: 1, minWidth: '45%' },
-});
+const styles = StyleSheet.create({ canvas: { flex: 1 } });

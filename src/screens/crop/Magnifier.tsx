@@ -48,11 +48,7 @@ export function Magnifier({ page, drag, imageSize, canvasWidth }: MagnifierProps
   });
 
   return (
-    <Animated.View
-      aria-hidden
-      testID="crop-magnifier"
-      style={[styles.lens, { backgroundColor: colors.canvas }, lensStyle]}
-    >
+    <Animated.View aria-hidden style={[styles.lens, { backgroundColor: colors.canvas }, lensStyle]}>
       <Animated.View style={[zoomedSize, imageStyle]}>
         <SourceImage page={page} size={zoomedSize} />
       </Animated.View>

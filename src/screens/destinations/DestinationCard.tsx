@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DestinationRow } from '../../components/destinations/DestinationRow';
-import { Icon } from '../../components/Icon';
+import { RowChevron } from '../../components/RowChevron';
 import { Touchable } from '../../components/Touchable';
 import type { Destination } from '../../core/model/destination';
 import { resolveVaultSettings } from '../../core/vault/resolveVaultSettings';
@@ -51,7 +51,7 @@ export function DestinationCard({ destination }: { destination: Destination }): 
             </AppText>
           ))}
         </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <RowChevron />
       </Touchable>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
@@ -9,9 +9,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useShowToast } from '../../components/toast/ToastProvider';
-import type { Destination } from '../../core/model/destination';
 import { useDestination } from '../../hooks/useDestination';
-import { useRecord } from '../../hooks/useRecords';
+import { useLastKnownRecord, useRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
 import { useShowError } from '../../hooks/useShowError';
@@ -30,15 +29,13 @@ export function DestinationScreen(): ReactNode {
   const showError = useShowError();
   const [, setActiveDestinationId] = useSetting('activeDestinationId');
   const isActive = useDestination(null)?.id === destinationId;
-  // It keeps the content in place during the closing transition.
-  const [removedDestination, setRemovedDestination] = useState<Destination>();
-  const destination = useRecord(runtime.stores.destinations, destinationId) ?? removedDestination;
+  const isRemoved = useRecord(runtime.stores.destinations, destinationId) === undefined;
+  const destination = useLastKnownRecord(runtime.stores.destinations, destinationId);
   if (!destination) return <NotFoundScreen />;
 
   const { displayName, detectedSettings, isAccessLost } = destination;
 
   function removeAndClose(): void {
-    setRemovedDestination(destination);
     navigateBack();
     removeDestination(runtime, destinationId).then(
       () => showToast({ message: t('destinations.remove.done', { displayName }) }),
@@ -58,7 +55,7 @@ export function DestinationScreen(): ReactNode {
       }
       footer={
         !isActive &&
-        !removedDestination && (
+        !isRemoved && (
           <BottomBar>
             <Button
               label={t('destinations.details.activate')}

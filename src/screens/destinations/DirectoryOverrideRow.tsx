@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
+import { RowChevron } from '../../components/RowChevron';
 import { useSheet } from '../../components/sheet/useSheet';
 import { VaultBrowserSheet } from '../../components/vaultBrowser/VaultBrowserSheet';
 import { OverrideRow, type OverrideRowProps } from './OverrideRow';
@@ -25,7 +25,7 @@ export function DirectoryOverrideRow({
         extraActions={[
           {
             title: t('destinations.details.otherDirectory'),
-            trailing: <Icon name="chevron-forward" size={18} color="textSecondary" />,
+            trailing: <RowChevron />,
             onPress: openSheet,
           },
         ]}

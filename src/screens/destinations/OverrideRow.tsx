@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { RowChevron } from '../../components/RowChevron';
 import { ActionSheet, type SheetAction } from '../../components/sheet/ActionSheet';
 import { useSheet } from '../../components/sheet/useSheet';
 import type { Destination, VaultOverrides } from '../../core/model/destination';
@@ -64,7 +65,7 @@ export function OverrideRow<Name extends SettingName>({
             {override !== undefined && (
               <Badge label={t('destinations.details.overridden')} tone="accent" />
             )}
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
+            <RowChevron />
           </View>
         }
       />

@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme/metrics';
 import { EditorStatus } from './editor/EditorStatus';
@@ -15,13 +16,12 @@ import { PhotoMenu, type PhotoMenuProps } from './PhotoMenu';
 import { PreviewArea } from './preview/PreviewArea';
 import { SaveBar } from './saving/SaveBar';
 import { TargetRow } from './saving/TargetRow';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useParsedDiagram } from './useParsedDiagram';
 
 export function DiagramEditor({ draft, ...photoActions }: PhotoMenuProps): ReactNode {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
-  const isShort = useIsShortWindow();
+  const isWideLayout = useIsWideLayout();
+  const isShortWindow = useIsShortWindow();
   const status = useParsedDiagram(draft.diagramSource);
   const sourceInput = useSourceInput(draft);
   const { isEditing, finishEditing, pressKey } = sourceInput;
@@ -37,7 +37,7 @@ export function DiagramEditor({ draft, ...photoActions }: PhotoMenuProps): React
     />
   );
   // In landscape, a phone's keyboard leaves room for the editor only without the header.
-  const isHeaderHidden = isEditing && isShort;
+  const isHeaderHidden = isEditing && isShortWindow;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen
@@ -57,7 +57,7 @@ export function DiagramEditor({ draft, ...photoActions }: PhotoMenuProps): React
           )
         }
       >
-        <View style={[styles.content, isWide && styles.wideContent]}>
+        <View style={[styles.content, isWideLayout && styles.wideContent]}>
           <PreviewArea
             status={status}
             photo={draft.photo}
@@ -66,7 +66,7 @@ export function DiagramEditor({ draft, ...photoActions }: PhotoMenuProps): React
             onEnlargedChange={setIsPreviewEnlarged}
           />
           {!isPreviewEnlarged && (
-            <View style={[styles.controls, isEditing && !isWide && styles.editingControls]}>
+            <View style={[styles.controls, isEditing && !isWideLayout && styles.editingControls]}>
               <SourceEditor
                 source={draft.diagramSource}
                 errorLineNumber={status.problem?.lineNumber ?? null}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ActionSheet, type SheetAction } from '../../components/sheet/ActionSheet';
 import { useSheet } from '../../components/sheet/useSheet';
-import { hasInitialSource, type DiagramDraft } from '../../core/model/diagramDraft';
+import { type DiagramDraft, hasInitialSource } from '../../core/model/diagramDraft';
 
 export interface PhotoMenuProps {
   draft: DiagramDraft;
@@ -23,8 +23,8 @@ export function PhotoMenu({
   const { openSheet, visibility } = useSheet();
   const title = t(`diagram.photoSheet.${draft.photo ? 'replace' : 'add'}`);
   const actions: SheetAction[] = [
-    { icon: 'camera-outline', title: t('diagram.start.takePhoto'), onPress: onTakePhoto },
-    { icon: 'images-outline', title: t('diagram.start.pickPhoto'), onPress: onPickPhoto },
+    { icon: 'camera-outline', title: t('capture.photoSource.takePhoto'), onPress: onTakePhoto },
+    { icon: 'images-outline', title: t('capture.photoSource.choosePhoto'), onPress: onPickPhoto },
   ];
   if (draft.photo) {
     actions.push({

@@ -1,13 +1,13 @@
-import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { WindowModal } from '../../components/WindowModal';
 import { ZoomableView } from '../../components/zoom/ZoomableView';
 import { colorsByScheme } from '../../theme/colors';
 import { ThemeContext } from '../../theme/ThemeContext';
@@ -29,17 +29,11 @@ export function FilingPageViewer({
   onChangePageIndex,
 }: FilingPageViewerProps): ReactNode {
   const { t } = useTranslation();
-  // A screen that the system opens, such as Capture, would otherwise appear below the Modal.
-  const isFocused = useIsFocused();
   const page = pages[pageIndex];
   return (
-    <Modal
+    <WindowModal
       aria-label={title}
-      visible={isFocused}
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => onChangePageIndex(null)}
     >
       <ThemeContext value="dark">
@@ -63,7 +57,7 @@ export function FilingPageViewer({
             <View style={styles.pager}>
               <IconButton
                 icon="chevron-back"
-                accessibilityLabel={t('filing.previousPage')}
+                accessibilityLabel={t('common.previousPage')}
                 isDisabled={pageIndex === 0}
                 onPress={() => onChangePageIndex(pageIndex - 1)}
               />
@@ -72,7 +66,7 @@ export function FilingPageViewer({
               </AppText>
               <IconButton
                 icon="chevron-forward"
-                accessibilityLabel={t('filing.nextPage')}
+                accessibilityLabel={t('common.nextPage')}
                 isDisabled={pageIndex === pages.length - 1}
                 onPress={() => onChangePageIndex(pageIndex + 1)}
               />
@@ -80,7 +74,7 @@ export function FilingPageViewer({
           </BottomBar>
         </GestureHandlerRootView>
       </ThemeContext>
-    </Modal>
+    </WindowModal>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ReconnectBanner } from '../../components/destinations/ReconnectBanner';
 import { FilingFileList } from '../../components/documents/FilingFileList';
 import { formatFilingDetails } from '../../components/documents/formatFilingDetails';
@@ -22,7 +23,7 @@ import { useLastKnownRecord, useRecord } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
 import { describeFailure } from '../../i18n/describeFailure';
 import { navigateBack } from '../../navigation/routes';
-import { radius, SIDE_PANEL_WIDTH, spacing } from '../../theme/metrics';
+import { radius, SIDE_PANEL_WIDTH } from '../../theme/metrics';
 import { openFilingPages } from '../../workflows/filings/openFilingPages';
 import { NotFoundScreen } from '../notFound/NotFoundScreen';
 import { FilingPages } from './FilingPages';
@@ -74,14 +75,13 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
       }
       footer={
         <BottomBar>
-          <View style={styles.buttons}>
+          <ButtonRow>
             {openNoteAction && (
               <Button
                 label={openNoteAction.title}
                 icon={openNoteAction.icon}
                 tone="quiet"
                 onPress={openNoteAction.onPress}
-                style={styles.fill}
               />
             )}
             <Button
@@ -89,9 +89,8 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
               icon={shareAction.icon}
               isDisabled={isAccessLost || pages.failure !== null}
               onPress={shareAction.onPress}
-              style={styles.fill}
             />
-          </View>
+          </ButtonRow>
         </BottomBar>
       }
     >
@@ -136,7 +135,6 @@ export function FilingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: spacing.md },
   panels: { flex: 1, flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH },
   inlinePages: { height: 320, borderRadius: radius.panel, overflow: 'hidden' },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { MessageScreen } from '../../components/camera/MessageScreen';
 import { EmptyState } from '../../components/EmptyState';
+import { MessageScreen } from '../../components/MessageScreen';
 import { returnToHome } from '../../navigation/routes';
 
 export function UnusableShareView({ reason }: { reason: 'unsupported' | 'empty' }): ReactNode {

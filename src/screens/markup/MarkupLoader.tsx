@@ -1,8 +1,7 @@
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scheduleOnUI } from 'react-native-worklets';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScrollColumn } from '../../components/ScrollColumn';
@@ -42,14 +41,11 @@ export function MarkupLoader({ markup }: { markup: Markup }): ReactNode {
     <Screen header={<MarkupHeader markupId={markup.id} />}>
       {failure ? (
         <ScrollColumn>
-          <EmptyState
-            icon="alert-circle-outline"
-            tone="error"
+          <ErrorState
             title={t('markup.failure.title')}
             message={t('markup.failure.message')}
-          >
-            <Button label={t('common.retry')} tone="quiet" onPress={reloadValue} />
-          </EmptyState>
+            onRetry={reloadValue}
+          />
         </ScrollColumn>
       ) : (
         <LoadingState message={t('markup.opening')} />

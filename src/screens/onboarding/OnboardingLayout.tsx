@@ -23,20 +23,20 @@ export function OnboardingLayout({ children, actions }: OnboardingLayoutProps): 
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
+  const isWideLayout = useIsWideLayout();
   const statusBarSpacer = <View style={{ height: top }} />;
   const title = (
     <AppText
       role="heading"
       variant="largeTitle"
-      isCentered={!isWide}
-      style={[{ maxWidth: TITLE_WIDTH * fontScale }, !isWide && styles.centered]}
+      isCentered={!isWideLayout}
+      style={[{ maxWidth: TITLE_WIDTH * fontScale }, !isWideLayout && styles.centered]}
     >
       {t('onboarding.title')}
     </AppText>
   );
 
-  if (isWide) {
+  if (isWideLayout) {
     return (
       <Screen header={statusBarSpacer}>
         <View style={styles.panes}>

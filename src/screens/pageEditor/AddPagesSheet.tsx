@@ -1,11 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useImportFlow } from '../../components/importing/useImportFlow';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { ModeSwitch } from '../../components/ModeSwitch';
-import { Sheet, type SheetVisibility } from '../../components/sheet/Sheet';
-import { useDeferredAction } from '../../components/sheet/useDeferredAction';
+import { ActionSheet, type SheetAction } from '../../components/sheet/ActionSheet';
+import type { SheetVisibility } from '../../components/sheet/Sheet';
 import type { Draft } from '../../core/model/draft';
 import type { PageMode } from '../../core/model/page';
 import { useSetting } from '../../hooks/useSetting';
@@ -20,33 +18,22 @@ export function AddPagesSheet({
   const [defaultMode] = useSetting('defaultMode');
   const [chosenMode, setChosenMode] = useState<PageMode | null>(null);
   const mode = chosenMode ?? draft.pages.at(-1)?.mode ?? defaultMode;
-  const { importPhotos, importFiles, importSheets } = useImportFlow({ draftId: draft.id, mode });
-  const { closeThenRun, runDeferredAction } = useDeferredAction(visibility.onClose);
+  const { sourceActions, importSheets } = useImportFlow({ draftId: draft.id, mode });
+  const cameraAction: SheetAction = {
+    icon: 'scan-outline',
+    title: t('capture.photoSource.camera'),
+    subtitle: t('pages.add.cameraHint'),
+    onPress: () => openCapture({ draftId: draft.id, mode }),
+  };
   return (
     <>
-      <Sheet {...visibility} title={t('pages.add.title')} onDismissed={runDeferredAction}>
+      <ActionSheet
+        {...visibility}
+        title={t('pages.add.title')}
+        actions={[cameraAction, ...sourceActions]}
+      >
         <ModeSwitch mode={mode} onChange={setChosenMode} />
-        <ListGroup>
-          <ListRow
-            icon="scan-outline"
-            title={t('pages.add.camera')}
-            subtitle={t('pages.add.cameraHint')}
-            onPress={() => closeThenRun(() => openCapture({ draftId: draft.id, mode }))}
-          />
-          <ListRow
-            icon="images-outline"
-            title={t('capture.sources.library')}
-            subtitle={t('capture.sources.libraryHint')}
-            onPress={() => closeThenRun(importPhotos)}
-          />
-          <ListRow
-            icon="folder-open-outline"
-            title={t('capture.sources.files')}
-            subtitle={t('capture.sources.filesHint')}
-            onPress={() => closeThenRun(importFiles)}
-          />
-        </ListGroup>
-      </Sheet>
+      </ActionSheet>
       {importSheets}
     </>
   );

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Screen } from '../../components/Screen';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useSideInsets } from '../../hooks/useSideInsets';
 import { SIDE_PANEL_WIDTH } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
-/** In a lower window, controls below the grid would leave it less than one row. */
-const MIN_STACKED_HEIGHT = 500;
 const STACKED_GRID_RATIO = 0.45;
 const CONTROL_COLUMN_WIDTH = 344;
 
@@ -30,6 +29,8 @@ export function EditorLayout({
   const windowSize = useWindowDimensions();
   const { paddingLeft, paddingRight } = useSideInsets();
   const isWideLayout = useIsWideLayout();
+  // In a short window, controls below the grid would leave it less than one row.
+  const isStacked = !useIsShortWindow();
   const width = windowSize.width - paddingLeft - paddingRight;
   const gridColor = isDark ? 'canvas' : 'surface';
 
@@ -41,7 +42,6 @@ export function EditorLayout({
     );
   }
 
-  const isStacked = windowSize.height >= MIN_STACKED_HEIGHT;
   const gridWidth = isStacked
     ? Math.max(SIDE_PANEL_WIDTH, STACKED_GRID_RATIO * width)
     : (width - CONTROL_COLUMN_WIDTH) / 2;

@@ -54,7 +54,7 @@ export const PageCell = memo(function PageCell({
   const labelParts = [
     t('common.pageNumber', { pageNumber: pageIndex + 1 }),
     status !== 'ready' && t(`pages.status.${status}`),
-    redactionCount > 0 && t('pages.redactionCount', { count: redactionCount }),
+    redactionCount > 0 && t('common.redactionCount', { count: redactionCount }),
   ];
   const captionColor = isSelected ? 'accent' : 'textSecondary';
   return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { describeFailure } from '../../i18n/describeFailure';
@@ -47,20 +47,11 @@ export function PageTextView({ state, pageNumber }: PageTextViewProps): ReactNod
         );
       case 'failed':
         return (
-          <EmptyState
-            icon="alert-circle-outline"
-            tone="warning"
+          <ErrorState
             title={t('pages.viewer.failedTitle')}
             message={describeFailure(t, state.failure)}
-          >
-            <Button
-              label={t('common.retry')}
-              icon="refresh"
-              tone="quiet"
-              onPress={state.retryReading}
-              style={styles.retryButton}
-            />
-          </EmptyState>
+            onRetry={state.retryReading}
+          />
         );
     }
   }
@@ -79,5 +70,4 @@ const styles = StyleSheet.create({
   text: { paddingTop: spacing.lg },
   card: { padding: spacing.lg },
   message: { paddingTop: 0, paddingBottom: 0 },
-  retryButton: { paddingHorizontal: spacing.xl },
 });

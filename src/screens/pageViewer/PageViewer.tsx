@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { IconButton } from '../../components/IconButton';
 import { PageCanvas } from '../../components/pages/PageCanvas';
+import { PageStrip } from '../../components/pages/PageStrip';
 import { PageTools } from '../../components/pages/PageTools';
 import type { PageSelection } from '../../components/pages/usePageSelection';
-import { PageStrip } from '../../components/PageStrip';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';

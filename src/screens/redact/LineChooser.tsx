@@ -1,12 +1,12 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
+import { RetryBanner } from '../../components/RetryBanner';
 import type { Page } from '../../core/model/page';
 import type { RedactionTarget } from '../../core/redaction/redactionGeometry';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -39,7 +39,7 @@ export function LineChooser({ page, onRedact }: LineChooserProps): ReactNode {
   }
 
   if (failure) {
-    return <Banner tone="error" message={describeFailure(t, failure)} onPress={reloadValue} />;
+    return <RetryBanner message={describeFailure(t, failure)} onRetry={reloadValue} />;
   }
   if (!lines) return <LoadingState message={t('common.loading')} />;
   if (lines.length === 0) {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { PageImage } from '../../components/PageImage';
 import type { PageSelection } from '../../components/pages/usePageSelection';
@@ -38,19 +37,11 @@ export function RedactCanvas({ selection, box, hint }: RedactCanvasProps): React
   if (state.status === 'failed') {
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.failure}>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
+        <ErrorState
           title={t('redact.unavailable')}
           message={describeFailure(t, { code: state.errorCode, parameters: { pageNumber } })}
-        >
-          <Button
-            label={t('common.retry')}
-            icon="refresh-outline"
-            tone="quiet"
-            onPress={() => void reprocessPage(runtime, draft.id, page.id).catch(showError)}
-          />
-        </EmptyState>
+          onRetry={() => void reprocessPage(runtime, draft.id, page.id).catch(showError)}
+        />
       </ScrollView>
     );
   }

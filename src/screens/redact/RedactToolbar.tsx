@@ -28,7 +28,7 @@ export function RedactToolbar({
       {pageCount > 1 && (
         <IconButton
           icon="chevron-back"
-          accessibilityLabel={t('redact.previousPage')}
+          accessibilityLabel={t('common.previousPage')}
           isDisabled={pageIndex === 0}
           onPress={() => onSelectPage(pageIndex - 1)}
         />
@@ -55,7 +55,7 @@ export function RedactToolbar({
       {pageCount > 1 && (
         <IconButton
           icon="chevron-forward"
-          accessibilityLabel={t('redact.nextPage')}
+          accessibilityLabel={t('common.nextPage')}
           isDisabled={pageIndex === pageCount - 1}
           onPress={() => onSelectPage(pageIndex + 1)}
         />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { RetryBanner } from '../../components/RetryBanner';
 import { TextButton } from '../../components/TextButton';
 import type { Page } from '../../core/model/page';
 import type { RedactionTarget } from '../../core/redaction/redactionGeometry';
@@ -64,9 +64,7 @@ export function SuggestionGroups({
 
   return (
     <>
-      {failure && (
-        <Banner tone="error" message={describeFailure(t, failure)} onPress={retrySearch} />
-      )}
+      {failure && <RetryBanner message={describeFailure(t, failure)} onRetry={retrySearch} />}
       {occurrences.length > 0 && (
         <ListGroup label={t('redact.suggestions.occurrences')}>
           {occurrences.map(renderRow)}

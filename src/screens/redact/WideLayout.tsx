@@ -5,7 +5,7 @@ import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { PageStrip } from '../../components/PageStrip';
+import { PageStrip } from '../../components/pages/PageStrip';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { navigateBack } from '../../navigation/routes';

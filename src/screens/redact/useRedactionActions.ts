@@ -9,7 +9,7 @@ import { useShowError } from '../../hooks/useShowError';
 import { addRedactions } from '../../workflows/redaction/addRedactions';
 import { removeRedaction } from '../../workflows/redaction/removeRedaction';
 
-export interface RedactionActions {
+interface RedactionActions {
   /** Shows a failure instead of rejecting. */
   redactTargets(targets: RedactionTarget[]): Promise<void>;
   undoRedaction(redaction: RedactionSummary): void;

@@ -29,7 +29,7 @@ function describeText(t: TFunction, pages: Page[]): string {
     pages.some(({ output }) => output?.wordCount)
       ? t('review.summary.searchable')
       : t('review.summary.noText'),
-    ...(redactionCount > 0 ? [t('review.summary.redactionCount', { count: redactionCount })] : []),
+    ...(redactionCount > 0 ? [t('common.redactionCount', { count: redactionCount })] : []),
   ].join(' · ');
 }
 

@@ -36,7 +36,6 @@ export function OutlinedPage({ page, pageIndex, size, outline }: OutlinedPagePro
     >
       {outline && (
         <View
-          testID="value-outline"
           style={[
             styles.outline,
             {

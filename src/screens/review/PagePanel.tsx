@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PageStrip } from '../../components/PageStrip';
+import { PageStrip } from '../../components/pages/PageStrip';
 import { ZoomableView } from '../../components/zoom/ZoomableView';
 import type { Page } from '../../core/model/page';
 import type { PageRegion } from '../../core/model/recognition';

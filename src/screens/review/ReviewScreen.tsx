@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { DestinationSheet } from '../../components/destinations/DestinationSheet';
-import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollColumn } from '../../components/ScrollColumn';
 import { Sheet } from '../../components/sheet/Sheet';
 import { useSheet } from '../../components/sheet/useSheet';
 import type { Draft } from '../../core/model/draft';
@@ -60,14 +60,13 @@ function DraftReview({ draft }: { draft: Draft }): ReactNode {
       {review && <ReviewContent review={review} />}
       {!review && !failure && <LoadingState message={t('review.preparing')} />}
       {failure && (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t('review.failedToLoad')}
-          message={describeFailure(t, failure)}
-        >
-          <Button label={t('common.retry')} tone="quiet" onPress={reloadValue} />
-        </EmptyState>
+        <ScrollColumn>
+          <ErrorState
+            title={t('review.failedToLoad')}
+            message={describeFailure(t, failure)}
+            onRetry={reloadValue}
+          />
+        </ScrollColumn>
       )}
       <DestinationSheet
         {...destinationSheet.visibility}

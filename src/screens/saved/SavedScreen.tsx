@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FilingFileList } from '../../components/documents/FilingFileList';
 import { useFilingActions } from '../../components/documents/useFilingActions';
 import { Icon } from '../../components/Icon';
@@ -41,22 +42,20 @@ function SavedView({ filing }: { filing: Filing }): ReactNode {
       header={<View style={{ height: top }} />}
       footer={
         <BottomBar hasDivider={false}>
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button
               label={shareAction.title}
               icon={shareAction.icon}
               tone="quiet"
               onPress={shareAction.onPress}
-              style={styles.button}
             />
             <Button
               label={t('review.saved.scanAnother')}
               icon="scan"
               tone="quiet"
               onPress={() => router.replace('/capture')}
-              style={styles.button}
             />
-          </View>
+          </ButtonRow>
           <Button label={t('common.done')} onPress={returnToHome} />
         </BottomBar>
       }
@@ -123,6 +122,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   titles: { gap: spacing.xs, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
 });

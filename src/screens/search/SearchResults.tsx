@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import type { AsyncValue } from '../../hooks/useAsyncValue';
@@ -25,14 +25,11 @@ function SearchMessage({
   const { t } = useTranslation();
   if (failure) {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
+      <ErrorState
         title={t('search.failed')}
         message={describeFailure(t, failure)}
-      >
-        <Button label={t('common.retry')} tone="quiet" onPress={reloadValue} />
-      </EmptyState>
+        onRetry={reloadValue}
+      />
     );
   }
   if (query === '')

@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheet/Sheet';
@@ -9,7 +9,6 @@ import { useSheet } from '../../components/sheet/useSheet';
 import { DEFAULT_SETTINGS } from '../../core/model/settings';
 import { formatFileName, validateFileNamePattern } from '../../core/vault/formatFileName';
 import { useSetting } from '../../hooks/useSetting';
-import { spacing } from '../../theme/metrics';
 import { PatternField } from './PatternField';
 
 /** Its day and month differ, so the example shows their order. */
@@ -49,21 +48,15 @@ export function FileNameRow(): ReactNode {
         title={t('settings.fileName.title')}
         subtitle={t('settings.fileName.hint')}
         footer={
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button
               label={t('settings.fileName.reset')}
               tone="neutral"
               isDisabled={editedPattern === DEFAULT_SETTINGS.fileNamePattern}
               onPress={() => setEditedPattern(DEFAULT_SETTINGS.fileNamePattern)}
-              style={styles.button}
             />
-            <Button
-              label={t('common.done')}
-              isDisabled={problem !== null}
-              onPress={closeSheet}
-              style={styles.button}
-            />
-          </View>
+            <Button label={t('common.done')} isDisabled={problem !== null} onPress={closeSheet} />
+          </ButtonRow>
         }
       >
         <Card aria-live="polite">
@@ -82,8 +75,3 @@ export function FileNameRow(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-});

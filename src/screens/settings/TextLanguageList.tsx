@@ -1,10 +1,10 @@
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
+import { RetryBanner } from '../../components/RetryBanner';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getLanguageName, sortLanguageTags } from './languageNames';
@@ -50,10 +50,9 @@ export function TextLanguageList({ selectedTags, onChange }: TextLanguageListPro
       </ListGroup>
       {supportedTags.isLoading && <LoadingState message={t('common.loading')} />}
       {supportedTags.failure && (
-        <Banner
-          title={t('common.retry')}
+        <RetryBanner
           message={t('settings.textLanguages.failure')}
-          onPress={supportedTags.reloadValue}
+          onRetry={supportedTags.reloadValue}
         />
       )}
       {supportedTags.value && (

@@ -1,12 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { StoredImage } from '../../../core/model/page';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { spacing } from '../../../theme/metrics';
-import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { DiagramStatus } from '../useParsedDiagram';
 import { DiagramPreview } from './DiagramPreview';
 import { Panel } from './Panel';
@@ -32,8 +32,8 @@ export function PreviewArea({
 }: PreviewAreaProps): ReactNode {
   const { t } = useTranslation();
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('preview');
-  const isShort = useIsShortWindow();
-  const isTablet = useIsWideLayout() && !isShort;
+  const isShortWindow = useIsShortWindow();
+  const isTablet = useIsWideLayout() && !isShortWindow;
   const canSwitch = photo !== null && !isTablet;
   const isPhotoSelected = canSwitch && viewName === 'photo';
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { RowChevron } from '../../../components/RowChevron';
 import { useSheet } from '../../../components/sheet/useSheet';
 import { Touchable } from '../../../components/Touchable';
 import type { DiagramDraft } from '../../../core/model/diagramDraft';
@@ -38,7 +38,7 @@ export function TargetRow({ draft }: { draft: DiagramDraft }): ReactNode {
             </AppText>
           )}
         </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <RowChevron />
       </Touchable>
       <TargetSheet {...visibility} draft={draft} destination={destination} plan={plan} />
     </Card>

@@ -79,7 +79,7 @@ export function TargetSheet({
               icon="image-outline"
               title={t('diagram.target.includePhoto')}
               subtitle={t('diagram.target.includePhotoHint')}
-              trailing={<SwitchIndicator isOn={draft.isPhotoEmbedded} isDisabled={false} />}
+              trailing={<SwitchIndicator isOn={draft.isPhotoEmbedded} />}
               onPress={() => updateDiagram({ isPhotoEmbedded: !draft.isPhotoEmbedded })}
             />
           </ListGroup>

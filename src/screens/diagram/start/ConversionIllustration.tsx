@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
-    marginBottom: spacing.xl,
+    marginBottom: spacing.sm,
   },
   card: { borderWidth: 1, borderRadius: radius.panel, boxShadow: shadows.floating },
   sketch: { transform: [{ rotate: '-5deg' }] },

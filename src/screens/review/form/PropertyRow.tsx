@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
 import type { PropertyData, PropertyValue } from '../../../core/model/property';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme/metrics';
 import { ItemChips } from './ItemChips';
 import { getSourceName, SOURCE_BADGES } from './sourceBadges';
 import { useFormatValue } from './useFormatValue';
 
 const ROW_HEIGHT = 52;
-const STACKED_FONT_SCALE = 1.3;
 
 interface PropertyRowProps {
   property: PropertyValue;
@@ -95,7 +95,7 @@ function SourceButton({ property, isReading, onShowSource }: PropertyRowProps): 
 }
 
 export function PropertyRow(props: PropertyRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={isStacked ? styles.stackedRow : styles.row}>
       <AppText color="textSecondary" style={!isStacked && styles.key}>

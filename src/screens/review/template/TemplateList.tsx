@@ -1,9 +1,9 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { ListRow } from '../../../components/ListRow';
+import { RetryBanner } from '../../../components/RetryBanner';
 import { Spinner } from '../../../components/Spinner';
 import { TextField } from '../../../components/TextField';
 import type { Destination } from '../../../core/model/destination';
@@ -79,13 +79,7 @@ export function TemplateList({
         ListEmptyComponent={
           <View style={styles.message}>
             {isLoading && <Spinner />}
-            {failure && (
-              <Banner
-                title={t('common.retry')}
-                message={describeFailure(t, failure)}
-                onPress={reloadValue}
-              />
-            )}
+            {failure && <RetryBanner message={describeFailure(t, failure)} onRetry={reloadValue} />}
             {value && (
               <AppText color="textSecondary" isCentered>
                 {templates.length === 0

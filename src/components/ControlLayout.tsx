@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/metrics';
-import { BottomBar } from '../BottomBar';
+import { spacing } from '../theme/metrics';
+import { BottomBar } from './BottomBar';
 
 interface ControlLayoutProps {
   controls: ReactNode;

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { Screen } from '../Screen';
-import { ScreenHeader } from '../ScreenHeader';
-import { ScrollColumn } from '../ScrollColumn';
+import { StyleSheet } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { ControlLayout } from './ControlLayout';
-
-/** A phone in landscape is lower than this, and has no room for controls below the content. */
-const MIN_STACKED_LAYOUT_HEIGHT = 500;
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollColumn } from './ScrollColumn';
 
 interface MessageScreenProps {
   title: string;
@@ -19,15 +17,15 @@ interface MessageScreenProps {
   children?: ReactNode;
 }
 
-/** The plain camera's frame, with scrolling content in place of the live view. */
+/** A closable screen with scrolling content, and `controls` below it or, in landscape, beside it. */
 export function MessageScreen({
   onClose,
   controls,
   children,
   ...headerProps
 }: MessageScreenProps): ReactNode {
-  const { height } = useWindowDimensions();
-  const hasSidebar = useIsWideLayout() && height < MIN_STACKED_LAYOUT_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const hasSidebar = useIsWideLayout() && isShortWindow;
   return (
     <Screen
       header={<ScreenHeader {...headerProps} leadingAction="close" onLeadingPress={onClose} />}

@@ -1,12 +1,12 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Page } from '../core/model/page';
-import { radius, spacing } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeContext';
-import { AppText } from './AppText';
-import { PagePreview } from './pages/PagePreview';
-import { Touchable } from './Touchable';
+import type { Page } from '../../core/model/page';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { PagePreview } from './PagePreview';
 
 const LAYOUTS = {
   horizontal: { thumbnail: { width: 44, height: 58 }, cell: { width: 60 }, cellLength: 60 },
