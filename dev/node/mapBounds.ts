@@ -23,10 +23,6 @@ export const ROTATION_MAPPINGS: Record<Rotation, PointMapping> = {
   270: ({ x, y }) => ({ x: y, y: 1 - x }),
 };
 
-export function invertRotation(rotation: Rotation): Rotation {
-  return ((360 - rotation) % 360) as Rotation;
-}
-
 function mapRect(rect: Rect, mapPoint: PointMapping): Rect {
   return computeBoundingRect(getRectCorners(rect).map(mapPoint));
 }

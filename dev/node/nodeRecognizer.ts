@@ -1,10 +1,10 @@
 import type { Line, Word } from 'tesseract.js';
-import type { Rotation, Size } from '../../src/core/model/geometry';
+import { invertRotation, type Rotation, type Size } from '../../src/core/model/geometry';
 import type { TextLine } from '../../src/core/model/recognition';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
 import type { RecognizedText, Recognizer } from '../../src/services/recognizer';
 import { diskUriAccess } from './diskAccess';
-import { invertRotation, mapLines, ROTATION_MAPPINGS } from './mapBounds';
+import { mapLines, ROTATION_MAPPINGS } from './mapBounds';
 import { consumeImage, openImage, readRgbaPixels, transcodeImage } from './rasterImage';
 import { TesseractEngine } from './TesseractEngine';
 import { decodeQrCodes } from './zxing';

@@ -1,12 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import type { Rotation, Size } from '../../src/core/model/geometry';
+import { invertRotation, type Rotation, type Size } from '../../src/core/model/geometry';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
-import {
-  invertRotation,
-  mapPageContent,
-  type PageContent,
-  ROTATION_MAPPINGS,
-} from '../node/mapBounds';
+import { mapPageContent, type PageContent, ROTATION_MAPPINGS } from '../node/mapBounds';
 import { consumeImage, openImage, readRgbaPixels, transformImage } from '../node/rasterImage';
 import type { RenderedPage } from './renderSamplePage';
 

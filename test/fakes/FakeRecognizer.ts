@@ -2,7 +2,7 @@ import type { UriAccess } from '../../dev/node/diskAccess';
 import { mapPageContent, type PageContent } from '../../dev/node/mapBounds';
 import { consumeImage, openImage, readRgbaPixels } from '../../dev/node/rasterImage';
 import { AppError } from '../../src/core/model/appError';
-import { computeOverlapRatio, type Rect } from '../../src/core/model/geometry';
+import { computeOverlapRatio, UNIT_RECT, type Rect } from '../../src/core/model/geometry';
 import type { QrCode } from '../../src/core/model/recognition';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
 import type {
@@ -16,7 +16,7 @@ import { locatePage } from '../fixtures/pageMarker';
 type ModelAnswer = string | null | Error | Promise<string | null>;
 
 function isVisible(bounds: Rect): boolean {
-  return computeOverlapRatio(bounds, { x: 0, y: 0, width: 1, height: 1 }) > 0.5;
+  return computeOverlapRatio(bounds, UNIT_RECT) > 0.5;
 }
 
 /** Reads the pages of `createPageFixture` by their markers. Any other image has no text. */

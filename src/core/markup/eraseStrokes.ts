@@ -1,5 +1,5 @@
 import { interpolatePoints } from '../imaging/geometry/line';
-import { computeBoundingRect, type Point, type Rect } from '../model/geometry';
+import { clampNumber, computeBoundingRect, type Point, type Rect } from '../model/geometry';
 import type { Stroke } from '../model/markup';
 
 /** The eraser's movement between two touch events, in photo pixels. */
@@ -34,7 +34,7 @@ function computeSegmentDistance(point: Point, start: Point, end: Point): number 
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   const projection =
     squaredLength > 0 ? (offsetX * segmentX + offsetY * segmentY) / squaredLength : 0;
-  const share = Math.min(1, Math.max(0, projection));
+  const share = clampNumber(projection, 0, 1);
   return Math.hypot(offsetX - share * segmentX, offsetY - share * segmentY);
 }
 

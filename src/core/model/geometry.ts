@@ -19,12 +19,23 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
+/** The whole image or page. */
+export const UNIT_RECT: Rect = { x: 0, y: 0, width: 1, height: 1 };
+
 export function addRotations(first: Rotation, second: Rotation): Rotation {
   return ((first + second) % 360) as Rotation;
 }
 
+export function invertRotation(rotation: Rotation): Rotation {
+  return ((360 - rotation) % 360) as Rotation;
+}
+
 export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function computeRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 export function getRectCorners({ x, y, width, height }: Rect): Quad {

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../model/geometry';
+import { computeRectCenter, type Point, type Size } from '../model/geometry';
 import type { TextBox, TextLine } from '../model/recognition';
 import { computeMedian } from './median';
 import { formatLineText } from './pageText';
@@ -24,11 +24,9 @@ const MAX_WORD_GAP = 0.9;
 const MAX_SPACE_WIDTH = 1.7;
 const MIN_SKEW_WORD_COUNT = 3;
 
-function computeCenter(word: TextBox, pageSize: Size): Point {
-  return {
-    x: (word.x + word.width / 2) * pageSize.width,
-    y: (word.y + word.height / 2) * pageSize.height,
-  };
+function computePixelCenter(word: TextBox, pageSize: Size): Point {
+  const { x, y } = computeRectCenter(word);
+  return { x: x * pageSize.width, y: y * pageSize.height };
 }
 
 /** The median slope (dy/dx) of the lines. */
@@ -36,8 +34,8 @@ function estimateSkew(lines: TextLine[], pageSize: Size): number {
   const slopes = lines
     .filter(({ words }) => words.length >= MIN_SKEW_WORD_COUNT)
     .map(({ words }) => {
-      const first = computeCenter(words[0], pageSize);
-      const last = computeCenter(words[words.length - 1], pageSize);
+      const first = computePixelCenter(words[0], pageSize);
+      const last = computePixelCenter(words[words.length - 1], pageSize);
       return (last.y - first.y) / (last.x - first.x);
     });
   return computeMedian(slopes.filter((slope) => Math.abs(slope) < 1));
@@ -66,7 +64,7 @@ function splitAtWideGaps({ words }: TextLine, pageSize: Size): TextBox[][] {
 function splitLine(line: TextLine, pageSize: Size, skew: number): Fragment[] {
   // The fragments share the line's y, so that a curved line is not broken into several rows.
   const centerY = computeMedian(
-    line.words.map((word) => computeCenter(word, pageSize)).map(({ x, y }) => y - x * skew),
+    line.words.map((word) => computePixelCenter(word, pageSize)).map(({ x, y }) => y - x * skew),
   );
   return splitAtWideGaps(line, pageSize).map((words) => {
     const text = formatLineText({ words });

@@ -1,9 +1,15 @@
-import { invertRotation, mapPageContent, ROTATION_MAPPINGS } from '../../../dev/node/mapBounds';
+import { mapPageContent, ROTATION_MAPPINGS } from '../../../dev/node/mapBounds';
 import {
   createRecognitionFixture,
   QR_BOUNDS,
 } from '../../../test/redaction/createRecognitionFixture';
-import { computeBoundingRect, getRectCorners, type Rect, type Rotation } from '../model/geometry';
+import {
+  computeBoundingRect,
+  getRectCorners,
+  invertRotation,
+  type Rect,
+  type Rotation,
+} from '../model/geometry';
 import { formatPageText } from '../ocr/pageText';
 import { redactPage } from './redactPage';
 

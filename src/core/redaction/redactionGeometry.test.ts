@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createPageTransform, isConvexQuad } from '../imaging/pageTransform';
-import { getRectCorners, type Point, type Quad, type Rect } from '../model/geometry';
+import { getRectCorners, UNIT_RECT, type Point, type Quad, type Rect } from '../model/geometry';
 import { createPage, resolvePageGeometry, type Page } from '../model/page';
 import { computeRedactionRects, createRedaction, isConfirmingScribble } from './redactionGeometry';
 
@@ -10,7 +10,6 @@ const PAGE = createPage({
   source: { path: 'p.jpg', width: 800, height: 1000 },
   isSourceCropped: true,
 });
-const PAGE_BOUNDS = { x: 0, y: 0, width: 1, height: 1 };
 const RECT = { x: 0.1, y: 0.2, width: 0.4, height: 0.1 };
 
 function redactAndEdit(rect: Rect, changes: Partial<Page>): Page {
@@ -65,7 +64,7 @@ describe('computeRedactionRects', () => {
       .tuple(inset, inset, inset, inset)
       .map(
         (insets) =>
-          getRectCorners(PAGE_BOUNDS).map(({ x, y }, index) => ({
+          getRectCorners(UNIT_RECT).map(({ x, y }, index) => ({
             x: Math.abs(x - insets[index].x),
             y: Math.abs(y - insets[index].y),
           })) as Quad,

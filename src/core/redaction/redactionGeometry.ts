@@ -1,3 +1,4 @@
+import { interpolatePoints } from '../imaging/geometry/line';
 import { computeTurn } from '../imaging/geometry/polygon';
 import { createPageTransform } from '../imaging/pageTransform';
 import {
@@ -5,6 +6,7 @@ import {
   computeOverlapRatio,
   getRectCorners,
   intersectRects,
+  UNIT_RECT,
   type Point,
   type Quad,
   type Rect,
@@ -13,7 +15,6 @@ import { createId } from '../model/id';
 import { resolvePageGeometry, type Page, type Redaction } from '../model/page';
 import type { RedactedPage } from './redactPage';
 
-const PAGE_BOUNDS: Rect = { x: 0, y: 0, width: 1, height: 1 };
 /** 100%, less the rounding error of mapping to the source image and back. */
 const FULL_OVERLAP_RATIO = 0.999;
 const MIN_SCRIBBLE_OVERLAP_RATIO = 0.6;
@@ -50,11 +51,7 @@ function clipToEdge(vertices: Point[], edgeStart: Point, edgeEnd: Point): Point[
     const nextTurn = computeTurn(edgeStart, edgeEnd, next);
     const keptVertices = turn >= 0 ? [vertex] : [];
     if (turn * nextTurn >= 0) return keptVertices;
-    const ratio = turn / (turn - nextTurn);
-    return [
-      ...keptVertices,
-      { x: vertex.x + ratio * (next.x - vertex.x), y: vertex.y + ratio * (next.y - vertex.y) },
-    ];
+    return [...keptVertices, interpolatePoints(vertex, next, turn / (turn - nextTurn))];
   });
 }
 
@@ -64,7 +61,7 @@ function clipToEdge(vertices: Point[], edgeStart: Point, edgeEnd: Point): Point[
  */
 export function computeRedactionRects(page: Page): Rect[] {
   const transform = createPageTransform(page.source, resolvePageGeometry(page));
-  const outline = getRectCorners(PAGE_BOUNDS).map(transform.mapPageToSource);
+  const outline = getRectCorners(UNIT_RECT).map(transform.mapPageToSource);
   return page.redactions
     .flatMap(({ sourceCorners, qrCodeCorners }) => [sourceCorners, ...qrCodeCorners])
     .flatMap((quad) => {
@@ -74,7 +71,7 @@ export function computeRedactionRects(page: Page): Rect[] {
       );
       if (vertices.length === 0) return [];
       const bounds = computeBoundingRect(vertices.map(transform.mapSourceToPage));
-      return intersectRects(bounds, PAGE_BOUNDS) ?? [];
+      return intersectRects(bounds, UNIT_RECT) ?? [];
     });
 }
 

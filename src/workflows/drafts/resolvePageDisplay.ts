@@ -1,5 +1,5 @@
 import { computePageSize } from '../../core/imaging/pageTransform';
-import type { Rotation, Size } from '../../core/model/geometry';
+import { addRotations, invertRotation, type Rotation, type Size } from '../../core/model/geometry';
 import { IDENTITY_GEOMETRY, resolvePageGeometry, type Page } from '../../core/model/page';
 import { findOutputPath } from '../storage/storagePaths';
 
@@ -41,5 +41,5 @@ export function resolvePageDisplay(
   // An output's key lists the redactions that were painted into it.
   const hasEveryRedaction = redactions.every(({ id }) => output.key.includes(id));
   const path = hasEveryRedaction ? findOutputPath(page, kind) : null;
-  return buildDisplay(path, output, ((rotation - output.rotation + 360) % 360) as Rotation);
+  return buildDisplay(path, output, addRotations(rotation, invertRotation(output.rotation)));
 }

@@ -7,15 +7,18 @@ import { createEpcPayload } from '../../../test/redaction/createRecognitionFixtu
 import { findLeaks, MAX_BLACK_LEVEL, measureMaxLevel } from '../../../test/redaction/findLeaks';
 import { startRedactionTest } from '../../../test/redaction/startRedactionTest';
 import { readSavedNote } from '../../../test/support/savedFiles';
-import { computeBoundingRect, getRectCorners, type Rect } from '../../core/model/geometry';
+import {
+  computeBoundingRect,
+  getRectCorners,
+  UNIT_RECT,
+  type Rect,
+} from '../../core/model/geometry';
 import { PAGE_MODES } from '../../core/model/page';
 import { updateDraftEdits } from '../drafts/draftLifecycle';
 import { cropPage, movePage, rotatePage, setPageMode } from '../drafts/editPages';
 import { requestModelSuggestion } from '../languageModel/requestModelSuggestion';
 import type { Runtime } from '../runtime';
 import { waitForPages } from '../saving/waitForPages';
-
-const WHOLE_IMAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
 function createRatioArbitrary(minPerMille: number, maxPerMille: number) {
   return fc.integer({ min: minPerMille, max: maxPerMille }).map((perMille) => perMille / 1000);
@@ -72,7 +75,7 @@ async function applyPageEdits(runtime: Runtime, draftId: string, scenario: Scena
 
 /** Where `rect` is after the edits, computed without the app's page transform. */
 function computeExpectedRect(rect: Rect, { crop, rotation }: Scenario) {
-  const { x, y, width, height } = crop ?? WHOLE_IMAGE;
+  const { x, y, width, height } = crop ?? UNIT_RECT;
   const croppedCorners = getRectCorners(rect).map((corner) => ({
     x: (corner.x - x) / width,
     y: (corner.y - y) / height,

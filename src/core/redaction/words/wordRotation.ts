@@ -1,4 +1,4 @@
-import { addRotations, type Rotation, type Size } from '../../model/geometry';
+import { addRotations, invertRotation, type Rotation, type Size } from '../../model/geometry';
 import type { Recognition, TextBox, TextLine } from '../../model/recognition';
 import { formatLineText } from '../../ocr/pageText';
 import { isRightToLeft } from '../../ocr/textDirection';
@@ -31,7 +31,7 @@ export function listWordRotations(
   line: TextLine,
   recognition: Recognition,
 ): Rotation[] {
-  const pageRotation = ((360 - (recognition.uprightRotation ?? 0)) % 360) as Rotation;
+  const pageRotation = invertRotation(recognition.uprightRotation ?? 0);
   const observedRotations = [findLineRotation(line, recognition) ?? pageRotation, pageRotation];
   const isVertical =
     isBoxVertical(word, recognition) ?? observedRotations.some((rotation) => rotation % 180 !== 0);
