@@ -1,4 +1,6 @@
-const ignoredPaths = ['/node_modules/', '<rootDir>/e2e/', '<rootDir>/.ci/tools/'];
+const ignoredPaths = ['/node_modules/', '<rootDir>/e2e/'];
+// A global is slow to look up in Jest's sandbox, and image analysis reads these in inner loops.
+const sandboxInjectedGlobals = ['Math', 'Infinity', 'Number', 'Array'];
 
 /** `*.test.ts`: logic and workflows, on plain Node. */
 const logicProject = {
@@ -6,6 +8,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ignoredPaths,
+  sandboxInjectedGlobals,
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
@@ -22,6 +25,7 @@ const appProject = {
   testEnvironment: '<rootDir>/test/jest/skiaEnvironment.js',
   testMatch: ['**/*.test.tsx'],
   testPathIgnorePatterns: ignoredPaths,
+  sandboxInjectedGlobals,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

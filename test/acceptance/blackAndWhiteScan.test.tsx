@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { createPageFixture } from '../fixtures/createPageFixture';
 import { readPdf } from '../readers/readPdf';
 import { openReview, saveAndWait } from '../support/appActions';
@@ -11,6 +12,8 @@ describe('acceptance check 2: multi-page Black & White scan', () => {
     const pageLines = [['Water bill', 'Date 04.03.2025'], ['Second page'], ['Third page']];
     await renderApp(services);
     await pressControl('Scan');
+    // The scanner opens at once, and with no scan queued the user cancels it.
+    await waitFor(() => expect(services.camera.scans.requestCount).toBe(1));
     await pressControl('Black & White', 'radio');
     services.camera.scans.enqueue(pageLines.map((lines) => createPageFixture(services, { lines })));
 

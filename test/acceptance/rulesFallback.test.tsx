@@ -21,7 +21,7 @@ describe('acceptance check 8: rules fallback', () => {
 
     await pressControl('date: Mar 4, 2025');
 
-    expect(await screen.findByDisplayValue('2025-03-04')).toBeOnTheScreen();
+    expect(await screen.findByPlaceholderText('Add a date')).toHaveDisplayValue('2025-03-04');
   });
 
   it('shows "Not found" for a key without a value', async () => {

@@ -18,6 +18,9 @@ reanimated.setUpTests();
 // react-native-sortables causes warnings about native views, which do not exist under Jest.
 reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
 
+// Testing Library would include an icon's glyph in the accessible name of its control.
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+
 // The preset's Modal never reports its dismissal, which iOS does and which sheets wait for.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { useEffect, useRef } = require('react');

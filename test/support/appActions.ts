@@ -26,7 +26,9 @@ export async function chooseTemplate(name: string) {
 /** Opens the sheet of the sentence token or property `label`, types `text` and confirms. */
 export async function enterValue(label: string, text: string) {
   await pressControl(new RegExp(`^${label}: `));
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  // A date's calendar has the same label, and follows the field.
+  const [field] = await screen.findAllByLabelText(label);
+  await fireEvent.changeText(field, text);
   await pressControl('Done');
 }
 
