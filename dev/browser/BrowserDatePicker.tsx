@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { formatLocalDate } from '../../src/core/model/localDate';
 import type { DatePickerProps } from '../../src/services/pickers';
 
 const WEEKDAY_COUNT = 7;
@@ -25,7 +25,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
   const color = isDark ? '#F1F5F9' : '#0F172A';
 
   function renderDay(day: Date): ReactNode {
-    const isoDate = formatISO(day, { representation: 'date' });
+    const isoDate = formatLocalDate(day);
     const isSelected = isoDate === value;
     return (
       <View key={isoDate} style={styles.cell}>

@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import { parseArgs } from 'node:util';
 import { convertToFailure } from '../../src/core/model/appError';
 import type { VaultSettings } from '../../src/core/model/destination';
+import { formatLocalDate } from '../../src/core/model/localDate';
 import type { PropertyDefinition } from '../../src/core/model/property';
 import { DEFAULT_SETTINGS } from '../../src/core/model/settings';
 import { renderNote } from '../../src/core/note/renderNote';
@@ -38,7 +38,7 @@ function describeTemplate(template: Template, settings: VaultSettings): Template
   const now = new Date();
   const noteName = formatFileName(DEFAULT_SETTINGS.fileNamePattern, {
     title: 'Scan',
-    date: format(now, 'yyyy-MM-dd'),
+    date: formatLocalDate(now),
   });
   const context = { noteName, now };
   const { noteDirectory } = settings;

@@ -1,4 +1,5 @@
 import type { PropertyDefinition, PropertyType } from '../model/property';
+import { splitCamelCase } from '../text/splitCamelCase';
 import type { FieldName } from './documentFields';
 import { createPhraseMatcher } from './text/phraseMatcher';
 import { PROPERTY_KEYS } from './vocabulary/propertyKeys';
@@ -21,7 +22,7 @@ const ACCEPTED_TYPES: Record<FieldName, PropertyType[]> = {
 };
 
 function listKeyRoles(key: string): (keyof typeof PROPERTY_KEYS | null)[] {
-  return matchKeyPhrases(key.replace(/([a-z])([A-Z])/g, '$1 $2')).map(({ role }) => role);
+  return matchKeyPhrases(splitCamelCase(key)).map(({ role }) => role);
 }
 
 /** Every word of the key must agree, so `tax_amount` and `date_paid` map to no field. */

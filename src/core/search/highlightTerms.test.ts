@@ -39,7 +39,7 @@ describe('buildSnippet', () => {
     );
   });
 
-  it('shortens a long lead at a word boundary', () => {
+  it('truncates a long prefix at a word boundary', () => {
     expect(
       formatSegments(
         buildSnippet('Please transfer the outstanding amount to our account', ['account']),

@@ -1,6 +1,9 @@
+import { findSubstringRanges } from '../text/textRange';
 import { foldForSearch } from './searchTerms';
 
-const SNIPPET_LEAD_LENGTH = 24;
+/** The characters of a snippet before its first match. */
+const MAX_PREFIX_LENGTH = 24;
+const SNIPPET_LINE_COUNT = 3;
 const MAX_SNIPPET_LENGTH = 400;
 
 export interface TextSegment {
@@ -11,7 +14,7 @@ export interface TextSegment {
 /** Splits `text` into the runs that do and do not match one of the folded `terms`. */
 export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   const characters = [...text];
-  // Folding changes lengths, so each folded code unit remembers its character's index.
+  // Folding changes lengths, so this maps each folded code unit to its index in `characters`.
   const foldedCharacters = characters.map(foldForSearch);
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>
     new Array<number>(folded.length).fill(index),
@@ -20,12 +23,8 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
 
   const isMatch = characters.map(() => false);
   for (const term of terms) {
-    for (
-      let start = foldedText.indexOf(term);
-      start >= 0;
-      start = foldedText.indexOf(term, start + 1)
-    ) {
-      isMatch.fill(true, characterIndexes[start], characterIndexes[start + term.length - 1] + 1);
+    for (const { start, end } of findSubstringRanges(foldedText, term)) {
+      isMatch.fill(true, characterIndexes[start], characterIndexes[end - 1] + 1);
     }
   }
 
@@ -51,16 +50,17 @@ export function buildSnippet(text: string, terms: string[]): TextSegment[] {
   const lineIndex = termCounts.indexOf(maxTermCount);
   const passage = text
     .split('\n')
-    .slice(lineIndex, lineIndex + 3)
+    .slice(lineIndex, lineIndex + SNIPPET_LINE_COUNT)
     .join(' ')
     .slice(0, MAX_SNIPPET_LENGTH)
     .trim();
-  const [lead, ...rest] = highlightTerms(passage, terms);
-  const leadCharacters = [...lead.text];
-  if (lead.isMatch || leadCharacters.length <= SNIPPET_LEAD_LENGTH) return [lead, ...rest];
-  const shortLead = leadCharacters
-    .slice(-SNIPPET_LEAD_LENGTH)
+  const [prefix, ...otherSegments] = highlightTerms(passage, terms);
+  const prefixCharacters = [...prefix.text];
+  if (prefix.isMatch || prefixCharacters.length <= MAX_PREFIX_LENGTH)
+    return [prefix, ...otherSegments];
+  const truncatedPrefix = prefixCharacters
+    .slice(-MAX_PREFIX_LENGTH)
     .join('')
     .replace(/^\S*\s/, '');
-  return [{ text: `…${shortLead}`, isMatch: false }, ...rest];
+  return [{ text: `…${truncatedPrefix}`, isMatch: false }, ...otherSegments];
 }

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import type { PropertyData, PropertyType } from '../model/property';
 import { parseTags } from '../note/tags';
+import { splitCamelCase } from '../text/splitCamelCase';
 
 type ScalarValue = string | number | boolean | null;
 /** A value that a form row can show. */
@@ -48,10 +49,7 @@ export function inferTypeFromValue(value: FlatValue): PropertyType | null {
 }
 
 export function inferTypeFromKey(key: string): PropertyType {
-  const words = key
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replace(/[_-]/g, ' ')
-    .toLowerCase();
+  const words = splitCamelCase(key).replace(/[_-]/g, ' ').toLowerCase();
   if (DATE_KEY_PATTERN.test(words)) return 'date';
   return NUMBER_KEY_PATTERN.test(words) ? 'number' : 'text';
 }

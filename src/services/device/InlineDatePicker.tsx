@@ -1,8 +1,8 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatLocalDate } from '../../core/model/localDate';
 import type { DatePickerProps } from '../pickers';
 
 export function InlineDatePicker({
@@ -13,7 +13,7 @@ export function InlineDatePicker({
   onChange,
 }: DatePickerProps): ReactElement {
   function reportDate(date: Date): void {
-    const selectedValue = formatISO(date, { representation: 'date' });
+    const selectedValue = formatLocalDate(date);
     // The Android picker also reports its initial date, which is not an edit by the user.
     if (selectedValue !== value) onChange(selectedValue);
   }

@@ -1,4 +1,4 @@
-import { formatISO } from 'date-fns/formatISO';
+import { formatLocalDate } from '../../core/model/localDate';
 import type { Markup, Stroke } from '../../core/model/markup';
 import { formatFileName } from '../../core/vault/formatFileName';
 import type { Sharing } from '../../services/sharing';
@@ -14,7 +14,7 @@ export async function shareMarkup(
 ): Promise<void> {
   const fileName = formatFileName(stores.settings.getSettings().fileNamePattern, {
     title: i18n.t('common.untitled.markup'),
-    date: formatISO(markup.createdAt, { representation: 'date' }),
+    date: formatLocalDate(new Date(markup.createdAt)),
   });
   const path = `${SHARE_DIRECTORY}/${fileName}.jpg`;
   await services.fileStorage.removeEntry(SHARE_DIRECTORY);

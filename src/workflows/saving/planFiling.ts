@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
 import { findSenderHistory } from '../../core/extraction/history/findSenderHistory';
 import type { ModelSuggestion } from '../../core/extraction/languageModel/parseModelSuggestion';
 import {
@@ -7,6 +6,7 @@ import {
   type FilingPlanInputs,
 } from '../../core/filing/buildFilingPlan';
 import type { Draft } from '../../core/model/draft';
+import { formatLocalDate } from '../../core/model/localDate';
 import { listHiddenTexts } from '../../core/redaction/listRedactions';
 import { redactPlanInputs } from '../../core/redaction/redactPlanInputs';
 import type { Runtime } from '../runtime';
@@ -34,7 +34,7 @@ export function planFiling(
     vaultSettings,
     edits: draft.edits,
     addedKeys: draft.edits.addedKeys ?? [],
-    scanDate: formatISO(new Date(draft.createdAt), { representation: 'date' }),
+    scanDate: formatLocalDate(new Date(draft.createdAt)),
     fileNamePattern: stores.settings.getSettings().fileNamePattern,
     fallbackTitle: i18n.t(`common.untitled.${draft.kind}`),
     now: new Date(),

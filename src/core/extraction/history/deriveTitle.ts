@@ -1,10 +1,10 @@
 import type { Filing } from '../../model/filing';
 import type { Sender } from '../../model/sender';
+import type { TextRange } from '../../text/textRange';
 import type { DocumentFields } from '../documentFields';
 import { matchAmounts } from '../parsing/matchAmounts';
 import { matchDates } from '../parsing/matchDates';
 import { joinCompanyAndSubject } from '../rules/findTitles';
-import type { TextRange } from '../text/textSpan';
 import { shiftPeriods } from './shiftPeriods';
 
 export type SenderFiling = Filing & { sender: Sender };

@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
 import type { Filing } from '../../model/filing';
+import { formatLocalDate } from '../../model/localDate';
 import type { Sender } from '../../model/sender';
 import { getParentPath } from '../../vault/vaultPath';
 import type { DocumentFields } from '../documentFields';
@@ -32,7 +32,7 @@ function findLatestFiling(fields: DocumentFields, filings: Filing[]): SenderFili
 export function findSenderHistory(
   fields: DocumentFields,
   filings: Filing[],
-  date: string = fields.date[0]?.value ?? formatISO(new Date(), { representation: 'date' }),
+  date: string = fields.date[0]?.value ?? formatLocalDate(new Date()),
 ): SenderHistory | null {
   const filing = findLatestFiling(fields, filings);
   if (!filing) return null;

@@ -1,14 +1,15 @@
 import { isValidIBAN } from 'ibantools';
 import { foldToAlphanumeric } from '../../text/foldText';
+import { getMatchRange, type TextRange } from '../../text/textRange';
 import { parseCurrency } from '../parsing/currencySymbols';
 import { detectDateOrder } from '../parsing/dateOrder';
+import { normalizeIban } from '../parsing/iban';
 import { matchAmounts } from '../parsing/matchAmounts';
 import { matchDates } from '../parsing/matchDates';
 import { parseNumber } from '../parsing/parseNumber';
 import { listCurrencyMentions } from '../rules/findCurrency';
 import type { Mention } from '../rules/rankCandidates';
 import type { TextRow } from '../text/textRows';
-import type { TextRange } from '../text/textSpan';
 
 /** Finds where `rows` print the value that `text` spells. Returns null when they do not. */
 export type LocateValue = (
@@ -30,10 +31,9 @@ function findMention<Value>(
 
 /** The runs of letters and digits in `text`. */
 function listTokens(text: string): (TextRange & { key: string })[] {
-  return Array.from(text.matchAll(/[\p{L}\p{N}]+/gu), ({ 0: token, index: start }) => ({
-    key: foldToAlphanumeric(token),
-    start,
-    end: start + token.length,
+  return Array.from(text.matchAll(/[\p{L}\p{N}]+/gu), (match) => ({
+    key: foldToAlphanumeric(match[0]),
+    ...getMatchRange(match),
   }));
 }
 
@@ -55,18 +55,21 @@ export const locateAmount: LocateValue = (text, rows, locale) => {
   );
 };
 
+function locateNumericWord(value: number, rows: TextRow[], locale: string): Mention<number> | null {
+  return findMention(rows, ({ words, wordOffsets }) => {
+    const wordIndex = words.findIndex((word) => parseNumber(word.text, locale) === value);
+    if (wordIndex < 0) return undefined;
+    const start = wordOffsets[wordIndex];
+    return { value, start, end: start + words[wordIndex].text.length };
+  });
+}
+
 /** Any number, such as the 312 of "312 kWh". */
 export const locateNumber: LocateValue = (text, rows, locale) => {
+  const amount = locateAmount(text, rows, locale);
+  if (amount) return amount;
   const value = parseNumber(text.replace(/\D+$/, ''), locale);
-  const findWord = ({
-    words,
-    wordOffsets,
-  }: TextRow): (TextRange & { value: number }) | undefined => {
-    const index = words.findIndex((word) => parseNumber(word.text, locale) === value);
-    if (value === null || index < 0) return undefined;
-    return { value, start: wordOffsets[index], end: wordOffsets[index] + words[index].text.length };
-  };
-  return locateAmount(text, rows, locale) ?? findMention(rows, findWord);
+  return value === null ? null : locateNumericWord(value, rows, locale);
 };
 
 export const locateCurrency: LocateValue = (text, rows, locale) => {
@@ -95,6 +98,6 @@ export const locateText: LocateValue = (text, rows) => {
 };
 
 export const locateIban: LocateValue = (text, rows, locale) => {
-  const iban = text.replace(/ /g, '').toUpperCase();
+  const iban = normalizeIban(text);
   return isValidIBAN(iban) ? locateText(iban, rows, locale) : null;
 };

@@ -13,6 +13,7 @@ const SYMBOLS_BY_LOWER_CASE = new Map(SYMBOLS.map((symbol) => [symbol.toLowerCas
 
 /** Matches a currency symbol or code that is not part of a word. It needs the flag "i". */
 export const CURRENCY_SOURCE = `(?<![a-zà-ü])(?:${SYMBOLS.join('|').replace(/[$.]/g, '\\$&')})(?![a-zà-ü])`;
+export const CURRENCY_PATTERN = new RegExp(CURRENCY_SOURCE, 'gi');
 
 function findSymbol(text: string): string | undefined {
   return SYMBOLS_BY_LOWER_CASE.get(text.toLowerCase());

@@ -1,4 +1,4 @@
-import type { TextRange } from '../text/textSpan';
+import { getMatchRange, type TextRange } from '../../text/textRange';
 import { CURRENCY_SOURCE, isLikelyWord } from './currencySymbols';
 import { composeNumber } from './parseNumber';
 import { repairDigits } from './repairDigits';
@@ -65,8 +65,8 @@ export function matchAmounts(text: string): AmountMatch[] {
   if (!/\d/.test(text)) return [];
   const amounts: AmountMatch[] = [];
   for (const match of repairDigits(text).matchAll(NUMBER_PATTERN)) {
-    const [numberText, integerText, fractionText = ''] = match;
-    const [start, end] = [match.index, match.index + numberText.length];
+    const [, integerText, fractionText = ''] = match;
+    const { start, end } = getMatchRange(match);
     const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
     const after = text.slice(end, end + CONTEXT_LENGTH);
     const currencySymbol = fractionText.startsWith('€')

@@ -1,5 +1,5 @@
 import { foldText } from '../../text/foldText';
-import type { TextRange } from '../text/textSpan';
+import { areRangesOverlapping, getMatchRange, type TextRange } from '../../text/textRange';
 import { MONTH_NAMES, MONTH_VARIANTS } from '../vocabulary/monthNames';
 import { repairDigits } from './repairDigits';
 
@@ -108,10 +108,10 @@ export function matchDates(text: string, order: DateOrder): DateMatch[] {
   const dates: DateMatch[] = [];
   for (const { pattern, parse } of DATE_FORMATS) {
     for (const match of repairedText.matchAll(pattern)) {
-      const [start, end] = [match.index, match.index + match[0].length];
+      const range = getMatchRange(match);
       const value = parse(match, order);
-      const isOverlapping = dates.some((date) => date.start < end && start < date.end);
-      if (value && !isOverlapping) dates.push({ value, start, end });
+      const isOverlapping = dates.some((date) => areRangesOverlapping(date, range));
+      if (value && !isOverlapping) dates.push({ value, ...range });
     }
   }
   return dates.sort((first, second) => first.start - second.start);
@@ -124,10 +124,10 @@ export function containsDate(text: string): boolean {
 /** The eight-digit numbers in `text` that are valid dates, such as 20250304 and 04032025. */
 export function matchCompactDates(text: string, order: DateOrder): DateMatch[] {
   return [...text.matchAll(/\b(\d\d)(\d\d)(\d\d)(\d\d)\b/g)].flatMap((match) => {
-    const [digits, first, second, third, fourth] = match;
+    const [, first, second, third, fourth] = match;
     const value =
       (first === '20' ? createIsoDate(first + second, third, fourth) : null) ??
       (third === '20' ? createOrderedDate(first, second, third + fourth, order) : null);
-    return value ? { value, start: match.index, end: match.index + digits.length } : [];
+    return value ? { value, ...getMatchRange(match) } : [];
   });
 }

@@ -1,5 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { PaymentCode } from '../../model/paymentCode';
+import { normalizeIban } from '../parsing/iban';
 import { readPayloadEncoding } from './payloadEncoding';
 
 const HEADER_BYTE_COUNT = 20;
@@ -14,7 +15,7 @@ const SWISS_AMOUNT_PATTERN = /^\d{0,9}(?:\.\d{1,2})?$/;
 type ReadLine = (lineNumber: number) => string;
 
 function parseIban(text: string): string | null {
-  const iban = text.replace(/ /g, '').toUpperCase();
+  const iban = normalizeIban(text);
   return IBAN_PATTERN.test(iban) ? iban : null;
 }
 

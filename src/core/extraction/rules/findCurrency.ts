@@ -1,17 +1,18 @@
+import { getMatchRange } from '../../text/textRange';
 import type { FieldCandidate } from '../documentFields';
-import { CURRENCY_SOURCE, isLikelyWord, parseCurrency } from '../parsing/currencySymbols';
+import { CURRENCY_PATTERN, isLikelyWord, parseCurrency } from '../parsing/currencySymbols';
 import type { TextRow } from '../text/textRows';
 import { getSpanText } from '../text/textSpan';
 import type { LabelledAmount } from './labelAmounts';
 import { rankCandidates, type Mention } from './rankCandidates';
 
 const SCORES = { besideTotal: 2, besideAmount: 1, elsewhere: 0 };
-const CURRENCY_PATTERN = new RegExp(CURRENCY_SOURCE, 'gi');
 
 export function listCurrencyMentions(row: TextRow, locale: string): Mention<string>[] {
-  return [...row.text.matchAll(CURRENCY_PATTERN)].flatMap(({ 0: symbol, index: start }) => {
+  return [...row.text.matchAll(CURRENCY_PATTERN)].flatMap((match) => {
+    const [symbol] = match;
     const value = isLikelyWord(symbol) ? null : parseCurrency(symbol, locale);
-    return value ? { value, row, start, end: start + symbol.length } : [];
+    return value ? { value, row, ...getMatchRange(match) } : [];
   });
 }
 

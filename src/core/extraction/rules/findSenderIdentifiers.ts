@@ -1,3 +1,4 @@
+import { getMatchRange } from '../../text/textRange';
 import { createPhraseMatcher } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
 import { SENDER_IDENTIFIER_LABELS } from '../vocabulary/identifierLabels';
@@ -10,13 +11,13 @@ const IDENTIFIER_PATTERN =
 const matchLabelPhrases = createPhraseMatcher(SENDER_IDENTIFIER_LABELS);
 
 function listRowIdentifiers(row: TextRow): string[] {
-  return [...row.text.matchAll(IDENTIFIER_PATTERN)].flatMap(({ 0: printedText, index: start }) => {
-    const label = matchLabelPhrases(row.text.slice(0, start))
+  return [...row.text.matchAll(IDENTIFIER_PATTERN)].flatMap((match) => {
+    const span = { row, ...getMatchRange(match) };
+    const label = matchLabelPhrases(row.text.slice(0, span.start))
       .filter(({ role }) => role !== 'number')
       .pop();
-    const span = { row, start, end: start + printedText.length };
     if (label?.role !== 'identifier' || isCustomerValue(span)) return [];
-    return printedText.replace(/[^A-Z\d]/g, '');
+    return match[0].replace(/[^A-Z\d]/g, '');
   });
 }
 

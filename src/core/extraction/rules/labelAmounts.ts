@@ -1,4 +1,4 @@
-import { CURRENCY_SOURCE } from '../parsing/currencySymbols';
+import { CURRENCY_PATTERN } from '../parsing/currencySymbols';
 import { containsAmount, matchAmounts, type AmountMatch } from '../parsing/matchAmounts';
 import { createPhraseMatcher, hasRole, type Phrase } from '../text/phraseMatcher';
 import { CELL_SEPARATOR, type TextRow } from '../text/textRows';
@@ -39,7 +39,6 @@ export interface LabelledAmount extends AmountMatch, TextSpan {
   isLabelShared: boolean;
 }
 
-const CURRENCY_PATTERN = new RegExp(CURRENCY_SOURCE, 'gi');
 const MAX_LABEL_PHRASE_COUNT = 7;
 const MIN_SENTENCE_WORD_COUNT = 3;
 

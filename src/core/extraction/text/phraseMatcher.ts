@@ -1,4 +1,4 @@
-import type { TextRange } from './textSpan';
+import type { TextRange } from '../../text/textRange';
 import {
   canonicalizeSpelling,
   findSimilarWordRole,

@@ -1,15 +1,10 @@
 import { uniteRects, type Rect } from '../../model/geometry';
 import type { PageRegion } from '../../model/recognition';
+import type { TextRange } from '../../text/textRange';
 import { CELL_SEPARATOR, type TextRow } from './textRows';
 
 /** The vertical gap between two stacked cells that belong together, in line heights. */
 const MAX_STACKED_CELL_GAP = 3;
-
-/** Indexes into a text. `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 /** A range of a row's text that covers at least one character of a word. */
 export interface TextSpan extends TextRange {

@@ -1,6 +1,6 @@
 import { matchAmounts } from '../../extraction/parsing/matchAmounts';
 import { matchCompactDates, matchDates } from '../../extraction/parsing/matchDates';
-import type { TextRange } from '../../extraction/text/textSpan';
+import { findSubstringRanges, type TextRange } from '../../text/textRange';
 import { computeTokenKey, TOKEN_PATTERN } from './matchKey';
 import type { SearchTerm } from './searchTerms';
 
@@ -36,8 +36,7 @@ function matchTerms(text: string, terms: SearchTerm[]): TextRange[] {
 
   const ranges: TextRange[] = [];
   for (const { key, canMatchSubstring } of terms) {
-    for (let start = textKey.indexOf(key); start >= 0; start = textKey.indexOf(key, start + 1)) {
-      const end = start + key.length;
+    for (const { start, end } of findSubstringRanges(textKey, key)) {
       const [firstToken, lastToken] = [tokensByKeyIndex[start], tokensByKeyIndex[end - 1]];
       const isAtBoundaries =
         tokensByKeyIndex[start - 1] !== firstToken && tokensByKeyIndex[end] !== lastToken;

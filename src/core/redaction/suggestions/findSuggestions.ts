@@ -1,6 +1,6 @@
 import { parsePaymentCode } from '../../extraction/paymentCode/parsePaymentCode';
-import type { TextRange } from '../../extraction/text/textSpan';
 import type { QrCode } from '../../model/recognition';
+import { areRangesOverlapping, type TextRange } from '../../text/textRange';
 import { createLeakDetector } from '../matching/leakDetector';
 import { computeMatchKey } from '../matching/matchKey';
 import { listIdentifyingTerms } from '../matching/searchTerms';
@@ -47,7 +47,7 @@ function matchSuggestedRanges(text: string, matchOccurrences: TextMatcher): Sugg
   const occurrences = matchOccurrences(text);
   const sensitiveMatches = matchSensitiveData(text);
   const isOccurrence = (match: TextRange): boolean =>
-    occurrences.some(({ start, end }) => start < match.end && match.start < end);
+    occurrences.some((occurrence) => areRangesOverlapping(occurrence, match));
   const occurrenceRanges = mergeRanges([...occurrences, ...sensitiveMatches.filter(isOccurrence)]);
   return [
     ...occurrenceRanges.map((range): SuggestedRange => ({ ...range, kind: 'text' })),

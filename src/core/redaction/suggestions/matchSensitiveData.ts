@@ -1,7 +1,6 @@
-import { countrySpecs } from 'ibantools';
-import type { TextRange } from '../../extraction/text/textSpan';
+import { matchIbanPrefixes } from '../../extraction/parsing/iban';
+import { areRangesOverlapping, getMatchRange, type TextRange } from '../../text/textRange';
 
-const IBAN_START_PATTERN = /(?:\b|(?<=IBAN))([A-Z]{2}) ?[\dO]{2}/g;
 /** 16 digits in groups of four, or the 14 or 15 of Diners Club and American Express. */
 const CARD_NUMBER_PATTERN = /\b(?:[2-6]\d{3}(?:[ -]?\d{4}){3}|3\d{3}[ -]?\d{6}[ -]?\d{4,5})\b/g;
 const EMAIL_PATTERN = /[\p{L}\p{N}._%+-]{1,64}@(?:[\p{L}\p{N}-]+\.)+\p{L}{2,}/gu;
@@ -19,21 +18,15 @@ function matchPattern(
   pattern: RegExp,
   kind: SensitiveMatch['kind'],
 ): SensitiveMatch[] {
-  return Array.from(text.matchAll(pattern), ({ 0: matchedText, index }) => ({
-    kind,
-    start: index,
-    end: index + matchedText.length,
-  }));
+  return Array.from(text.matchAll(pattern), (match) => ({ kind, ...getMatchRange(match) }));
 }
 
 /** Unlike `findIban`, it ignores the checksum: an IBAN that OCR misread is still legible in print. */
 function matchIbans(text: string): SensitiveMatch[] {
-  return [...text.matchAll(IBAN_START_PATTERN)].flatMap(({ 1: country, index: start }) => {
-    const length = countrySpecs[country]?.chars;
-    if (!length) return [];
-    const ibanPattern = new RegExp(String.raw`^(?:\s?[A-Zlo\d]){${length}}(?![A-Za-z\d])`);
+  return matchIbanPrefixes(text).flatMap(({ start, ibanLength }) => {
+    const ibanPattern = new RegExp(String.raw`^(?:\s?[A-Zlo\d]){${ibanLength}}(?![A-Za-z\d])`);
     const [iban = ''] = ibanPattern.exec(text.slice(start)) ?? [];
-    const isMostlyDigits = 2 * listDigits(iban).length >= length;
+    const isMostlyDigits = 2 * listDigits(iban).length >= ibanLength;
     return isMostlyDigits ? { kind: 'iban', start, end: start + iban.length } : [];
   });
 }
@@ -49,9 +42,9 @@ function hasValidLuhnChecksum(text: string): boolean {
 export function matchSensitiveData(text: string): SensitiveMatch[] {
   const ibans = matchIbans(text);
   const cardNumbers = matchPattern(text, CARD_NUMBER_PATTERN, 'cardNumber').filter(
-    ({ start, end }) =>
-      hasValidLuhnChecksum(text.slice(start, end)) &&
-      !ibans.some((iban) => iban.start < end && start < iban.end),
+    (match) =>
+      hasValidLuhnChecksum(text.slice(match.start, match.end)) &&
+      !ibans.some((iban) => areRangesOverlapping(iban, match)),
   );
   const emailAddresses = text.includes('@')
     ? matchPattern(text, EMAIL_PATTERN, 'emailAddress')

@@ -1,8 +1,8 @@
-import type { TextRange } from '../../extraction/text/textSpan';
 import { uniteRects, type Rect, type Size } from '../../model/geometry';
 import type { PageText, TextBox } from '../../model/recognition';
 import { splitIntoFragments } from '../../ocr/fragments';
 import { formatLineText } from '../../ocr/pageText';
+import { areRangesOverlapping, type TextRange } from '../../text/textRange';
 
 /** In text heights. OCR boxes are tight, and can cut off the edges of glyphs. */
 const PADDING = 0.12;
@@ -57,7 +57,7 @@ export function indexPageText(page: PageText): IndexedText {
     listRegions: (range) =>
       indexedLines.flatMap((indexedWords) => {
         const words = indexedWords
-          .filter(({ start, end }) => start < range.end && range.start < end)
+          .filter((indexedWord) => areRangesOverlapping(indexedWord, range))
           .map(({ word }) => word);
         return words.length > 0 ? createTextRegion(words, page) : [];
       }),
