@@ -4,7 +4,7 @@ import { radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 
-interface ProgressBarProps {
+export interface ProgressBarProps {
   label: string;
   /** 0..1. */
   progress: number;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -17,6 +17,7 @@ export interface Tool {
 
 /** Labelled 48 pt tiles, evenly spread. They wrap when large text makes them too wide. */
 export function ToolRow({ tools }: { tools: Tool[] }): ReactNode {
+  const hasEqualWidths = useWindowDimensions().fontScale <= 1;
   return (
     <View style={styles.row}>
       {tools.map(({ label, icon, onPress, tone, isDisabled = false }) => (
@@ -25,10 +26,10 @@ export function ToolRow({ tools }: { tools: Tool[] }): ReactNode {
           aria-label={label}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={[styles.tool, isDisabled && styles.disabled]}
+          style={[styles.tool, hasEqualWidths && styles.equalWidth, isDisabled && styles.disabled]}
         >
           <IconTile icon={icon} size="tool" tone={tone} />
-          <AppText variant="caption" isCentered>
+          <AppText variant="caption" isCentered style={hasEqualWidths && styles.wideLabel}>
             {label}
           </AppText>
         </Touchable>
@@ -40,5 +41,8 @@ export function ToolRow({ tools }: { tools: Tool[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   tool: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
+  equalWidth: { flexBasis: 0 },
+  // A long label takes the room that its shorter neighbors leave.
+  wideLabel: { marginHorizontal: -spacing.md },
   disabled: { opacity: 0.4 },
 });

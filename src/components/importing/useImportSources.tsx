@@ -2,7 +2,6 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
-import { pickFiles } from '../../services/device/filePickers';
 import type { InputFile } from '../../services/inputFile';
 import { useServices } from '../../services/ServicesContext';
 import { ActionSheet, type SheetAction } from '../sheet/ActionSheet';

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { fitSize, type Size } from '../../core/model/geometry';
 import type { Page } from '../../core/model/page';
 import {
-  resolvePageDisplay,
   type PageDisplayOptions,
+  resolvePageDisplay,
 } from '../../workflows/drafts/resolvePageDisplay';
 import { Icon } from '../Icon';
 import { PageImage } from '../PageImage';
 import { RotatedView } from './RotatedView';
+
+/** In a list, this many leading pages show their source while pending. Decoding 200 would stall. */
+export const SOURCE_PREVIEW_COUNT = 6;
 
 interface PagePreviewProps extends PageDisplayOptions {
   page: Page;

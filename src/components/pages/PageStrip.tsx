@@ -6,7 +6,7 @@ import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { PagePreview } from './PagePreview';
+import { PagePreview, SOURCE_PREVIEW_COUNT } from './PagePreview';
 
 const LAYOUTS = {
   horizontal: { thumbnail: { width: 44, height: 58 }, cell: { width: 60 }, cellLength: 60 },
@@ -55,7 +55,12 @@ export function PageStrip({
           style={[styles.cell, cell]}
         >
           <View style={[styles.ring, index === selectedIndex && { borderColor: colors.accent }]}>
-            <PagePreview kind="thumbnail" page={page} bounds={thumbnail} />
+            <PagePreview
+              kind="thumbnail"
+              page={page}
+              bounds={thumbnail}
+              canShowSource={index < SOURCE_PREVIEW_COUNT}
+            />
           </View>
           <AppText variant="captionStrong" color={index === selectedIndex ? 'accent' : 'text'}>
             {index + 1}

@@ -1,6 +1,11 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import type { Draft } from '../../core/model/draft';
 import type { Page } from '../../core/model/page';
+
+/** The selection of the focused screen. The Draft's screens below it follow. */
+const focusedSelection = createStore<{ draftId?: string; pageId?: string }>(() => ({}));
 
 export interface PageSelection {
   draft: Draft;
@@ -17,6 +22,19 @@ export interface PageSelection {
 export function usePageSelection(draft: Draft, initialPageId?: string): PageSelection | null {
   const [pageId, selectPage] = useState(initialPageId);
   const [lastIndex, setLastIndex] = useState(0);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused) focusedSelection.setState({ draftId: draft.id, pageId });
+  }, [isFocused, draft.id, pageId]);
+  useEffect(
+    () =>
+      focusedSelection.subscribe((selection) => {
+        if (!isFocused && selection.draftId === draft.id) selectPage(selection.pageId);
+      }),
+    [isFocused, draft.id],
+  );
+
   if (draft.pages.length === 0) return null;
 
   const foundIndex = draft.pages.findIndex(({ id }) => id === pageId);

@@ -112,6 +112,5 @@ export const diagram: typeof english = {
     includePhoto: 'Foto einbetten',
     includePhotoHint: 'Steht unter dem Diagramm',
   },
-  saving: 'Wird gespeichert …',
   noteMissing: 'Die Notiz wurde verschoben oder gelöscht. Wähle eine andere.',
 };

@@ -13,6 +13,10 @@ export const markup: typeof english = {
     message:
       'Seine Dateien sind nicht lesbar. Versuche es noch einmal, oder verwirf es und nimm ein neues Foto.',
   },
+  errors: {
+    pageUnreadable: 'Das Foto konnte nicht zum Speichern vorbereitet werden.',
+    recognitionFailed: 'Der Text im Foto konnte nicht gelesen werden und fehlt in der Notiz.',
+  },
   canvas: {
     label_zero: 'Foto ohne Striche',
     label_one: 'Foto mit {{count}} Strich',

@@ -106,6 +106,5 @@ export const diagram = {
     includePhoto: 'Include the photo',
     includePhotoHint: 'Shown below the diagram',
   },
-  saving: 'Saving…',
   noteMissing: 'The note was moved or deleted. Choose another one.',
 };

@@ -10,6 +10,10 @@ export const markup = {
     title: 'This photo can’t be opened',
     message: 'Its files can’t be read. Try again, or discard it and start with a new photo.',
   },
+  errors: {
+    pageUnreadable: 'The photo couldn’t be prepared for saving.',
+    recognitionFailed: 'The photo’s text couldn’t be read, so it won’t be in the note.',
+  },
   canvas: {
     label_zero: 'Photo without strokes',
     label_one: 'Photo with {{count}} stroke',

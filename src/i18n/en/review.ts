@@ -92,8 +92,10 @@ export const review = {
     truncated: 'The rest of the text is left out of this preview.',
   },
   progress: {
-    reading: 'Reading page {{pageNumber}} of {{pageCount}}…',
-    assembling: 'Adding page {{pageNumber}} of {{pageCount}}…',
+    reading_one: 'Reading the text…',
+    reading_other: 'Reading page {{pageNumber}} of {{count}}…',
+    assembling_one: 'Creating the file…',
+    assembling_other: 'Adding page {{pageNumber}} of {{count}}…',
     writing: 'Saving into your folder…',
   },
   notSaved: 'Not saved',

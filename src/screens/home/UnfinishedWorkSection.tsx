@@ -11,7 +11,6 @@ import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useSheet } from '../../components/sheet/useSheet';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
-import { describeFailure } from '../../i18n/describeFailure';
 import type { Tone } from '../../theme/colors';
 import { cellStyles } from './homeGrid';
 import type { UnfinishedWork } from './useUnfinishedWork';
@@ -43,6 +42,8 @@ export function UnfinishedWorkSection({
     visibility: actionsVisibility,
   } = useSheet<UnfinishedWork>();
   const discardSheet = useSheet();
+  const formatDay = (timestamp: string): string =>
+    isToday(timestamp) ? t('home.today') : runtime.formatters.formatDate(timestamp);
   return (
     <>
       {items.length > 0 && (
@@ -56,7 +57,7 @@ export function UnfinishedWorkSection({
             <DocumentCard
               layout="list"
               title={item.title}
-              details={`${isToday(item.createdAt) ? t('home.today') : runtime.formatters.formatDate(item.createdAt)} · ${item.details}`}
+              details={`${formatDay(item.createdAt)} · ${item.details}`}
               thumbnailPath={item.thumbnailPath}
               placeholderIcon="document-text-outline"
               onPress={() => router.navigate(item.href)}
@@ -72,11 +73,11 @@ export function UnfinishedWorkSection({
           <ActionSheet
             {...actionsVisibility}
             title={subject.title}
-            subtitle={subject.failure ? describeFailure(t, subject.failure) : undefined}
+            subtitle={subject.failureMessage ?? undefined}
             actions={[
               {
-                title: subject.failure ? t('common.retry') : t('home.resume'),
-                icon: subject.failure ? 'refresh' : 'arrow-forward',
+                title: subject.failureMessage ? t('common.retry') : t('home.resume'),
+                icon: subject.failureMessage ? 'refresh' : 'arrow-forward',
                 onPress: () => router.navigate(subject.href),
               },
               {

@@ -1,13 +1,13 @@
 import type { Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../core/model/appError';
 import type { DiagramDraft } from '../../core/model/diagramDraft';
 import type { Draft } from '../../core/model/draft';
 import type { Markup } from '../../core/model/markup';
 import { getPageStatus, isPagePending } from '../../core/model/pageStatus';
 import { useRecords } from '../../hooks/useRecords';
 import { useRuntime } from '../../hooks/useRuntime';
+import { describeFailure } from '../../i18n/describeFailure';
 import { buildDraftHref } from '../../navigation/routes';
 import { discardDiagramDraft } from '../../workflows/diagram/discardDiagramDraft';
 import { discardDraft } from '../../workflows/drafts/discardDraft';
@@ -23,7 +23,7 @@ export interface UnfinishedWork {
   details: string;
   thumbnailPath: string | null;
   status: 'reading' | 'ready' | 'saving' | 'failed' | 'pageFailed' | 'unfinished';
-  failure: Failure | null;
+  failureMessage: string | null;
   href: Href;
   discardWork(runtime: Runtime, id: string): Promise<void>;
 }
@@ -47,7 +47,7 @@ function describeDraft(t: TFunction, draft: Draft): UnfinishedWork {
       kind === 'scan' ? t('common.pageCount', { count: pages.length }) : t('home.markedUpPhoto'),
     thumbnailPath: firstPage && findOutputPath(firstPage, 'thumbnail'),
     status: getDraftStatus(draft),
-    failure,
+    failureMessage: failure && describeFailure(t, failure, kind),
     href: buildDraftHref(id, kind === 'scan' && state === 'editing' ? 'pages' : 'review'),
     discardWork: discardDraft,
   };
@@ -67,7 +67,7 @@ function describeMarkup(
     details: t('common.untitled.markup'),
     thumbnailPath: photo.path,
     status: draft?.state === 'failed' || draft?.state === 'saving' ? draft.state : 'unfinished',
-    failure: draft?.failure ?? null,
+    failureMessage: draft?.failure ? describeFailure(t, draft.failure, draft.kind) : null,
     href: { pathname: '/markup', params: { markupId: id } },
     discardWork: discardMarkup,
   };
@@ -84,7 +84,7 @@ function describeDiagramDraft(
     details: t('common.untitled.diagram'),
     thumbnailPath: photo?.path ?? null,
     status: failure ? 'failed' : 'unfinished',
-    failure,
+    failureMessage: failure && describeFailure(t, failure),
     href: { pathname: '/diagram', params: { diagramId: id } },
     discardWork: discardDiagramDraft,
   };

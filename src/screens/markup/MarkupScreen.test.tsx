@@ -62,6 +62,18 @@ describe('MarkupScreen', () => {
     expect(await screen.findByLabelText('Photo without strokes')).toBeOnTheScreen();
   });
 
+  it('reads the text of a kept photo again from Review after a failed recognition', async () => {
+    const { recognizer } = await openEditor();
+    recognizer.isTextRecognitionFailing = true;
+    await pressControl('Keep');
+    await screen.findByText(/^The photo’s text couldn’t be read/);
+    recognizer.pauseRecognition();
+
+    await pressControl(/Try again/);
+
+    expect(await screen.findByText('Reading the text…')).toBeOnTheScreen();
+  });
+
   it('leaves nothing behind when it is closed without a stroke', async () => {
     const services = await openEditor();
 

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { PagePreview } from '../../components/pages/PagePreview';
+import { PagePreview, SOURCE_PREVIEW_COUNT } from '../../components/pages/PagePreview';
 import { getDisplayStatus, PageStatusBadge } from '../../components/pages/PageStatusBadge';
 import { Touchable } from '../../components/Touchable';
 import type { Size } from '../../core/model/geometry';
@@ -17,8 +17,6 @@ import { listMoveActions, type MoveAction } from './moveActions';
 import type { PageItem } from './usePageItems';
 
 const RING_WIDTH = 2;
-/** This many leading cells show their source image while they wait. Decoding 200 would stall. */
-const SOURCE_PREVIEW_COUNT = 6;
 
 interface PageCellProps extends PageItem {
   draftId: string;

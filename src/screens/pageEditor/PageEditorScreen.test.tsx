@@ -28,7 +28,28 @@ describe('PageEditorScreen', () => {
   it('shows the page count and the file size', async () => {
     await openEditor(['A', 'B']);
 
-    expect(screen.getByText(/^2 pages · about \d+ KB$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^2 pages · \d+ KB$/)).toBeOnTheScreen();
+  });
+
+  it('marks the file size as approximate while a page is pending', async () => {
+    const { services } = await openEditor(['A']);
+    services.recognizer.pauseRecognition();
+
+    await pressControl('Rotate');
+
+    expect(await screen.findByText(/^1 page · about \d+ KB$/)).toBeOnTheScreen();
+  });
+
+  it('selects the page that the viewer showed last', async () => {
+    await openEditor(['A', 'B']);
+    await pressControl('Page 1', 'radio');
+    await screen.findByRole('heading', { name: 'Page 1 of 2' });
+
+    await pressControl('Page 2', 'radio');
+    await pressControl('Close');
+
+    await screen.findByRole('button', { name: 'Next' });
+    expect(await findCell('Page 2')).toBeChecked();
   });
 
   it('marks the active page as being read and a later one as waiting', async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -11,7 +11,8 @@ import { spacing } from '../../theme/metrics';
 import { AddPagesTile } from './AddPagesTile';
 import { computeGridLayout, DRAG_ACTIVATION_DELAY_MS, GRID_GAP, GRID_PADDING } from './gridLayout';
 import { PageCell } from './PageCell';
-import { usePageItems, type PageItem } from './usePageItems';
+import { useGridScroll } from './useGridScroll';
+import { type PageItem, usePageItems } from './usePageItems';
 import { usePageReordering } from './usePageReordering';
 
 const ADD_TILE = 'addTile';
@@ -39,10 +40,9 @@ export const PageGrid = memo(function PageGrid({
 }: PageGridProps): ReactNode {
   const { t } = useTranslation();
   const pageItems = usePageItems(draftId, selectedPageId);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const laidOutItemsRef = useRef(pageItems);
   const { startDrag, endDrag, runMoveAction } = usePageReordering(draftId);
   const { columnCount, thumbnailBounds } = useMemo(() => computeGridLayout(width), [width]);
+  const { scrollRef, onContentSizeChange } = useGridScroll(pageItems, columnCount);
   const openViewer = useCallback(
     (pageId: string) => router.navigate(buildDraftHref(draftId, 'view', pageId)),
     [draftId],
@@ -66,18 +66,11 @@ export const PageGrid = memo(function PageGrid({
     [draftId, thumbnailBounds, onAddPages, onSelect, openViewer, runMoveAction],
   );
 
-  function scrollToAppendedPages(): void {
-    const lastPageId = pageItems.at(-1)?.pageId;
-    const isLastPageNew = laidOutItemsRef.current.every(({ pageId }) => pageId !== lastPageId);
-    if (isLastPageNew) scrollRef.current?.scrollToEnd();
-    laidOutItemsRef.current = pageItems;
-  }
-
   return (
     <Animated.ScrollView
       ref={scrollRef}
       contentContainerStyle={styles.content}
-      onContentSizeChange={scrollToAppendedPages}
+      onContentSizeChange={onContentSizeChange}
     >
       <Sortable.Grid<GridItem>
         data={pageItems.length < MAX_PAGE_COUNT ? [...pageItems, ADD_TILE] : pageItems}

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { findPageFailure } from '../../components/pages/findPageFailure';
 import type { PageSelection } from '../../components/pages/usePageSelection';
+import { RetryBanner } from '../../components/RetryBanner';
 import { getPageStatus } from '../../core/model/pageStatus';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShowError } from '../../hooks/useShowError';
+import { describeFailure } from '../../i18n/describeFailure';
 import { retryFailedPages } from '../../workflows/drafts/editPages';
 
 /** Explains why the selected page is flagged, and offers Retry for a failure. */
@@ -12,19 +15,18 @@ export function PageNotice({ selection }: { selection: PageSelection }): ReactNo
   const { t } = useTranslation();
   const runtime = useRuntime();
   const showError = useShowError();
-  const status = getPageStatus(selection.page);
-  const pageNumber = selection.pageIndex + 1;
+  const { draft, page, pageIndex } = selection;
+  const failure = findPageFailure(page, pageIndex);
 
-  if (status === 'blank') return <Banner message={t('pages.blankNotice', { pageNumber })} />;
-  if (status !== 'failed' && status !== 'textFailed') return null;
-  const errorCode = status === 'failed' ? 'pageUnreadable' : 'recognitionFailed';
+  if (getPageStatus(page) === 'blank') {
+    return <Banner message={t('pages.blankNotice', { pageNumber: pageIndex + 1 })} />;
+  }
+  if (!failure) return null;
   return (
-    <Banner
-      title={t('common.retry')}
-      message={t(`errors.${errorCode}`, { pageNumber })}
-      tone={status === 'failed' ? 'error' : 'warning'}
-      icon="refresh-circle"
-      onPress={() => void retryFailedPages(runtime, selection.draft.id).catch(showError)}
+    <RetryBanner
+      message={describeFailure(t, failure)}
+      tone={failure.code === 'pageUnreadable' ? 'error' : 'warning'}
+      onRetry={() => void retryFailedPages(runtime, draft.id).catch(showError)}
     />
   );
 }

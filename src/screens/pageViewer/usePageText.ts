@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { findPageFailure } from '../../components/pages/findPageFailure';
 import type { PageSelection } from '../../components/pages/usePageSelection';
 import type { Failure } from '../../core/model/appError';
 import { getPageStatus } from '../../core/model/pageStatus';
@@ -22,18 +23,18 @@ export function usePageText({ draft, page, pageIndex }: PageSelection): PageText
     useCallback(() => readRedactedDocument(runtime.services.fileStorage, [page]), [runtime, page]),
   );
 
-  const status = getPageStatus(page);
-  if (status === 'failed' || status === 'textFailed') {
-    const code = status === 'failed' ? 'pageUnreadable' : 'recognitionFailed';
+  const pageFailure = findPageFailure(page, pageIndex);
+  if (pageFailure) {
     return {
       status: 'failed',
-      failure: { code, parameters: { pageNumber: pageIndex + 1 } },
+      failure: pageFailure,
       retryReading: () => void retryFailedPages(runtime, draft.id).catch(showError),
     };
   }
-  if (status !== 'ready') return { status };
+  const status = getPageStatus(page);
+  if (status === 'pending' || status === 'blank' || status === 'noText') return { status };
   if (failure) return { status: 'failed', failure, retryReading: reloadValue };
   // During a reload, `value` is the text of another page or from before a redaction.
   if (isLoading || !value) return { status: 'pending' };
-  return { status, text: formatPageText(value.pages[0]) };
+  return { status: 'ready', text: formatPageText(value.pages[0]) };
 }

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { formatDraftDetails } from '../../components/pages/formatDraftDetails';
 import { PagePreview } from '../../components/pages/PagePreview';
 import { Touchable } from '../../components/Touchable';
 import type { Draft } from '../../core/model/draft';
 import type { Page } from '../../core/model/page';
 import { isPagePending } from '../../core/model/pageStatus';
-import { estimatePdfByteCount } from '../../core/pdf/estimatePdfByteCount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { buildDraftHref } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
@@ -22,7 +22,7 @@ function describeText(t: TFunction, pages: Page[]): string {
   if (pendingCount > 0)
     return t('review.progress.reading', {
       pageNumber: pages.length - pendingCount + 1,
-      pageCount: pages.length,
+      count: pages.length,
     });
   const redactionCount = pages.flatMap(({ redactions }) => redactions).length;
   return [
@@ -43,22 +43,24 @@ export function DraftSummary({
   hasThumbnails,
 }: DraftSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatters } = useRuntime();
-  const byteCount = estimatePdfByteCount(pages.map(({ output }) => output?.byteCount ?? 0));
-  const sizeDetails = pages.some(isPagePending) ? [] : [formatters.formatByteCount(byteCount)];
+  const runtime = useRuntime();
   const content = (
     <>
       {hasThumbnails &&
         pages
           .slice(0, MAX_THUMBNAIL_COUNT)
           .map((page) => (
-            <PagePreview key={page.id} kind="thumbnail" page={page} bounds={THUMBNAIL_BOUNDS} />
+            <PagePreview
+              key={page.id}
+              kind="thumbnail"
+              page={page}
+              bounds={THUMBNAIL_BOUNDS}
+              canShowSource
+            />
           ))}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">
-          {kind === 'scan'
-            ? [t('common.pageCount', { count: pages.length }), ...sizeDetails].join(' · ')
-            : t('home.markedUpPhoto')}
+          {kind === 'scan' ? formatDraftDetails(runtime, pages) : t('home.markedUpPhoto')}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
           {describeText(t, pages)}

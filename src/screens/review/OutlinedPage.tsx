@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PageImage } from '../../components/PageImage';
-import { Spinner } from '../../components/Spinner';
+import { PagePreview } from '../../components/pages/PagePreview';
 import type { Rect, Size } from '../../core/model/geometry';
 import type { Page } from '../../core/model/page';
 import { isPagePending } from '../../core/model/pageStatus';
@@ -21,13 +21,8 @@ interface OutlinedPageProps {
 export function OutlinedPage({ page, pageIndex, size, outline }: OutlinedPageProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (isPagePending(page)) {
-    return (
-      <PageImage path={null} size={size}>
-        <Spinner color="primary" />
-      </PageImage>
-    );
-  }
+  if (isPagePending(page))
+    return <PagePreview kind="preview" page={page} bounds={size} canShowSource />;
   return (
     <PageImage
       path={findOutputPath(page, 'preview')}

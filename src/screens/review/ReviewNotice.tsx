@@ -3,47 +3,58 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { ReconnectBanner } from '../../components/destinations/ReconnectBanner';
-import { SaveFailureBanner } from '../../components/destinations/SaveFailureBanner';
-import { getPageStatus } from '../../core/model/pageStatus';
+import { findPageFailure } from '../../components/pages/findPageFailure';
+import { RetryBanner } from '../../components/RetryBanner';
+import { SaveFailureBanner } from '../../components/saving/SaveFailureBanner';
+import type { Failure } from '../../core/model/appError';
+import type { Draft } from '../../core/model/draft';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useShowError } from '../../hooks/useShowError';
+import { describeFailure } from '../../i18n/describeFailure';
 import { buildDraftHref } from '../../navigation/routes';
+import { retryFailedPages } from '../../workflows/drafts/editPages';
 import { describeFileNameProblem } from './sentence/describeFileNameProblem';
 import type { Review } from './useReview';
 
-/** The one thing that most needs the user's attention before Save, if any. */
-export function ReviewNotice({
-  review: { draft, destination, plan },
-}: {
-  review: Review;
-}): ReactNode {
+/** A scan's pages are fixed in the Page editor. A marked-up photo has none, so it is retried here. */
+function PageFailureBanner({ draft, failure }: { draft: Draft; failure: Failure }): ReactNode {
   const { t } = useTranslation();
-  const { failure } = draft;
+  const runtime = useRuntime();
+  const showError = useShowError();
+  const message = describeFailure(t, failure, draft.kind);
+  const tone = failure.code === 'pageUnreadable' ? 'error' : 'warning';
+  return draft.kind === 'scan' ? (
+    <Banner
+      tone={tone}
+      message={message}
+      onPress={() => router.dismissTo(buildDraftHref(draft.id, 'pages'))}
+    />
+  ) : (
+    <RetryBanner
+      tone={tone}
+      message={message}
+      onRetry={() => void retryFailedPages(runtime, draft.id).catch(showError)}
+    />
+  );
+}
+
+/** The one thing that most needs the user's attention before Save, if any. */
+export function ReviewNotice({ review }: { review: Review }): ReactNode {
+  const { draft, destination, plan } = review;
+  const { t } = useTranslation();
   const fileNameProblem = describeFileNameProblem(t, plan.fileName);
-  const pageStatuses = draft.pages.map(getPageStatus);
-  const openPages =
-    draft.kind === 'scan' ? () => router.dismissTo(buildDraftHref(draft.id, 'pages')) : undefined;
+  const pageFailures = draft.pages.map(findPageFailure).filter((failure) => failure !== null);
+  const blockingFailure = pageFailures.find(({ code }) => code === 'pageUnreadable');
 
   if (destination?.isAccessLost) return <ReconnectBanner destination={destination} />;
-  if (fileNameProblem)
+  if (fileNameProblem) {
     return <Banner tone="error" title={t('review.tokens.fileName')} message={fileNameProblem} />;
-  if (pageStatuses.includes('failed')) {
+  }
+  if (blockingFailure) return <PageFailureBanner draft={draft} failure={blockingFailure} />;
+  if (draft.failure) {
     return (
-      <Banner
-        tone="error"
-        message={t('errors.pageUnreadable', { pageNumber: pageStatuses.indexOf('failed') + 1 })}
-        onPress={openPages}
-      />
+      <SaveFailureBanner failure={draft.failure} destination={destination} draftKind={draft.kind} />
     );
   }
-  if (failure) return <SaveFailureBanner failure={failure} destination={destination} />;
-  if (pageStatuses.includes('textFailed')) {
-    return (
-      <Banner
-        message={t('errors.recognitionFailed', {
-          pageNumber: pageStatuses.indexOf('textFailed') + 1,
-        })}
-        onPress={openPages}
-      />
-    );
-  }
-  return null;
+  return pageFailures.length > 0 && <PageFailureBanner draft={draft} failure={pageFailures[0]} />;
 }

@@ -1,45 +1,30 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
-import { TextButton } from '../../components/TextButton';
+import { SaveProgressRow } from '../../components/saving/SaveProgressRow';
 import { validateFileName } from '../../core/vault/fileName';
 import { useChooseDestination } from '../../hooks/useChooseDestination';
-import { BUTTON_HEIGHT, spacing } from '../../theme/metrics';
-import type { SaveProgress } from '../../workflows/saving/saveProgress';
 import { ReviewNotice } from './ReviewNotice';
 import type { Review } from './useReview';
-import { useSave } from './useSave';
-
-function SaveProgressBar({ phase, completedPageCount, pageCount }: SaveProgress): ReactNode {
-  const { t } = useTranslation();
-  // Locking the screen would pause the page queue.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return (
-    <ProgressBar
-      label={t(`review.progress.${phase}`, { pageNumber: completedPageCount + 1, pageCount })}
-      progress={(completedPageCount + 0.5) / (pageCount + 1)}
-    />
-  );
-}
+import { useSaveDraft } from './useSaveDraft';
 
 export function SaveBar({ review }: { review: Review }): ReactNode {
   const { t } = useTranslation();
   const { chooseDestination, isChoosing } = useChooseDestination();
-  const { progress, startSave, cancelSave } = useSave(review);
-  if (progress) {
+  const { isSaving, progress, startSave, cancelSave } = useSaveDraft(review);
+  if (isSaving) {
+    const { phase, completedPageCount, pageCount } = progress;
     return (
       <BottomBar>
-        {/* The bar takes the place of Save, so a double tap does not land on Cancel. */}
-        <View style={styles.progressRow}>
-          <View style={styles.progress}>
-            <SaveProgressBar {...progress} />
-          </View>
-          <TextButton label={t('common.cancel')} onPress={cancelSave} />
-        </View>
+        <SaveProgressRow
+          label={t(`review.progress.${phase}`, {
+            pageNumber: completedPageCount + 1,
+            count: pageCount,
+          })}
+          progress={(completedPageCount + 0.5) / (pageCount + 1)}
+          onCancel={cancelSave}
+        />
       </BottomBar>
     );
   }
@@ -62,13 +47,3 @@ export function SaveBar({ review }: { review: Review }): ReactNode {
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  progressRow: {
-    minHeight: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xl,
-  },
-  progress: { flex: 1 },
-});

@@ -1,16 +1,14 @@
 import type { DiagramDraft } from '../../core/model/diagramDraft';
 import type { Runtime } from '../runtime';
-import { rollBackDraftWrite } from '../saving/rollBackDraftWrite';
 import { discardIfUntouched, removeDiagramDraft } from './discardDiagramDraft';
 import { updateDiagramDraft } from './editDiagramDraft';
 import { recordDiagramFiling } from './recordDiagramFiling';
-import { findAppendedDiagram } from './writeDiagram';
+import { settleEarlierWrite } from './settleEarlierWrite';
 
 /** Appended text cannot be taken back, so such a save is finished. Any other is rolled back. */
 async function settleInterruptedSave(runtime: Runtime, draft: DiagramDraft): Promise<void> {
-  const appendedPaths = await findAppendedDiagram(runtime, draft);
+  const appendedPaths = await settleEarlierWrite(runtime, draft.id);
   if (appendedPaths) await recordDiagramFiling(runtime, draft, appendedPaths);
-  else await rollBackDraftWrite(runtime, runtime.stores.diagramDrafts, draft.id);
 }
 
 async function recoverDiagramDraft(runtime: Runtime, draft: DiagramDraft): Promise<void> {

@@ -6,6 +6,7 @@ import {
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { launchRuntime } from '../../../test/support/startTestRuntime';
 import type { DiagramDraft } from '../../core/model/diagramDraft';
+import { waitForState } from '../../store/waitForState';
 import { discardDiagramDraft } from './discardDiagramDraft';
 import { saveDiagram } from './saveDiagram';
 
@@ -25,6 +26,24 @@ function readVault({ vaultStore }: FakeServices) {
   return vaultStore
     .listPaths()
     .map((path) => [path, path.endsWith('.md') && vaultStore.readText(path)]);
+}
+
+/** Cancels a save whose call of `method` does not return. The result lets that call return. */
+async function cancelPendingSave(
+  { services, runtime }: Awaited<ReturnType<typeof prepareSave>>,
+  method: string,
+) {
+  const controller = new AbortController();
+  let finishCall = () => {};
+  services.vaultStore.afterCall = (call) => {
+    if (call.method !== method || controller.signal.aborted) return undefined;
+    controller.abort();
+    return new Promise<void>((resolve) => (finishCall = resolve));
+  };
+  await expect(saveDiagram(runtime, DIAGRAM_ID, controller.signal)).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+  return finishCall;
 }
 
 describe('saveDiagram', () => {
@@ -96,6 +115,28 @@ describe('saveDiagram', () => {
     expect(getDraft()).toMatchObject({ isSaving: false, failure: { code: 'fileMissing' } });
   });
 
+  it('stores no Failure after a cancel', async () => {
+    const context = await prepareSave();
+
+    await cancelPendingSave(context, 'copyIntoVault');
+
+    expect(context.getDraft()).toMatchObject({ isSaving: false, failure: null });
+  });
+
+  it('removes a note whose rename returns after the cancel', async () => {
+    const context = await prepareSave({ isPhotoEmbedded: false });
+    const initialVault = readVault(context.services);
+    const finishCall = await cancelPendingSave(context, 'renameFile');
+
+    finishCall();
+
+    await waitForState(
+      context.runtime.stores.diagramDrafts.state,
+      () => !context.getDraft().pendingWrite,
+    );
+    expect(readVault(context.services)).toEqual(initialVault);
+  });
+
   it('keeps the photo of an appended section when the DiagramDraft is discarded', async () => {
     const { services, runtime } = await prepareSave(APPEND);
     services.recordStorage.isWriteRefused = (key) => key.startsWith('filing/');
@@ -118,6 +159,17 @@ describe.each([
     await saveDiagram(runtime, DIAGRAM_ID);
     return readVault(services);
   }
+
+  it(`saves exactly once on a retry while a cancelled ${method} is pending`, async () => {
+    const context = await prepareSave(changes);
+    const finishCall = await cancelPendingSave(context, method);
+
+    const retry = saveDiagram(context.runtime, DIAGRAM_ID);
+    finishCall();
+    await retry;
+
+    expect(readVault(context.services)).toEqual(await readExpectedVault());
+  });
 
   it(`saves exactly once after a kill that follows ${method}`, async () => {
     const { services, runtime } = await prepareSave(changes);

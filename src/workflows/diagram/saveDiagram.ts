@@ -1,26 +1,39 @@
-import { AppError, convertToFailure } from '../../core/model/appError';
+import { AppError, convertToFailure, throwIfAborted } from '../../core/model/appError';
 import type { Filing } from '../../core/model/filing';
 import { waitForState } from '../../store/waitForState';
 import { markAccessLost, resolveDestination } from '../destinations/destinationAccess';
 import type { Runtime } from '../runtime';
-import { rollBackDraftWrite } from '../saving/rollBackDraftWrite';
+import { abandonAfterAbort } from '../saving/abandonAfterAbort';
+import { enqueueDraftWrite } from '../saving/enqueueDraftWrite';
+import type { FilePaths } from '../vault/findFreeFileName';
 import { removeDiagramDraft } from './discardDiagramDraft';
 import { updateDiagramDraft } from './editDiagramDraft';
 import { recordDiagramFiling } from './recordDiagramFiling';
-import { findAppendedDiagram, writeDiagram } from './writeDiagram';
+import { settleEarlierWrite } from './settleEarlierWrite';
+import { writeDiagram } from './writeDiagram';
 
-async function fileDiagram(runtime: Runtime, diagramId: string): Promise<Filing> {
+async function writeDiagramOnce(
+  runtime: Runtime,
+  diagramId: string,
+  signal?: AbortSignal,
+): Promise<FilePaths> {
   const { diagramDrafts, filings } = runtime.stores;
   await waitForState(filings.state, ({ isLoaded }) => isLoaded);
-  const draft = diagramDrafts.getRecord(diagramId);
-  const appendedPaths = await findAppendedDiagram(runtime, draft);
-  if (appendedPaths) return recordDiagramFiling(runtime, draft, appendedPaths);
-  await rollBackDraftWrite(runtime, diagramDrafts, diagramId);
-  return recordDiagramFiling(runtime, draft, await writeDiagram(runtime, draft));
+  const appendedPaths = await settleEarlierWrite(runtime, diagramId);
+  if (appendedPaths) return appendedPaths;
+  throwIfAborted(signal);
+  return enqueueDraftWrite(runtime, diagramId, () =>
+    writeDiagram(runtime, diagramDrafts.getRecord(diagramId), signal),
+  );
 }
 
 async function recordFailure(runtime: Runtime, diagramId: string, error: unknown): Promise<void> {
   const failure = convertToFailure(error);
+  if (failure.code === 'cancelled') {
+    // The provider may still be writing. A retry or a discard repeats a rollback that fails here.
+    settleEarlierWrite(runtime, diagramId).catch(() => undefined);
+    return updateDiagramDraft(runtime, diagramId, { isSaving: false });
+  }
   await updateDiagramDraft(runtime, diagramId, { isSaving: false, failure });
   const { pendingWrite, destinationId } = runtime.stores.diagramDrafts.getRecord(diagramId);
   const destination = resolveDestination(runtime, pendingWrite?.destinationId ?? destinationId);
@@ -28,10 +41,15 @@ async function recordFailure(runtime: Runtime, diagramId: string, error: unknown
 }
 
 /**
- * Files a DiagramDraft, and then removes it. After a rejection it is whole and holds the Failure.
- * A second call during or after a save rejects with `cancelled` and changes nothing.
+ * Files a DiagramDraft, and then removes it. After a rejection it is whole, and holds the Failure
+ * unless `signal` cancelled the save. A second call during or after a save rejects with `cancelled`
+ * and changes nothing.
  */
-export async function saveDiagram(runtime: Runtime, diagramId: string): Promise<Filing> {
+export async function saveDiagram(
+  runtime: Runtime,
+  diagramId: string,
+  signal?: AbortSignal,
+): Promise<Filing> {
   const draft = runtime.stores.diagramDrafts.findRecord(diagramId);
   if (!draft || draft.isSaving) {
     throw new AppError('cancelled', `DiagramDraft ${diagramId} is already saving or saved`);
@@ -40,7 +58,8 @@ export async function saveDiagram(runtime: Runtime, diagramId: string): Promise<
   let filing: Filing;
   try {
     await updateDiagramDraft(runtime, diagramId, { isSaving: true, failure: null });
-    filing = await fileDiagram(runtime, diagramId);
+    const paths = await abandonAfterAbort(writeDiagramOnce(runtime, diagramId, signal), signal);
+    filing = await recordDiagramFiling(runtime, draft, paths);
   } catch (error) {
     // On a full disk the Failure is kept in memory only, and the first error is the one to report.
     await recordFailure(runtime, diagramId, error).catch(() => undefined);

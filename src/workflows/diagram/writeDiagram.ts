@@ -13,7 +13,11 @@ import { writeVaultFiles } from '../vault/writeVaultFiles';
 import { planDiagramFiling } from './planDiagramFiling';
 
 /** Writes the photo, and then the new note or the end of the picked note. */
-export function writeDiagram(runtime: Runtime, draft: DiagramDraft): Promise<FilePaths> {
+export function writeDiagram(
+  runtime: Runtime,
+  draft: DiagramDraft,
+  signal?: AbortSignal,
+): Promise<FilePaths> {
   const destination = requireDestination(runtime, draft.destinationId);
   const vault = getVaultAccess(runtime, destination);
   const { fileName, notePath, noteDirectory, photo, photoDirectory, renderText } =
@@ -28,6 +32,7 @@ export function writeDiagram(runtime: Runtime, draft: DiagramDraft): Promise<Fil
     fileStorage: runtime.services.fileStorage,
     destinationId: destination.id,
     writeId: draft.id,
+    signal,
     storePendingWrite: (pendingWrite) =>
       storePendingWrite(runtime.stores.diagramDrafts, draft.id, pendingWrite),
   };

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
-import { SaveFailureBanner } from '../../../components/destinations/SaveFailureBanner';
+import { SaveFailureBanner } from '../../../components/saving/SaveFailureBanner';
+import { SaveProgressRow } from '../../../components/saving/SaveProgressRow';
 import type { DiagramDraft } from '../../../core/model/diagramDraft';
 import { useChooseDestination } from '../../../hooks/useChooseDestination';
 import { useDestination } from '../../../hooks/useDestination';
@@ -18,9 +19,20 @@ export function SaveBar({ draft, isSavable }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const destination = useDestination(draft.destinationId);
   const { chooseDestination, isChoosing } = useChooseDestination();
-  const startSave = useSaveDiagram(draft.id);
+  const { isSaving, startSave, cancelSave } = useSaveDiagram(draft.id);
   const isNoteMissing = draft.failure?.code === 'fileMissing' && draft.destinationNotePath !== null;
-  const idleLabel = draft.failure ? t('common.retry') : t('common.save');
+
+  if (isSaving) {
+    return (
+      <BottomBar>
+        <SaveProgressRow
+          label={t('review.progress.writing')}
+          progress={0.5}
+          onCancel={cancelSave}
+        />
+      </BottomBar>
+    );
+  }
   return (
     <BottomBar>
       {isNoteMissing ? (
@@ -30,8 +42,7 @@ export function SaveBar({ draft, isSavable }: SaveBarProps): ReactNode {
       )}
       {destination ? (
         <Button
-          label={draft.isSaving ? t('diagram.saving') : idleLabel}
-          isBusy={draft.isSaving}
+          label={draft.failure ? t('common.retry') : t('common.save')}
           isDisabled={!isSavable}
           onPress={startSave}
         />

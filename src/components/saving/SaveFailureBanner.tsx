@@ -2,18 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../core/model/appError';
 import type { Destination } from '../../core/model/destination';
+import type { Draft } from '../../core/model/draft';
 import { useChooseDestination } from '../../hooks/useChooseDestination';
 import { describeFailure } from '../../i18n/describeFailure';
 import { Banner } from '../Banner';
-import { ReconnectBanner } from './ReconnectBanner';
+import { ReconnectBanner } from '../destinations/ReconnectBanner';
 
 interface SaveFailureBannerProps {
   failure: Failure | null;
   destination: Destination | undefined;
+  draftKind?: Draft['kind'];
 }
 
 /** Says why the last save failed, and offers to reconnect the Destination where that can help. */
-export function SaveFailureBanner({ failure, destination }: SaveFailureBannerProps): ReactNode {
+export function SaveFailureBanner({
+  failure,
+  destination,
+  draftKind,
+}: SaveFailureBannerProps): ReactNode {
   const { t } = useTranslation();
   const { reconnectDestination } = useChooseDestination();
   if (destination?.isAccessLost) return <ReconnectBanner destination={destination} />;
@@ -23,7 +29,7 @@ export function SaveFailureBanner({ failure, destination }: SaveFailureBannerPro
       <Banner tone="success" icon="checkmark-circle" message={t('destinations.reconnect.done')} />
     );
   }
-  const message = describeFailure(t, failure);
+  const message = describeFailure(t, failure, draftKind);
   return failure.code === 'writeRefused' && destination ? (
     <Banner
       title={t('destinations.reconnect.title')}
