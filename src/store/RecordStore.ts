@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
+import { SerialQueue } from '../core/model/SerialQueue';
 import { createYieldIfDue } from '../core/model/timeSlice';
 import type { RecordStorage } from '../services/recordStorage';
 import { parseStoredRecord, serializeStoredRecord } from './storedRecord';
@@ -15,13 +16,13 @@ export interface RecordStoreState<Data> {
 
 /** A zustand store of records, each persisted under the key `<keyPrefix>/<id>`. */
 export class RecordStore<Data extends { id: string }> {
-  readonly state: StoreApi<RecordStoreState<Data>> = createStore(() => ({
+  readonly state = createStore<RecordStoreState<Data>>(() => ({
     records: {},
-    isLoaded: false as boolean,
-    unreadableIds: [] as string[],
+    isLoaded: false,
+    unreadableIds: [],
   }));
 
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly writeQueue = new SerialQueue();
 
   constructor(
     private readonly storage: RecordStorage,
@@ -67,7 +68,7 @@ export class RecordStore<Data extends { id: string }> {
   /** Updates the state at once, and resolves when the record is stored. */
   putRecord(record: Data): Promise<void> {
     this.state.setState(({ records }) => ({ records: { ...records, [record.id]: record } }));
-    return this.enqueueWrite(() =>
+    return this.writeQueue.enqueueTask(() =>
       this.storage.setItem(this.buildKey(record.id), serializeStoredRecord(record)),
     );
   }
@@ -84,7 +85,7 @@ export class RecordStore<Data extends { id: string }> {
     const records = { ...this.state.getState().records };
     delete records[id];
     this.state.setState({ records });
-    return this.enqueueWrite(() => this.storage.removeItem(this.buildKey(id)));
+    return this.writeQueue.enqueueTask(() => this.storage.removeItem(this.buildKey(id)));
   }
 
   private buildKey(id: string): string {
@@ -102,16 +103,11 @@ export class RecordStore<Data extends { id: string }> {
       }
       this.state.setState(({ records }) => ({ records: { ...loadedRecords, ...records } }));
     } catch {
-      if (ids.length > 1) for (const id of ids) await this.loadBatch([id]);
-      else
+      if (ids.length > 1) {
+        for (const id of ids) await this.loadBatch([id]);
+      } else {
         this.state.setState(({ unreadableIds }) => ({ unreadableIds: [...unreadableIds, ...ids] }));
+      }
     }
-  }
-
-  /** Keeps writes in call order. A failure rejects only its own promise. */
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
-    return result;
   }
 }

@@ -1,4 +1,5 @@
 import type { i18n } from 'i18next';
+import type { SerialQueue } from '../core/model/SerialQueue';
 import { createFormatters, type Formatters } from '../i18n/formatters';
 import { createI18n } from '../i18n/i18n';
 import type { WorkflowServices } from '../services/services';
@@ -19,8 +20,8 @@ export interface Runtime {
    * null while that Draft does not exist yet.
    */
   detachedPages: Map<string, string | null>;
-  /** Maps a Draft's id to its last queued save or rollback. These promises never reject. */
-  lastDraftWrites: Map<string, Promise<void>>;
+  /** Maps a Draft's id to the queue of its saves and rollbacks. */
+  draftWriteQueues: Map<string, SerialQueue>;
   /** A BCP 47 tag. */
   locale: string;
   i18n: i18n;
@@ -37,7 +38,7 @@ export function createRuntime(services: WorkflowServices, locale: string): Runti
     searchIndex: new SearchIndex(services.fileStorage, stores.filings),
     cacheCleaner: new CacheCleaner(services.fileStorage),
     detachedPages: new Map(),
-    lastDraftWrites: new Map(),
+    draftWriteQueues: new Map(),
     locale,
     i18n: createI18n(locale),
     formatters: createFormatters(locale),

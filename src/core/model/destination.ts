@@ -51,11 +51,13 @@ export const destinationSchema = z.object({
 });
 export type Destination = z.infer<typeof destinationSchema>;
 
+export const DEFAULT_SETTINGS_DIRECTORY = '.obsidian';
+
 /** What applies in a vault whose settings files are absent or unreadable. */
 export const DEFAULT_VAULT_SETTINGS: VaultSettings = {
   isVault: true,
-  settingsDirectory: '.obsidian',
-  settingsDirectoryCandidates: ['.obsidian'],
+  settingsDirectory: DEFAULT_SETTINGS_DIRECTORY,
+  settingsDirectoryCandidates: [DEFAULT_SETTINGS_DIRECTORY],
   unreadableSettingsPaths: [],
   attachmentDirectory: '',
   noteDirectory: '',

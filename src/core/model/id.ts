@@ -4,3 +4,7 @@ export function createId(): string {
   const randomSuffix = Math.random().toString(36).slice(2, 10).padEnd(8, '0');
   return timestamp + randomSuffix;
 }
+
+export function compareNewestFirst(first: { id: string }, second: { id: string }): number {
+  return first.id < second.id ? 1 : -1;
+}

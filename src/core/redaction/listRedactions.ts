@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '../model/id';
 import type { Page } from '../model/page';
 
 export interface RedactionSummary {
@@ -23,9 +24,11 @@ export function listRedactions(pages: Page[]): RedactionSummary[] {
         qrCodeCount: qrCodeCorners.length,
       })),
     )
-    .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .map((summary, index) => ({ ...summary, redactionNumber: index + 1 }))
-    .reverse();
+    .sort(compareNewestFirst)
+    .map((summary, index, summaries) => ({
+      ...summary,
+      redactionNumber: summaries.length - index,
+    }));
 }
 
 export function listHiddenTexts(pages: Page[]): string[] {

@@ -1,7 +1,6 @@
 import { hasErrorCode } from '../../core/model/appError';
 import type { Destination } from '../../core/model/destination';
 import { sortNames } from '../../core/vault/entryName';
-import { isHiddenName } from '../../core/vault/vaultPath';
 import type { Runtime } from '../runtime';
 import { browseDirectory, type DirectoryContents } from '../vault/browseDirectory';
 import { createDirectoryReader, type VaultDirectory } from '../vault/directoryReader';
@@ -15,8 +14,7 @@ export interface BrowsedDirectory extends DirectoryContents {
 }
 
 function listSubdirectories({ path, listing }: VaultDirectory): DirectoryContents {
-  const visibleNames = listing.directoryNames.filter((name) => !isHiddenName(name));
-  return { path, directoryNames: sortNames(visibleNames), noteNames: [] };
+  return { path, directoryNames: sortNames(listing.listVisibleDirectoryNames()), noteNames: [] };
 }
 
 /**

@@ -4,18 +4,7 @@ import { addRotations, type Quad } from '../../core/model/geometry';
 import { resolvePageGeometry, type Page, type PageMode } from '../../core/model/page';
 import { getPageStatus } from '../../core/model/pageStatus';
 import type { Runtime } from '../runtime';
-import { updatePage } from './updatePage';
-
-function updatePages(
-  runtime: Runtime,
-  draftId: string,
-  update: (pages: Page[]) => Page[],
-): Promise<void> {
-  return runtime.stores.drafts.updateRecord(draftId, (draft) => ({
-    ...draft,
-    pages: update(draft.pages),
-  }));
-}
+import { updatePage, updatePages } from './updatePage';
 
 /** A `pageIndex` past the end appends. Rejects with `pageLimitExceeded`. */
 export function insertPages(

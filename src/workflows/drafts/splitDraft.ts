@@ -1,5 +1,5 @@
 import { createDraft, transitionDraft } from '../../core/model/draft';
-import { createId } from '../../core/model/id';
+import { compareNewestFirst, createId } from '../../core/model/id';
 import type { Runtime } from '../runtime';
 import { insertPages, removePages } from './editPages';
 
@@ -58,9 +58,7 @@ export async function undoSplit(
  * before any Draft can be removed, since both assume that a page's files have one owner.
  */
 export async function finishInterruptedSplits(runtime: Runtime): Promise<void> {
-  const newestFirst = runtime.stores.drafts
-    .listRecords()
-    .sort((first, second) => (first.id < second.id ? 1 : -1));
+  const newestFirst = runtime.stores.drafts.listRecords().sort(compareNewestFirst);
   const ownedPageIds = new Set<string>();
   for (const draft of newestFirst) {
     const pageIds = draft.pages.map(({ id }) => id);

@@ -1,17 +1,25 @@
 import type { Page } from '../../core/model/page';
 import type { Runtime } from '../runtime';
 
-/** The queue notices a changed geometry, mode or redaction by itself. */
+/** The page queue observes the Drafts, so a changed geometry, mode or redaction needs no call to it. */
+export function updatePages(
+  runtime: Runtime,
+  draftId: string,
+  update: (pages: Page[]) => Page[],
+): Promise<void> {
+  return runtime.stores.drafts.updateRecord(draftId, (draft) => ({
+    ...draft,
+    pages: update(draft.pages),
+  }));
+}
+
 export function updatePage(
   runtime: Runtime,
   draftId: string,
   pageId: string,
   computeChanges: (page: Page) => Partial<Page>,
 ): Promise<void> {
-  return runtime.stores.drafts.updateRecord(draftId, (draft) => ({
-    ...draft,
-    pages: draft.pages.map((page) =>
-      page.id === pageId ? { ...page, ...computeChanges(page) } : page,
-    ),
-  }));
+  return updatePages(runtime, draftId, (pages) =>
+    pages.map((page) => (page.id === pageId ? { ...page, ...computeChanges(page) } : page)),
+  );
 }

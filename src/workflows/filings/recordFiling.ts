@@ -1,12 +1,12 @@
 import type { Filing } from '../../core/model/filing';
 import { createSearchEntry } from '../../core/search/searchEntries';
 import type { Runtime } from '../runtime';
+import { readThumbnail } from '../storage/readThumbnail';
 import {
   buildFilingTextPath,
   buildOwnerDirectory,
   findFilingThumbnailPath,
 } from '../storage/storagePaths';
-import { ignoreErrorCodes } from '../vault/vaultAccess';
 import { readFilingText } from './readFilingText';
 
 interface FilingContent {
@@ -45,11 +45,8 @@ export async function removeFilingWithUndo(
   filing: Filing,
 ): Promise<() => Promise<void>> {
   const { fileStorage } = runtime.services;
-  const thumbnailPath = findFilingThumbnailPath(filing);
   const text = await readFilingText(fileStorage, filing.id);
-  const thumbnailBytes = thumbnailPath
-    ? await ignoreErrorCodes(fileStorage.readBytes(thumbnailPath), 'fileMissing')
-    : null;
+  const thumbnailBytes = await readThumbnail(fileStorage, findFilingThumbnailPath(filing));
   await removeFiling(runtime, filing.id);
   return () => recordFiling(runtime, filing, { text, thumbnailBytes });
 }

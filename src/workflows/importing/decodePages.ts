@@ -86,10 +86,15 @@ async function decodeSources(
     }
     onProgress?.({ pageNumber: addedPageCount + 1, pageCount });
     try {
-      const fields = { mode, isSourceCropped: isCropped || isPdfFile(file) };
-      const page = await createDetachedPage(runtime, draftId, writeSource, fields);
+      const page = await createDetachedPage(
+        runtime,
+        draftId,
+        (path) => writeSource(runtime.services.fileStorage.getUri(path)),
+        { mode, isSourceCropped: isCropped || isPdfFile(file) },
+      );
       addedPageCount++;
-      await (isStopped() ? removeDetachedPage(runtime, page.id) : addPage(page));
+      if (isStopped()) await removeDetachedPage(runtime, page.id);
+      else await addPage(page);
     } catch (error) {
       failuresByFile.set(file, convertToFileFailure(error, file));
       if (hasErrorCode(error, 'diskFull')) break;

@@ -1,8 +1,8 @@
+import type { Size } from '../../core/model/geometry';
 import { createId } from '../../core/model/id';
 import { createPage, type Page } from '../../core/model/page';
 import type { Runtime } from '../runtime';
 import { buildOwnerDirectory, buildSourcePath } from '../storage/storagePaths';
-import type { PageSourceWriter } from './listPageSources';
 
 /** Removes the files of a page that is in no Draft. */
 export async function removeDetachedPage(runtime: Runtime, pageId: string): Promise<void> {
@@ -14,14 +14,14 @@ export async function removeDetachedPage(runtime: Runtime, pageId: string): Prom
 export async function createDetachedPage(
   runtime: Runtime,
   draftId: string | null,
-  writeSource: PageSourceWriter,
+  writeSource: (path: string) => Promise<Size>,
   fields: Pick<Page, 'mode' | 'isSourceCropped'>,
 ): Promise<Page> {
   const id = createId();
   const path = buildSourcePath(id);
   runtime.detachedPages.set(id, draftId);
   try {
-    const { width, height } = await writeSource(runtime.services.fileStorage.getUri(path));
+    const { width, height } = await writeSource(path);
     return createPage({ id, source: { path, width, height }, ...fields });
   } catch (error) {
     await removeDetachedPage(runtime, id);

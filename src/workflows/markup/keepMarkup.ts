@@ -1,31 +1,25 @@
 import { AppError } from '../../core/model/appError';
 import { createDraft } from '../../core/model/draft';
-import { createId } from '../../core/model/id';
+import type { Size } from '../../core/model/geometry';
 import type { Markup, Stroke } from '../../core/model/markup';
-import { createPage, type Page } from '../../core/model/page';
-import { removeDetachedPage } from '../importing/detachedPage';
+import type { Page } from '../../core/model/page';
+import { createDetachedPage } from '../importing/detachedPage';
 import type { Runtime } from '../runtime';
-import { buildSourcePath } from '../storage/storagePaths';
 import { exportMarkup } from './exportMarkup';
 
-async function exportDetachedPage(
-  runtime: Runtime,
-  markup: Markup,
-  strokes: Stroke[],
-): Promise<Page> {
+function exportDetachedPage(runtime: Runtime, markup: Markup, strokes: Stroke[]): Promise<Page> {
   const { markups, drafts } = runtime.stores;
-  const id = createId();
-  runtime.detachedPages.set(id, markup.id);
-  try {
-    const source = await exportMarkup(runtime.services, markup, strokes, buildSourcePath(id));
+  async function writeSource(path: string): Promise<Size> {
+    const source = await exportMarkup(runtime.services, markup, strokes, path);
     if (!markups.findRecord(markup.id) || drafts.findRecord(markup.id)?.state === 'saving') {
       throw new AppError('cancelled', `Markup ${markup.id} was removed or is being saved`);
     }
-    return createPage({ id, source, mode: 'photo', isSourceCropped: true });
-  } catch (error) {
-    await removeDetachedPage(runtime, id);
-    throw error;
+    return source;
   }
+  return createDetachedPage(runtime, markup.id, writeSource, {
+    mode: 'photo',
+    isSourceCropped: true,
+  });
 }
 
 /**

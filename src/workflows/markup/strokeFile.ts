@@ -1,7 +1,8 @@
-import { hasErrorCode } from '../../core/model/appError';
 import { strokeSchema, type Stroke } from '../../core/model/markup';
+import { SerialQueue } from '../../core/model/SerialQueue';
 import type { Runtime } from '../runtime';
 import { buildOwnerDirectory } from '../storage/storagePaths';
+import { ignoreErrorCodes } from '../vault/vaultAccess';
 import { removeMarkup } from './removeMarkup';
 
 function buildStrokePath(markupId: string): string {
@@ -9,14 +10,10 @@ function buildStrokePath(markupId: string): string {
 }
 
 export async function readStrokes({ services }: Runtime, markupId: string): Promise<Stroke[]> {
-  try {
-    const json = await services.fileStorage.readText(buildStrokePath(markupId));
-    return strokeSchema.array().parse(JSON.parse(json));
-  } catch (error) {
-    // The first stroke creates the file.
-    if (hasErrorCode(error, 'fileMissing')) return [];
-    throw error;
-  }
+  const path = buildStrokePath(markupId);
+  const json = await ignoreErrorCodes(services.fileStorage.readText(path), 'fileMissing');
+  // The first stroke creates the file.
+  return json === null ? [] : strokeSchema.array().parse(JSON.parse(json));
 }
 
 /** The writer stores strokes in call order, and skips those that a later call has superseded. */
@@ -26,7 +23,7 @@ export function createStrokeWriter(
 ): (strokes: Stroke[]) => Promise<void> {
   const { markups } = runtime.stores;
   let latestStrokes: Stroke[] = [];
-  let lastWrite = Promise.resolve();
+  const writeQueue = new SerialQueue();
 
   async function writeIfLatest(strokes: Stroke[]): Promise<void> {
     if (strokes !== latestStrokes) return;
@@ -40,11 +37,9 @@ export function createStrokeWriter(
 
   return async (strokes) => {
     const hasStrokes = strokes.length > 0;
-    const writeFile = (): Promise<void> => writeIfLatest(strokes);
     latestStrokes = strokes;
-    lastWrite = lastWrite.then(writeFile, writeFile);
     await Promise.all([
-      lastWrite,
+      writeQueue.enqueueTask(() => writeIfLatest(strokes)),
       markups.updateRecord(markupId, (markup) =>
         markup.hasStrokes === hasStrokes ? markup : { ...markup, hasStrokes },
       ),

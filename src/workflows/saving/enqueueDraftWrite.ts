@@ -1,3 +1,4 @@
+import { SerialQueue } from '../../core/model/SerialQueue';
 import type { Runtime } from '../runtime';
 
 /**
@@ -5,12 +6,11 @@ import type { Runtime } from '../runtime';
  * be waiting for its provider when the user retries.
  */
 export function enqueueDraftWrite<Result>(
-  { lastDraftWrites }: Runtime,
+  { draftWriteQueues }: Runtime,
   draftId: string,
   write: () => Promise<Result>,
 ): Promise<Result> {
-  const result = Promise.resolve(lastDraftWrites.get(draftId)).then(write);
-  const ignoreOutcome = (): void => undefined;
-  lastDraftWrites.set(draftId, result.then(ignoreOutcome, ignoreOutcome));
-  return result;
+  const queue = draftWriteQueues.get(draftId) ?? new SerialQueue();
+  draftWriteQueues.set(draftId, queue);
+  return queue.enqueueTask(write);
 }

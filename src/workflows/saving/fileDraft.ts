@@ -8,8 +8,8 @@ import { getVaultAccess, requireDestination } from '../destinations/destinationA
 import { recordFiling } from '../filings/recordFiling';
 import { getCurrentSuggestion, type ModelResult } from '../languageModel/requestModelSuggestion';
 import type { Runtime } from '../runtime';
+import { readThumbnail } from '../storage/readThumbnail';
 import { buildOwnerDirectory, findOutputPath } from '../storage/storagePaths';
-import { ignoreErrorCodes } from '../vault/vaultAccess';
 import { writeVaultFiles } from '../vault/writeVaultFiles';
 import { loadFilingContext } from './loadFilingContext';
 import { planFiling } from './planFiling';
@@ -48,11 +48,10 @@ export async function fileDraft(
   const modelSuggestion = getCurrentSuggestion(options.modelResult ?? null, analysis);
   const plan = planFiling(runtime, draft, context, modelSuggestion);
   const { byteCount, ...attachment } = await stageAttachment(runtime, draft, plan.title, options);
-  const thumbnailPath = findOutputPath(draft.pages[0], 'thumbnail');
-  const thumbnailBytes =
-    thumbnailPath === null
-      ? null
-      : await ignoreErrorCodes(fileStorage.readBytes(thumbnailPath), 'fileMissing');
+  const thumbnailBytes = await readThumbnail(
+    fileStorage,
+    findOutputPath(draft.pages[0], 'thumbnail'),
+  );
 
   const pageCount = draft.pages.length;
   options.onProgress?.({ phase: 'writing', completedPageCount: pageCount, pageCount });

@@ -5,7 +5,7 @@ import { rollBackDraftWrite } from './rollBackDraftWrite';
 
 async function recoverDraft(runtime: Runtime, { id, pages, state }: Draft): Promise<void> {
   const { drafts, filings } = runtime.stores;
-  // The user has taken the Draft up meanwhile, and a rollback could undo their new save.
+  // The user has reopened the Draft meanwhile, and a rollback could undo their new save.
   if (drafts.findRecord(id)?.state !== state) return;
   if (pages.length === 0 || state === 'saved' || filings.findRecord(id)) {
     return removeDraft(runtime, id);
@@ -21,7 +21,7 @@ async function recoverDraft(runtime: Runtime, { id, pages, state }: Draft): Prom
   await rollback;
 }
 
-/** Settles the Drafts that the previous launch left empty, half saved or saved but not removed. */
+/** Handles Drafts that the previous launch left empty, partly saved, or saved but not removed. */
 export async function recoverDrafts(runtime: Runtime, storedDrafts: Draft[]): Promise<void> {
   await Promise.all(storedDrafts.map((draft) => recoverDraft(runtime, draft)));
 }

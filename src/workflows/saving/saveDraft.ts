@@ -39,7 +39,7 @@ async function recordSaveFailure(
 
 /**
  * Files a Draft that is in the state `reviewing` or `failed`, and then removes it. After a
- * rejection the Draft is whole: `failed` with its Failure, or `reviewing` again when cancelled.
+ * rejection the Draft is intact: `failed` with its Failure, or `reviewing` again when cancelled.
  * A second call during a save rejects with `cancelled` and changes nothing.
  */
 export async function saveDraft(

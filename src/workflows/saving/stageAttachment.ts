@@ -1,4 +1,4 @@
-import { AppError, hasErrorCode } from '../../core/model/appError';
+import { AppError } from '../../core/model/appError';
 import type { Draft } from '../../core/model/draft';
 import { computeOutputKey } from '../../core/model/pageStatus';
 import { createYieldIfDue } from '../../core/model/timeSlice';
@@ -6,6 +6,7 @@ import { writePdf } from '../../core/pdf/writePdf';
 import { updatePage } from '../drafts/updatePage';
 import type { Runtime } from '../runtime';
 import { buildOutputPath, buildOwnerDirectory } from '../storage/storagePaths';
+import { ignoreErrorCodes } from '../vault/vaultAccess';
 import type { SaveMonitor } from './saveProgress';
 
 /** The finished attachment in private storage. */
@@ -24,13 +25,12 @@ async function readEncodedPage(
   const page = draft.pages[pageIndex];
   const outputKey = computeOutputKey(page);
   if (page.output?.key === outputKey) {
-    try {
-      return await runtime.services.fileStorage.readBytes(
-        buildOutputPath(page.id, page.output.revision, 'encoded'),
-      );
-    } catch (error) {
-      if (!hasErrorCode(error, 'fileMissing')) throw error;
-    }
+    const path = buildOutputPath(page.id, page.output.revision, 'encoded');
+    const bytes = await ignoreErrorCodes(
+      runtime.services.fileStorage.readBytes(path),
+      'fileMissing',
+    );
+    if (bytes) return bytes;
   }
   await updatePage(runtime, draft.id, page.id, () => ({
     output: null,

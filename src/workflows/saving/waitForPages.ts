@@ -24,8 +24,12 @@ export async function waitForPages(
   };
   await waitForState(drafts.state, areAllPagesProcessed, signal);
 
-  const pageNumber =
-    drafts.getRecord(draftId).pages.findIndex((page) => getPageStatus(page) === 'failed') + 1;
-  if (pageNumber > 0)
-    throw new AppError('pageUnreadable', `pageNumber ${pageNumber} has no output`, { pageNumber });
+  const failedIndex = drafts
+    .getRecord(draftId)
+    .pages.findIndex((page) => getPageStatus(page) === 'failed');
+  if (failedIndex >= 0) {
+    throw new AppError('pageUnreadable', `pageIndex ${failedIndex} has no output`, {
+      pageNumber: failedIndex + 1,
+    });
+  }
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import type { Filing } from '../../core/model/filing';
+import { compareNewestFirst } from '../../core/model/id';
+import { SerialQueue } from '../../core/model/SerialQueue';
 import { createSearchEntry, type SearchEntry } from '../../core/search/searchEntries';
 import type { FileStorage } from '../../services/fileStorage';
 import type { RecordStore } from '../../store/RecordStore';
@@ -25,7 +27,7 @@ function buildShardPath(shardName: string): string {
 export class SearchIndex {
   private readonly shardsByName = new Map<string, Promise<SearchEntry[]>>();
   private sortedEntries: Promise<SearchEntry[]> | null = null;
-  private lastUpdate: Promise<void> = Promise.resolve();
+  private readonly updateQueue = new SerialQueue();
 
   constructor(
     private readonly fileStorage: FileStorage,
@@ -41,9 +43,9 @@ export class SearchIndex {
     return this.sortedEntries;
   }
 
-  /** A null `entry` removes the Filing. Updates run one after another. */
+  /** A null `entry` removes the Filing. */
   updateEntry(filingId: string, entry: SearchEntry | null): Promise<void> {
-    const updateShard = async (): Promise<void> => {
+    return this.updateQueue.enqueueTask(async () => {
       const shardName = filingId.slice(-1);
       const previousEntries = await this.loadShard(shardName);
       const entries = previousEntries.filter(({ id }) => id !== filingId);
@@ -52,14 +54,12 @@ export class SearchIndex {
       await this.writeShard(shardName, entries);
       this.shardsByName.set(shardName, Promise.resolve(entries));
       this.sortedEntries = null;
-    };
-    this.lastUpdate = this.lastUpdate.then(updateShard, updateShard);
-    return this.lastUpdate;
+    });
   }
 
   private async readAllEntries(): Promise<SearchEntry[]> {
     const shards = await Promise.all(SHARD_NAMES.map((shardName) => this.loadShard(shardName)));
-    return shards.flat().sort((first, second) => (first.id < second.id ? 1 : -1));
+    return shards.flat().sort(compareNewestFirst);
   }
 
   private loadShard(shardName: string): Promise<SearchEntry[]> {

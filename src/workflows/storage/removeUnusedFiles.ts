@@ -2,7 +2,7 @@ import type { Runtime } from '../runtime';
 import { buildOwnerDirectory, type OwnerKind } from './storagePaths';
 
 /** `listOwnerIds` runs after the listing, so an owner that was created meanwhile keeps its files. */
-async function removeOwnerlessDirectories(
+async function removeOrphanedDirectories(
   { services: { fileStorage } }: Runtime,
   ownerKind: OwnerKind,
   listOwnerIds: () => string[],
@@ -19,7 +19,7 @@ async function removeUnusedPageFiles(runtime: Runtime): Promise<void> {
   const { drafts } = runtime.stores;
   // The pages of an unreadable Draft are unknown.
   if (drafts.state.getState().unreadableIds.length > 0) return;
-  await removeOwnerlessDirectories(runtime, 'pages', () => [
+  await removeOrphanedDirectories(runtime, 'pages', () => [
     ...runtime.detachedPages.keys(),
     ...drafts.listRecords().flatMap(({ pages }) => pages.map(({ id }) => id)),
   ]);
@@ -29,7 +29,7 @@ async function removeUnusedPageFiles(runtime: Runtime): Promise<void> {
 export async function removeUnusedFiles(runtime: Runtime): Promise<void> {
   const { drafts, markups, diagramDrafts } = runtime.stores;
   await removeUnusedPageFiles(runtime);
-  await removeOwnerlessDirectories(runtime, 'saves', () => drafts.listStoredIds());
-  await removeOwnerlessDirectories(runtime, 'markups', () => markups.listStoredIds());
-  await removeOwnerlessDirectories(runtime, 'diagrams', () => diagramDrafts.listStoredIds());
+  await removeOrphanedDirectories(runtime, 'saves', () => drafts.listStoredIds());
+  await removeOrphanedDirectories(runtime, 'markups', () => markups.listStoredIds());
+  await removeOrphanedDirectories(runtime, 'diagrams', () => diagramDrafts.listStoredIds());
 }

@@ -1,5 +1,4 @@
 import { isNoteName, resolveCloudPlaceholders, sortNames } from '../../core/vault/entryName';
-import { isHiddenName } from '../../core/vault/vaultPath';
 import { createDirectoryReader } from './directoryReader';
 import type { VaultAccess } from './vaultAccess';
 
@@ -18,14 +17,13 @@ export async function browseDirectory(
   readDirectory = createDirectoryReader(vault),
 ): Promise<DirectoryContents> {
   const directory = await readDirectory(path);
-  const { entries, directoryNames } = directory.listing;
-  const noteNames = entries
+  const noteNames = directory.listing.entries
     .filter((entry) => !entry.isDirectory)
     .map(({ name }) => resolveCloudPlaceholders(name))
     .filter(isNoteName);
   return {
     path: directory.path,
-    directoryNames: sortNames(directoryNames.filter((name) => !isHiddenName(name))),
+    directoryNames: sortNames(directory.listing.listVisibleDirectoryNames()),
     noteNames: sortNames([...new Set(noteNames)]),
   };
 }

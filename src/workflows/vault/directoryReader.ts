@@ -1,6 +1,6 @@
 import { AppError, hasErrorCode } from '../../core/model/appError';
 import { computeNameKey, computeNameKeys } from '../../core/vault/entryName';
-import { joinPath, normalizePath, splitPath } from '../../core/vault/vaultPath';
+import { isHiddenName, joinPath, normalizePath, splitPath } from '../../core/vault/vaultPath';
 import type { VaultEntry } from '../../services/vaultStore';
 import type { VaultAccess } from './vaultAccess';
 
@@ -11,6 +11,10 @@ class DirectoryListing {
 
   constructor(readonly entries: VaultEntry[]) {
     this.directoryNames = entries.filter((entry) => entry.isDirectory).map(({ name }) => name);
+  }
+
+  listVisibleDirectoryNames(): string[] {
+    return this.directoryNames.filter((name) => !isHiddenName(name));
   }
 
   /** Also true when only a cloud placeholder for `name` is listed. */

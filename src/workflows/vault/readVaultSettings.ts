@@ -1,8 +1,9 @@
 import { hasErrorCode } from '../../core/model/appError';
 import {
+  DEFAULT_SETTINGS_DIRECTORY,
   DEFAULT_VAULT_SETTINGS,
-  type Destination,
   PLAIN_DIRECTORY_SETTINGS,
+  type Destination,
   type VaultSettings,
 } from '../../core/model/destination';
 import { SETTINGS_FILES, type SettingsFile } from '../../core/vault/settingsFiles';
@@ -11,7 +12,6 @@ import { createDirectoryReader, type DirectoryReader } from './directoryReader';
 import { findTemplateDirectories } from './findTemplateDirectories';
 import type { VaultAccess } from './vaultAccess';
 
-const DEFAULT_SETTINGS_DIRECTORY = '.obsidian';
 const MARKER_FILE_NAMES = ['app.json', 'core-plugins.json'];
 const UNRELATED_DIRECTORY_NAMES = ['.git', '.trash'];
 

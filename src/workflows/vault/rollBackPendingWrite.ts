@@ -44,12 +44,10 @@ async function removeUnmodifiedCopy(
 async function removeEmptyDirectory(vault: VaultAccess, path: string): Promise<void> {
   // removeEntry would also remove a file that has taken this name.
   const siblings = await listEntries(vault, getParentPath(path));
-  if (
-    !siblings.some(
-      ({ name, isDirectory }) => isDirectory && name.normalize('NFC') === getEntryName(path),
-    )
-  )
-    return;
+  const isDirectory = siblings.some(
+    (entry) => entry.isDirectory && entry.name.normalize('NFC') === getEntryName(path),
+  );
+  if (!isDirectory) return;
   const removal = vault.vaultStore.removeEntry(vault.bookmark, path);
   await ignoreErrorCodes(removal, 'writeRefused', 'fileMissing');
 }
