@@ -1,5 +1,5 @@
 /*
- * What the browser's stand-ins, the dev server and the browser tests agree on.
+ * The routes and keys that the browser's stand-ins, the dev server and the browser tests share.
  *
  * GET  /dev-api/<profile id>/samples/<file name>
  * GET  /dev-api/<profile id>/files/<path in the profile>

@@ -14,7 +14,7 @@ async function applyRecognitionSwitch(): Promise<void> {
 }
 
 /** An answer that a test has queued takes precedence over `sampleAnswer`. */
-async function takeModelAnswer(sampleAnswer: string | null): Promise<string | null> {
+async function dequeueModelAnswer(sampleAnswer: string | null): Promise<string | null> {
   if (readSwitch('model') !== 'available') return null;
   await applySwitchDelay('modelAnswer');
   const queue: (string | null)[] = JSON.parse(localStorage.getItem(MODEL_ANSWERS_KEY) ?? '[]');
@@ -30,7 +30,7 @@ export const browserRecognizer: Recognizer = {
   suggestProperties(prompt) {
     const suggestions = Object.values(SAMPLES).map((sample) => sample.suggestion);
     const suggestion = suggestions.find(({ title }) => prompt.includes(title));
-    return takeModelAnswer(suggestion ? JSON.stringify(suggestion) : null);
+    return dequeueModelAnswer(suggestion ? JSON.stringify(suggestion) : null);
   },
-  generateText: () => takeModelAnswer(`\`\`\`mermaid\n${FLOWCHART_SOURCE}\n\`\`\``),
+  generateText: () => dequeueModelAnswer(`\`\`\`mermaid\n${FLOWCHART_SOURCE}\n\`\`\``),
 };

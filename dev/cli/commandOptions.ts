@@ -1,6 +1,17 @@
 import type { Rect } from '../../src/core/model/geometry';
 import { PAGE_MODES, type PageMode } from '../../src/core/model/page';
 
+export interface SetOption {
+  key: string;
+  valueText: string;
+}
+
+export interface RedactOption {
+  /** Starts at 1. */
+  pageNumber: number;
+  rect: Rect;
+}
+
 export function requireOption(name: string, value: string | undefined): string {
   if (value === undefined) throw new Error(`--${name} is required`);
   return value;
@@ -21,13 +32,13 @@ export function parseLocaleOption(text: string): string {
   }
 }
 
-export function parseSetOption(text: string): { key: string; valueText: string } {
+export function parseSetOption(text: string): SetOption {
   const match = /^([^=]+)=(.*)$/s.exec(text.trim());
   if (!match) throw new Error(`--set "${text}" is not KEY=VALUE`);
   return { key: match[1].trim(), valueText: match[2] };
 }
 
-export function parseRedactOption(text: string): { pageNumber: number; rect: Rect } {
+export function parseRedactOption(text: string): RedactOption {
   const match = /^(\d+):([^,]+),([^,]+),([^,]+),([^,]+)$/.exec(text);
   const [pageNumber, x, y, width, height] = match?.slice(1).map(Number) ?? [];
   const isInRange = [x, y, width, height].every((value) => value >= 0 && value <= 1);

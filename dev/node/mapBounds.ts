@@ -15,7 +15,7 @@ export interface PageContent {
   qrCodes: QrCode[];
 }
 
-/** Where a normalized point lands when its image is turned clockwise. */
+/** Maps a normalized point to its position after a clockwise rotation of the image. */
 export const ROTATION_MAPPINGS: Record<Rotation, PointMapping> = {
   0: (point) => point,
   90: ({ x, y }) => ({ x: 1 - y, y: x }),

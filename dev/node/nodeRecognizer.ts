@@ -15,7 +15,7 @@ const LANGUAGE_TAGS = Object.keys(TESSERACT_CODE_BY_TAG);
 // Tesseract's word confidence runs from 0 to 100.
 const MIN_SHORT_WORD_CONFIDENCE = 40;
 const MIN_RELIABLE_CONFIDENCE = 75;
-/** A reading with this share of reliable characters is accepted without trying other rotations. */
+/** A result with this share of reliable characters is accepted without trying other rotations. */
 const MIN_UPRIGHT_RELIABLE_RATIO = 0.4;
 /** Another rotation has to read this many characters reliably, and twice as many as the best. */
 const MIN_ROTATED_RELIABLE_COUNT = 6;
@@ -25,9 +25,9 @@ export interface NodeRecognizer extends Recognizer {
   terminateWorkers(): Promise<void>;
 }
 
-interface Reading extends RecognizedText {
+interface RotationResult extends RecognizedText {
   reliableCharacterCount: number;
-  isConvincing: boolean;
+  isAccepted: boolean;
 }
 
 function isShortWord({ text }: Word): boolean {
@@ -70,11 +70,11 @@ function selectLanguageCodes(languages: string[]): string[] {
 export function createNodeRecognizer(skia: SkiaApi): NodeRecognizer {
   const engine = new TesseractEngine();
 
-  async function readAtRotation(
+  async function recognizeAtRotation(
     bytes: Uint8Array,
     rotation: Rotation,
     languages: string[],
-  ): Promise<Reading> {
+  ): Promise<RotationResult> {
     const rotatedBytes = rotation === 0 ? bytes : transcodeImage(skia, bytes, { rotation });
     const size = consumeImage(openImage(skia, rotatedBytes), (image) => image.getImageInfo());
     const engineLines = await engine.readLines(rotatedBytes, selectLanguageCodes(languages));
@@ -87,21 +87,24 @@ export function createNodeRecognizer(skia: SkiaApi): NodeRecognizer {
       lines: mapLines(lines, ROTATION_MAPPINGS[invertRotation(rotation)]),
       uprightRotation: rotation,
       reliableCharacterCount,
-      isConvincing: reliableCharacterCount > MIN_UPRIGHT_RELIABLE_RATIO * countCharacters(words),
+      isAccepted: reliableCharacterCount > MIN_UPRIGHT_RELIABLE_RATIO * countCharacters(words),
     };
   }
 
   return {
     async recognizeText(imageUri, languages) {
       const bytes = await diskUriAccess.readUri(imageUri);
-      let best = await readAtRotation(bytes, 0, languages);
+      let bestResult = await recognizeAtRotation(bytes, 0, languages);
       for (const rotation of [90, 270, 180] as const) {
-        if (best.isConvincing) break;
-        const reading = await readAtRotation(bytes, rotation, languages);
-        const requiredCount = Math.max(MIN_ROTATED_RELIABLE_COUNT, 2 * best.reliableCharacterCount);
-        if (reading.reliableCharacterCount >= requiredCount) best = reading;
+        if (bestResult.isAccepted) break;
+        const result = await recognizeAtRotation(bytes, rotation, languages);
+        const requiredCount = Math.max(
+          MIN_ROTATED_RELIABLE_COUNT,
+          2 * bestResult.reliableCharacterCount,
+        );
+        if (result.reliableCharacterCount >= requiredCount) bestResult = result;
       }
-      return { lines: best.lines, uprightRotation: best.uprightRotation };
+      return { lines: bestResult.lines, uprightRotation: bestResult.uprightRotation };
     },
     async readQrCodes(imageUri) {
       const bytes = await diskUriAccess.readUri(imageUri);

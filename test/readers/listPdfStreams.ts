@@ -9,7 +9,7 @@ import {
   PDFString,
 } from 'pdf-lib/cjs';
 
-export interface PdfStream {
+interface PdfStream {
   /** In PDF syntax. */
   dictionary: string;
   storedByteCount: number;

@@ -14,7 +14,7 @@ export interface PdfImage extends RgbaImage {
 }
 
 /** In points from the page's top left. */
-export interface PdfWord extends Rect {
+interface PdfWord extends Rect {
   text: string;
 }
 

@@ -57,7 +57,7 @@ export function convertToProblem(error: MermaidError, source: string): DiagramPr
   if (error.code === 'LIMIT') return SIZE_PROBLEM;
   const { offset = 0, length = 0, line = 1 } = error;
   const problem = { lineNumber: line, parserMessage: error.shortMessage };
-  // An unclosed quote swallows the brackets behind it, so Mermaid reports one of those.
+  // An unclosed quote makes the brackets after it label text, so Mermaid reports a bracket.
   const quoteCount = source.split('\n')[line - 1]?.match(/"/g)?.length ?? 0;
   if (error.code === 'SYNTAX' && quoteCount % 2 === 1) {
     return { ...problem, kind: 'unclosedLabel', token: '"' };

@@ -10,7 +10,7 @@ export interface FlowchartNode {
   shape?: string;
 }
 
-export interface FlowchartEdge {
+interface FlowchartEdge {
   sourceId: string;
   targetId: string;
   /** Plain text. Empty for an edge without a label. */
@@ -27,5 +27,7 @@ const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** A to Z, then A1 to Z1 and so on. None of these is a Mermaid keyword. */
 export function formatNodeId(nodeIndex: number): string {
-  return LETTERS[nodeIndex % LETTERS.length] + (Math.floor(nodeIndex / LETTERS.length) || '');
+  const letter = LETTERS[nodeIndex % LETTERS.length];
+  const suffix = Math.floor(nodeIndex / LETTERS.length);
+  return suffix === 0 ? letter : `${letter}${suffix}`;
 }

@@ -7,7 +7,7 @@ import { loadMermaid } from './loadMermaid';
 
 type MermaidModel = ReturnType<typeof flowchartPlugin.parse>['model'];
 
-export type ParsedDiagram =
+type ParsedDiagram =
   { flowchart: Flowchart; problem: null } | { flowchart: null; problem: DiagramProblem };
 
 function isMermaidError(error: unknown): error is MermaidError {

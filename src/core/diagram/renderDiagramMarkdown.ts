@@ -20,5 +20,5 @@ export function renderDiagramMarkdown({
     formatCodeBlock('mermaid', diagramSource.trim()),
     embedLink,
   ];
-  return renderNoteWithBody({ properties: [], body: blocks.filter(Boolean).join('\n\n') });
+  return renderNoteWithBody(blocks.filter(Boolean).join('\n\n'));
 }

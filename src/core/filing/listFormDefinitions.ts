@@ -11,7 +11,7 @@ export interface FormInputs {
   scanDate: string;
 }
 
-export interface FormDefinition extends PropertyDefinition {
+interface FormDefinition extends PropertyDefinition {
   /** The row is left out unless a value is found or typed. */
   isOptional?: boolean;
 }

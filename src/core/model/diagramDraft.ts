@@ -3,7 +3,7 @@ import { failureSchema } from './appError';
 import { storedImageSchema } from './page';
 import { pendingWriteSchema } from './pendingWrite';
 
-export const INITIAL_DIAGRAM_SOURCE = 'flowchart TD\n  A[Start]';
+const INITIAL_DIAGRAM_SOURCE = 'flowchart TD\n  A[Start]';
 
 /** How far the photo could be converted. Each value has its own advice in the editor. */
 const conversionOutcomeSchema = z.enum([

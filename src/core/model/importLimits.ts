@@ -2,7 +2,7 @@ import { AppError } from './appError';
 import type { Size } from './geometry';
 
 export const MAX_INPUT_BYTE_COUNT = 1_000_000_000;
-export const MAX_INPUT_PIXEL_COUNT = 250_000_000;
+const MAX_INPUT_PIXEL_COUNT = 250_000_000;
 
 /** The budget is an area, so that a long receipt keeps a legible width. */
 const MAX_SOURCE_PIXEL_COUNT = 16_000_000;

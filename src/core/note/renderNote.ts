@@ -49,6 +49,6 @@ export function renderNote(content: NoteContent): string {
 }
 
 /** `body` is Markdown. Text from a photo must enter it through `formatCodeBlock`. */
-export function renderNoteWithBody(content: { properties: NoteProperty[]; body: string }): string {
-  return joinSections([formatFrontMatter(content.properties), normalizeText(content.body).trim()]);
+export function renderNoteWithBody(body: string): string {
+  return joinSections([normalizeText(body).trim()]);
 }

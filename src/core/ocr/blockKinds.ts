@@ -10,7 +10,7 @@ const MIN_ADDRESS_LINE_COUNT = 3;
 const MAX_ADDRESS_LINE_COUNT = 12;
 
 /** "80333 München", "1012 AB Amsterdam", "Springfield, IL 62704" or "London SW1A 1AA". */
-const POSTAL_CODE_LINE =
+const POSTAL_CODE_LINE_PATTERN =
   /^([A-Z]{1,2}[- ])?\d{4,5} \p{Lu}\D+$|^\D+,? \d{5}(-\d{4})?$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]$/u;
 
 export function isTrueForMost<Item>(items: Item[], predicate: (item: Item) => boolean): boolean {
@@ -53,7 +53,7 @@ export function isAddress(lines: Fragment[]): boolean {
   return (
     lines.length >= MIN_ADDRESS_LINE_COUNT &&
     lines.length <= MAX_ADDRESS_LINE_COUNT &&
-    lines.some(({ text }) => POSTAL_CODE_LINE.test(text)) &&
-    !isTrueForMost(lines, ({ text }) => POSTAL_CODE_LINE.test(text))
+    lines.some(({ text }) => POSTAL_CODE_LINE_PATTERN.test(text)) &&
+    !isTrueForMost(lines, ({ text }) => POSTAL_CODE_LINE_PATTERN.test(text))
   );
 }

@@ -7,15 +7,16 @@ const UNSPACED_RANGES = [
   '\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{3ffff}', // Han
   '\\uff00-\\uff9f', // Fullwidth forms and halfwidth kana
 ].join('');
-const UNSPACED_START = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
-const UNSPACED_END = new RegExp(`[${UNSPACED_RANGES}]$`, 'u');
+const UNSPACED_START_PATTERN = new RegExp(`^[${UNSPACED_RANGES}]`, 'u');
+const UNSPACED_END_PATTERN = new RegExp(`[${UNSPACED_RANGES}]$`, 'u');
 
 /** The smallest printed gap that counts as a space in an unspaced script, in character widths. */
 const MIN_SPACE_WIDTH = 0.6;
 
 /** Engines split unspaced scripts into words too, so there only a printed gap is a space. */
 export function hasSpaceBetween(word: TextBox, nextWord: TextBox): boolean {
-  if (!UNSPACED_END.test(word.text) && !UNSPACED_START.test(nextWord.text)) return true;
+  if (!UNSPACED_END_PATTERN.test(word.text) && !UNSPACED_START_PATTERN.test(nextWord.text))
+    return true;
   const characterWidth = (word.width + nextWord.width) / [...word.text, ...nextWord.text].length;
   const gap = Math.max(nextWord.x - word.x - word.width, word.x - nextWord.x - nextWord.width);
   return gap >= MIN_SPACE_WIDTH * characterWidth;

@@ -46,7 +46,8 @@ export function arrangeInReadingOrder(lines: TextLine[], pageSize: Size): TextLi
   const horizontalLines: TextLine[] = [];
   const verticalLines: TextLine[] = [];
   for (const line of sanitizeLines(lines)) {
-    (isVertical(line, pageSize) ? verticalLines : horizontalLines).push(line);
+    if (isVertical(line, pageSize)) verticalLines.push(line);
+    else horizontalLines.push(line);
   }
   const fragments = splitIntoFragments(horizontalLines, pageSize);
   const isPageRightToLeft = isRightToLeft(fragments.map(({ text }) => text).join(''));

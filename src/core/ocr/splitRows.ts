@@ -1,5 +1,6 @@
 import { isAmount } from './blockKinds';
 import type { Fragment } from './fragments';
+import { groupConsecutive } from './groupConsecutive';
 import type { Row } from './rows';
 
 /** A row divided at an `x` that has no text. `before` and `after` are the fragments beside `x`. */
@@ -53,16 +54,4 @@ export function listSplitRuns(rows: Row[], x: number): SplitRow[][] {
     .map((_, rowIndex) => splitRowAt(rows, rowIndex, x))
     .filter((splitRow) => splitRow !== null);
   return groupConsecutive(splitRows, (upper, lower) => lower.rowIndex === upper.rowIndex + 1);
-}
-
-function groupConsecutive(
-  splitRows: SplitRow[],
-  isSameGroup: (upper: SplitRow, lower: SplitRow) => boolean,
-): SplitRow[][] {
-  const groups: SplitRow[][] = [];
-  splitRows.forEach((splitRow, index) => {
-    if (index === 0 || !isSameGroup(splitRows[index - 1], splitRow)) groups.push([]);
-    groups[groups.length - 1].push(splitRow);
-  });
-  return groups;
 }

@@ -1,5 +1,5 @@
 /** The Unicode blocks whose default bidirectional class is R or AL, as Hebrew and Arabic. */
-const RIGHT_TO_LEFT_BLOCKS =
+const RIGHT_TO_LEFT_PATTERN =
   /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
 function listLetters(text: string): string[] {
@@ -7,8 +7,8 @@ function listLetters(text: string): string[] {
 }
 
 function countRightToLeftLetters(text: string): number {
-  if (!RIGHT_TO_LEFT_BLOCKS.test(text)) return 0;
-  return listLetters(text).filter((letter) => RIGHT_TO_LEFT_BLOCKS.test(letter)).length;
+  if (!RIGHT_TO_LEFT_PATTERN.test(text)) return 0;
+  return listLetters(text).filter((letter) => RIGHT_TO_LEFT_PATTERN.test(letter)).length;
 }
 
 export function hasRightToLeftLetter(text: string): boolean {

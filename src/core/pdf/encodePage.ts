@@ -1,7 +1,7 @@
 import type { PageLayers } from '../model/pageLayers';
 import type { RedactedPageText } from '../model/recognition';
 import type { YieldIfDue } from '../model/timeSlice';
-import { getImageSize, serializePage } from './encodedPage';
+import { getPageImageSize, serializePage } from './encodedPage';
 import { encodeJbig2 } from './jbig2/encodeJbig2';
 import { computeAutomaticPageSize } from './pageLayout';
 import { encodeTextLayer } from './textLayer/encodeTextLayer';
@@ -21,7 +21,7 @@ export async function encodePage(
     bytes: await encodeJbig2(foregroundMask, yieldIfDue),
   };
   const images = { jpegImage: colorImage, jbig2Image };
-  const pageSize = computeAutomaticPageSize(getImageSize(images));
+  const pageSize = computeAutomaticPageSize(getPageImageSize(images));
   const textLayer = await encodeTextLayer(text, pageSize, yieldIfDue);
   return serializePage({ ...images, textLayer });
 }

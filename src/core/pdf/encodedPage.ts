@@ -25,7 +25,7 @@ const NO_BYTES = new Uint8Array(0);
 const NO_IMAGE: EncodedImage = { width: 0, height: 0, bytes: NO_BYTES };
 
 /** The pixel size of the image with the higher resolution. */
-export function getImageSize(page: Pick<EncodedPage, 'jpegImage' | 'jbig2Image'>): Size {
+export function getPageImageSize(page: Pick<EncodedPage, 'jpegImage' | 'jbig2Image'>): Size {
   const image = page.jbig2Image ?? page.jpegImage;
   if (!image) throw new Error('jpegImage and jbig2Image are both null');
   return image;

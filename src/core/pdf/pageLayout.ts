@@ -2,7 +2,7 @@ import { fitSize, type Rect, type Size } from '../model/geometry';
 import type { PaperSize } from '../model/settings';
 
 /** In points. */
-export interface PageLayout {
+interface PageLayout {
   pageSize: Size;
   /** Centered on the page, so it is the same from a top-left and a bottom-left origin. */
   imageBounds: Rect;

@@ -1,7 +1,7 @@
 import { typedArrayFor, type PDFRef } from 'pdf-lib/cjs';
 import type { Rect, Size } from '../model/geometry';
 import type { PaperSize } from '../model/settings';
-import { getImageSize, type EncodedImage, type EncodedPage } from './encodedPage';
+import { getPageImageSize, type EncodedImage, type EncodedPage } from './encodedPage';
 import { roundNumber } from './roundNumber';
 import type { Dictionary, ObjectWriter } from './objectWriter';
 import { computeAutomaticPageSize, computePageLayout } from './pageLayout';
@@ -48,7 +48,7 @@ function formatTransform(size: Size, bounds: Rect): string {
 export function addPage(context: DocumentContext, page: EncodedPage): PDFRef {
   const { writer, fontWriter, pageTree, paperSize } = context;
   const { textLayer } = page;
-  const imageSize = getImageSize(page);
+  const imageSize = getPageImageSize(page);
   const { pageSize, imageBounds } = computePageLayout(imageSize, paperSize);
 
   const images = addImages(writer, page);

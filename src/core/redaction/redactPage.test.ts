@@ -50,7 +50,7 @@ describe('redactPage', () => {
     expect([fragment.x, fragment.width]).toEqual([expect.closeTo(0.13), expect.closeTo(0.07)]);
   });
 
-  it('keeps a line whose top quarter is grazed', () => {
+  it('keeps a line of which only the top quarter is covered', () => {
     expect(readVisibleText('Total due', { ...coverCharacters(0, 9), height: 0.005 })).toBe(
       'Total due',
     );

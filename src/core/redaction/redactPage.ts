@@ -1,5 +1,6 @@
 import { intersectRects, type Rect } from '../model/geometry';
 import type { QrCode, Recognition, RedactedPageText } from '../model/recognition';
+import { groupConsecutive } from '../ocr/groupConsecutive';
 import { redactWord, type WordPart } from './words/redactWord';
 
 export interface PageRedactionInput {
@@ -20,13 +21,9 @@ export interface RedactedPage {
 }
 
 function listHiddenRuns(lineParts: WordPart[]): string[] {
-  const runs: string[][] = [];
-  lineParts.forEach(({ box, isHidden }, index) => {
-    if (!isHidden) return;
-    if (!lineParts[index - 1]?.isHidden) runs.push([]);
-    runs[runs.length - 1].push(box.text);
-  });
-  return runs.map((texts) => texts.join(' '));
+  return groupConsecutive(lineParts, (previous, part) => previous.isHidden === part.isHidden)
+    .filter(([firstPart]) => firstPart.isHidden)
+    .map((parts) => parts.map(({ box }) => box.text).join(' '));
 }
 
 export function redactPage({ recognition, redactionRects }: PageRedactionInput): RedactedPage {

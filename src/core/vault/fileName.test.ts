@@ -62,8 +62,8 @@ test.each([
 test.each(['請', 'a'])(
   'chooseFreeFileName fits the suffix into a full-length name of %j',
   (character) => {
-    const takenName = sanitizeFileName(character.repeat(120));
-    const fileName = chooseFreeFileName(takenName, (candidate) => candidate === takenName);
+    const existingName = sanitizeFileName(character.repeat(120));
+    const fileName = chooseFreeFileName(existingName, (candidate) => candidate === existingName);
     expect(fileName).toMatch(new RegExp(`^${character}+ 2$`));
     expect(fileName.length).toBeLessThanOrEqual(120);
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(240);

@@ -9,7 +9,7 @@ const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 /** A flag, or a character with its combining marks, skin tones and joined emoji. */
 const GRAPHEME_PATTERN = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.){0,10}/gu;
 
-export type FileNameProblem =
+type FileNameProblem =
   'empty' | 'forbiddenCharacter' | 'leadingDot' | 'trailingDot' | 'reservedName' | 'tooLong';
 
 const textEncoder = new TextEncoder();
@@ -57,13 +57,13 @@ export function validateFileName(text: string): FileNameProblem | null {
   return isWithinLimits(fileName) ? null : 'tooLong';
 }
 
-/** Returns the first of `fileName`, "`fileName` 2", "`fileName` 3" and so on that is not taken. */
+/** Returns the first of `fileName`, "`fileName` 2", "`fileName` 3" and so on that is not in use. */
 export function chooseFreeFileName(
   fileName: string,
-  isTaken: (candidate: string) => boolean,
+  isInUse: (candidate: string) => boolean,
 ): string {
   let candidate = fileName;
-  for (let copyNumber = 2; isTaken(candidate); copyNumber++) {
+  for (let copyNumber = 2; isInUse(candidate); copyNumber++) {
     candidate = truncateFileName(fileName, ` ${copyNumber}`);
   }
   return candidate;

@@ -12,7 +12,7 @@ function validateSegment(segment: string): string {
 }
 
 /** Refuses the root, so that no operation can rename or remove the granted directory. */
-function splitPath(path: string): string[] {
+function parseEntryPath(path: string): string[] {
   return path.split('/').map(validateSegment);
 }
 
@@ -30,21 +30,24 @@ export function createVaultStore(nativeModule: VaultStoreModule): VaultStore {
     verifyAccess: (bookmark) => callVault(() => nativeModule.verifyAccess(bookmark)),
     releaseAccess: (bookmark) => callVault(async () => nativeModule.releaseAccess?.(bookmark)),
     listDirectory: (bookmark, path) =>
-      callVault(() => nativeModule.listDirectory(bookmark, path === '' ? [] : splitPath(path))),
-    readFile: (bookmark, path) => callVault(() => nativeModule.readFile(bookmark, splitPath(path))),
+      callVault(() =>
+        nativeModule.listDirectory(bookmark, path === '' ? [] : parseEntryPath(path)),
+      ),
+    readFile: (bookmark, path) =>
+      callVault(() => nativeModule.readFile(bookmark, parseEntryPath(path))),
     createDirectory: (bookmark, path) =>
-      callVault(() => nativeModule.createDirectory(bookmark, splitPath(path))),
+      callVault(() => nativeModule.createDirectory(bookmark, parseEntryPath(path))),
     copyIntoVault: (bookmark, path, sourceUri) =>
-      callVault(() => nativeModule.copyIntoVault(bookmark, splitPath(path), sourceUri)),
+      callVault(() => nativeModule.copyIntoVault(bookmark, parseEntryPath(path), sourceUri)),
     copyFromVault: (bookmark, path, targetUri) =>
-      callVault(() => nativeModule.copyFromVault(bookmark, splitPath(path), targetUri)),
+      callVault(() => nativeModule.copyFromVault(bookmark, parseEntryPath(path), targetUri)),
     renameFile: (bookmark, path, fileName) =>
       callVault(() =>
-        nativeModule.renameFile(bookmark, splitPath(path), validateSegment(fileName)),
+        nativeModule.renameFile(bookmark, parseEntryPath(path), validateSegment(fileName)),
       ),
     appendToFile: (bookmark, path, bytes) =>
-      callVault(() => nativeModule.appendToFile(bookmark, splitPath(path), bytes)),
+      callVault(() => nativeModule.appendToFile(bookmark, parseEntryPath(path), bytes)),
     removeEntry: (bookmark, path) =>
-      callVault(() => nativeModule.removeEntry(bookmark, splitPath(path))),
+      callVault(() => nativeModule.removeEntry(bookmark, parseEntryPath(path))),
   };
 }

@@ -6,7 +6,7 @@ import type { VaultAccess } from './vaultAccess';
 
 const MAX_TEMPLATE_DIRECTORY_COUNT = 200;
 
-export interface TemplateEntry {
+interface TemplateEntry {
   path: string;
   name: string;
 }

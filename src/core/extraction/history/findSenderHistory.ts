@@ -20,7 +20,10 @@ export interface SenderHistory {
   properties: Sender['reusableProperties'];
 }
 
-function findLatestFiling(fields: DocumentFields, filings: Filing[]): SenderFiling | undefined {
+function findLatestSenderFiling(
+  fields: DocumentFields,
+  filings: Filing[],
+): SenderFiling | undefined {
   const sender = { nameKeys: listNameKeys(fields), identifiers: fields.senderIdentifiers };
   return filings
     .filter((filing): filing is SenderFiling => filing.kind === 'scan' && filing.sender !== null)
@@ -34,7 +37,7 @@ export function findSenderHistory(
   filings: Filing[],
   date: string = fields.date[0]?.value ?? formatLocalDate(new Date()),
 ): SenderHistory | null {
-  const filing = findLatestFiling(fields, filings);
+  const filing = findLatestSenderFiling(fields, filings);
   if (!filing) return null;
   const { sender, templatePath, attachmentPath, notePath } = filing;
   const change = { previousDate: filing.documentDate, date };

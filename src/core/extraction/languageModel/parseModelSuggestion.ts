@@ -44,7 +44,7 @@ function selectLocator(definition: PropertyDefinition): LocateValue | null {
   return definition.type === 'number' ? locateNumber : null;
 }
 
-/** Free text must not bring in a date, an amount or an identifier of the model's own. */
+/** Free text may contain only dates, amounts and identifiers that `rows` contain. */
 function areNumbersPrinted(text: string, rows: TextRow[], locale: string): boolean {
   return text
     .split(' ')

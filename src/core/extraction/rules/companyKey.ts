@@ -6,8 +6,9 @@ import { matchCompanyPhrases } from './nameMention';
 export function computeCompanyKey(name: string): string {
   const phrases = matchCompanyPhrases(name);
   let end = name.length;
-  for (let index = phrases.length - 1; index > 0 && phrases[index].role === 'legalForm'; index--) {
-    end = phrases[index].start;
+  for (const phrase of phrases.slice(1).reverse()) {
+    if (phrase.role !== 'legalForm') break;
+    end = phrase.start;
   }
   // Payment codes spell umlauts as "ae", "oe" and "ue".
   return canonicalizeSpelling(foldToAlphanumeric(name.slice(0, end)).replace(/([aou])e/g, '$1'));

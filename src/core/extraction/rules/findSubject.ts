@@ -4,7 +4,7 @@ import { matchDates } from '../parsing/matchDates';
 import { createPhraseMatcher, hasRole } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
 import { getSpanText, listCells, type TextSpan } from '../text/textSpan';
-import { createLargeTypeTest } from '../text/typeSize';
+import { createLargeTypePredicate } from '../text/typeSize';
 import { DOCUMENT_KINDS, SUBJECT_WORDS } from '../vocabulary/subjectWords';
 import { MAX_TITLE_LENGTH } from './findTitles';
 import { containsPostalCode } from './postalAddress';
@@ -46,7 +46,7 @@ function scoreHeading(cell: TextSpan, salutationRow: TextRow | undefined): numbe
 
 /** A labelled subject, the line above the salutation, or a heading with a kind of document. */
 export function findSubject(pageRows: TextRow[]): FieldCandidate<string>[] {
-  const isInLargeType = createLargeTypeTest(pageRows);
+  const isInLargeType = createLargeTypePredicate(pageRows);
   const salutationRow = pageRows.find(
     (row) => matchSubjectPhrases(row.text)[0]?.role === 'salutation',
   );

@@ -1,7 +1,7 @@
 import { hasRole } from '../text/phraseMatcher';
 import type { TextRow } from '../text/textRows';
 import { computeSpanBounds, expandToCell, getSpanText, listStackedCells } from '../text/textSpan';
-import { createLargeTypeTest } from '../text/typeSize';
+import { createLargeTypePredicate } from '../text/typeSize';
 import { computeCompanyKey } from './companyKey';
 import { findPartyLabel } from './findPartyLabel';
 import { matchCompanyPhrases, type NameMention } from './nameMention';
@@ -62,7 +62,7 @@ function isDomainOf(domainKey: string, nameKey: string): boolean {
 export function listNameFeatures(names: NameMention[], pageRows: TextRow[]): NameFeatures[] {
   if (names.length === 0) return [];
   const letterheadRows = listLetterheadRows(names[0].row, pageRows);
-  const isInLargeType = createLargeTypeTest(pageRows);
+  const isInLargeType = createLargeTypePredicate(pageRows);
   const domainKeys = pageRows
     .flatMap(({ text }) => text.match(DOMAIN_PATTERN) ?? [])
     .map((domain) => computeCompanyKey(domain.replace(/^www/i, '')));

@@ -4,8 +4,8 @@ import { computeSpanBounds, type TextSpan } from './textSpan';
 
 const LARGE_TYPE_RATIO = 1.4;
 
-/** Returns a test for text that is clearly taller than the median word of `pageRows`. */
-export function createLargeTypeTest(pageRows: TextRow[]): (span: TextSpan) => boolean {
+/** Large type is clearly taller than the median word of `pageRows`. */
+export function createLargeTypePredicate(pageRows: TextRow[]): (span: TextSpan) => boolean {
   const medianHeight = computeMedian(
     pageRows.flatMap((row) => row.words.map(({ height }) => height)),
   );

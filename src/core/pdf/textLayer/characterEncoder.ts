@@ -3,7 +3,7 @@
 const ASTRAL_CIDS = { first: 0xd800, last: 0xdbff };
 export const ZERO_WIDTH_CIDS = { first: 0xdc00, last: 0xdfff };
 
-const ZERO_WIDTH_CHARACTER = /[\p{Mn}\p{Cf}]/u;
+const ZERO_WIDTH_CHARACTER_PATTERN = /[\p{Mn}\p{Cf}]/u;
 const REPLACEMENT_CHARACTER = 0xfffd;
 /** The limit for one `beginbfrange` or `beginbfchar` section (Adobe Technical Note 5014). */
 const MAX_SECTION_ENTRY_COUNT = 100;
@@ -28,7 +28,7 @@ function formatSections(operator: 'bfrange' | 'bfchar', entries: string[]): stri
   return lines;
 }
 
-/** Converts one page's text to CIDs, and describes the way back in a ToUnicode CMap. */
+/** Converts one page's text to CIDs, and describes the inverse in a ToUnicode CMap. */
 export class CharacterEncoder {
   /** The high bytes of the code points that are their own CID. */
   private readonly usedBlocks = new Set<number>();
@@ -80,7 +80,7 @@ export class CharacterEncoder {
   }
 
   private resolveCid(character: string): number {
-    if (ZERO_WIDTH_CHARACTER.test(character)) {
+    if (ZERO_WIDTH_CHARACTER_PATTERN.test(character)) {
       return this.assignCid(character, this.freeZeroWidthCids);
     }
     if (character.length > 1) return this.assignCid(character, this.freeAstralCids);

@@ -12,7 +12,7 @@ import { listWordRotations } from './wordRotation';
 
 /** 50%, less a rounding error. */
 const MIN_REMOVAL_COVERAGE = 0.5 - 1e-9;
-/** A rectangle that covers less of the text's height, from one edge, only grazes the line. */
+/** A rectangle that covers less of the text's height, from one edge, hides no character. */
 const MIN_HIDING_COVERAGE = 0.35;
 /** In em. The box of a slanted word is thicker than its text. */
 const MAX_TEXT_HEIGHT = 1.5;
