@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
-import { typography, type TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALES, type TextVariant, typography } from '../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,6 +22,7 @@ export function AppText({
     <Text
       // Unlike View, the native Text does not translate aria-live.
       accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         typography[variant],

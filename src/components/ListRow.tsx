@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -13,8 +14,9 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** The current value, shown at the end of the row. */
+  /** `value` and `accessory` are at the end of the row. With large text they are below the title. */
   value?: string;
+  accessory?: ReactNode;
   /** Replaces the chevron of a pressable row. Null shows nothing. */
   trailing?: ReactNode;
   onPress?(): void;
@@ -29,12 +31,24 @@ export function ListRow({
   icon,
   tone,
   value,
+  accessory,
   trailing,
   onPress,
   isDisabled = false,
   role = 'button',
   isChecked,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const details = (
+    <>
+      {value !== undefined && (
+        <AppText color="textSecondary" numberOfLines={2} style={!isLargeText && styles.value}>
+          {value}
+        </AppText>
+      )}
+      {accessory}
+    </>
+  );
   const defaultTrailing =
     role === 'button' ? (
       onPress && <RowChevron />
@@ -57,12 +71,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && <View style={styles.stacked}>{details}</View>}
       </View>
-      {value !== undefined && (
-        <AppText color="textSecondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && details}
       {trailing === undefined ? defaultTrailing : trailing}
     </>
   );
@@ -90,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  stacked: { alignItems: 'flex-start' },
   value: { maxWidth: '40%', textAlign: 'right' },
   disabled: { opacity: 0.5 },
 });

@@ -11,6 +11,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
+/** The title and the subtitle each have one line between the buttons. */
+const MAX_FONT_SCALE = 1.3;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -37,7 +40,13 @@ export function ScreenHeader({
   const sideInsets = useSideInsets(spacing.lg);
   const titles = (
     <>
-      <AppText role="heading" variant="bar" isCentered numberOfLines={1}>
+      <AppText
+        role="heading"
+        variant="bar"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {title}
       </AppText>
       {subtitle !== undefined && (
@@ -46,6 +55,7 @@ export function ScreenHeader({
             variant="secondary"
             color="textSecondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.subtitle}
           >
             {subtitle}

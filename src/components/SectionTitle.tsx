@@ -23,9 +23,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.xs,
   },
 });

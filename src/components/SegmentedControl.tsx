@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, shadows, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
@@ -21,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const hasEqualWidths = useWindowDimensions().fontScale <= 1;
   const selectedStyle = { backgroundColor: colors.background, boxShadow: shadows.raised };
   return (
     <View
@@ -35,7 +36,11 @@ export function SegmentedControl<Value extends string>({
           aria-checked={option.value === value}
           hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && selectedStyle]}
+          style={[
+            styles.segment,
+            hasEqualWidths && styles.equalWidth,
+            option.value === value && selectedStyle,
+          ]}
         >
           <AppText
             variant={option.value === value ? 'secondaryStrong' : 'secondaryMedium'}
@@ -50,9 +55,15 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radius.control,
+  },
+  equalWidth: { flexBasis: 0 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

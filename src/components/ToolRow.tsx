@@ -40,7 +40,13 @@ export function ToolRow({ tools }: { tools: Tool[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  tool: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: spacing.xs, paddingHorizontal: 2 },
+  tool: {
+    flexGrow: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 2,
+  },
   equalWidth: { flexBasis: 0 },
   // A long label takes the room that its shorter neighbors leave.
   wideLabel: { marginHorizontal: -spacing.md },

@@ -1,9 +1,9 @@
+import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_600SemiBold_Italic } from '@expo-google-fonts/inter/600SemiBold_Italic';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 export const fontAssets = {
@@ -39,3 +39,10 @@ export const typography = {
   },
 } satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontAssets }>;
 export type TextVariant = keyof typeof typography;
+
+/** Titles grow less than body text, as the systems' own do, so that a long word fits on a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.5,
+  title: 1.6,
+  heading: 1.7,
+};

@@ -16,6 +16,7 @@ interface FilingActions {
   shareAction: SheetAction;
   /** Null unless the note is in a vault and a notes app is installed. */
   openNoteAction: SheetAction | null;
+  removeAction: SheetAction;
   allActions: SheetAction[];
 }
 
@@ -75,6 +76,7 @@ export function useFilingActions(filing: Filing, onRemove?: () => void): FilingA
   return {
     shareAction,
     openNoteAction,
+    removeAction,
     allActions: [
       shareAction,
       ...(openNoteAction ? [openNoteAction] : []),

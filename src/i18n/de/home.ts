@@ -23,6 +23,7 @@ export const home: typeof english = {
     pageFailed: 'Seiten prüfen',
     unfinished: 'Noch nicht fertig',
     filed: 'Abgelegt',
+    missing: 'Fehlt',
   },
   discard: {
     title: '„{{title}}“ verwerfen?',

@@ -21,6 +21,7 @@ export const home = {
     pageFailed: 'Check pages',
     unfinished: 'Unfinished',
     filed: 'Filed',
+    missing: 'Missing',
   },
   discard: {
     title: 'Discard “{{title}}”?',

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { RowChevron } from '../../components/RowChevron';
 import { ActionSheet, type SheetAction } from '../../components/sheet/ActionSheet';
 import { useSheet } from '../../components/sheet/useSheet';
 import type { Destination, VaultOverrides } from '../../core/model/destination';
 import { resolveVaultSettings } from '../../core/vault/resolveVaultSettings';
-import { spacing } from '../../theme/metrics';
 import { describeSetting, type SettingName } from './describeSetting';
 import { useUpdateOverrides } from './useUpdateOverrides';
 
@@ -60,13 +58,12 @@ export function OverrideRow<Name extends SettingName>({
         title={title}
         subtitle={describeValue(override)}
         onPress={openSheet}
-        trailing={
-          <View style={styles.trailing}>
-            {override !== undefined && (
+        accessory={
+          override !== undefined && (
+            <View>
               <Badge label={t('destinations.details.overridden')} tone="accent" />
-            )}
-            <RowChevron />
-          </View>
+            </View>
+          )
         }
       />
       <ActionSheet
@@ -77,7 +74,3 @@ export function OverrideRow<Name extends SettingName>({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});

@@ -67,7 +67,15 @@ describe('DiagramScreen', () => {
     );
   });
 
-  it('names the invalid line and keeps the last valid preview', async () => {
+  it('names the invalid line', async () => {
+    await openStoredDiagram();
+
+    await fireEvent.changeText(await findEditor(), `${DIAGRAM_SOURCE}\n  B --> C[Notify`);
+
+    expect(await screen.findByText('Line 3: the label needs a closing ]')).toBeOnTheScreen();
+  });
+
+  it('keeps the last valid preview while the source is invalid', async () => {
     await openStoredDiagram();
     const layout = { width: 360, height: 300 };
     await fireEvent(await screen.findByTestId('zoomable-view'), 'layout', {
@@ -77,7 +85,7 @@ describe('DiagramScreen', () => {
 
     await fireEvent.changeText(await findEditor(), `${DIAGRAM_SOURCE}\n  B --> C[Notify`);
 
-    expect(await screen.findByText('Line 3: the label needs a closing ]')).toBeOnTheScreen();
+    await screen.findByText(/^Line 3/);
     expect(preview).toBeOnTheScreen();
   });
 

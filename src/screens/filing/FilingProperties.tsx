@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import type { Filing } from '../../core/model/filing';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatPropertyValue } from '../../i18n/formatPropertyValue';
 import { spacing } from '../../theme/metrics';
@@ -12,6 +13,7 @@ import { spacing } from '../../theme/metrics';
 export function FilingProperties({ filing: { properties, total } }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const { formatters } = useRuntime();
+  const isLargeText = useIsLargeText();
   const rows = properties
     .map((property) => ({
       key: property.key,
@@ -25,11 +27,11 @@ export function FilingProperties({ filing: { properties, total } }: { filing: Fi
   return (
     <ListGroup label={t('filing.properties')}>
       {rows.map(({ key, text }) => (
-        <View key={key} accessible style={styles.row}>
-          <AppText color="textSecondary" style={styles.key}>
+        <View key={key} accessible style={[styles.property, !isLargeText && styles.row]}>
+          <AppText color="textSecondary" style={!isLargeText && styles.key}>
             {key}
           </AppText>
-          <AppText selectable variant="bodyMedium" style={styles.value}>
+          <AppText selectable variant="bodyMedium" style={!isLargeText && styles.value}>
             {text}
           </AppText>
         </View>
@@ -39,7 +41,8 @@ export function FilingProperties({ filing: { properties, total } }: { filing: Fi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  property: { padding: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   key: { width: '28%' },
   value: { flex: 1 },
 });

@@ -35,7 +35,10 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const destination = useRecord(runtime.stores.destinations, filing.destinationId);
-  const { shareAction, openNoteAction, allActions } = useFilingActions(filing, navigateBack);
+  const { shareAction, openNoteAction, removeAction, allActions } = useFilingActions(
+    filing,
+    navigateBack,
+  );
   const actionSheet = useSheet();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const isAccessLost = destination?.isAccessLost ?? false;
@@ -84,12 +87,16 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
                 onPress={openNoteAction.onPress}
               />
             )}
-            <Button
-              label={shareAction.title}
-              icon={shareAction.icon}
-              isDisabled={isAccessLost || pages.failure !== null}
-              onPress={shareAction.onPress}
-            />
+            {pages.failure?.code === 'fileMissing' ? (
+              <Button label={removeAction.title} tone="error" onPress={removeAction.onPress} />
+            ) : (
+              <Button
+                label={shareAction.title}
+                icon={shareAction.icon}
+                isDisabled={isAccessLost || pages.failure !== null}
+                onPress={shareAction.onPress}
+              />
+            )}
           </ButtonRow>
         </BottomBar>
       }

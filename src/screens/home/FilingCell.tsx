@@ -29,7 +29,7 @@ export const FilingCell = memo(function FilingCell({
         onShowActions={() => onShowActions(filing)}
       >
         {filing.missingFiles?.length ? (
-          <Badge label={t('filing.missing')} tone="warning" icon="alert-circle-outline" />
+          <Badge label={t('home.status.missing')} tone="warning" icon="alert-circle-outline" />
         ) : (
           <Badge label={t('home.status.filed')} tone="success" icon="checkmark" />
         )}

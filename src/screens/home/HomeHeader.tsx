@@ -43,15 +43,17 @@ export function HomeHeader({ destinationName, onChooseDestination }: HomeHeaderP
           <AppText variant="secondary" color="onPrimary">
             {t('home.filingInto')}
           </AppText>
-          <AppText
-            variant="secondaryStrong"
-            color="onPrimary"
-            numberOfLines={1}
-            style={styles.name}
-          >
-            {destinationName}
-          </AppText>
-          <Icon name="chevron-down" size={14} color="onPrimary" />
+          <View style={styles.destination}>
+            <AppText
+              variant="secondaryStrong"
+              color="onPrimary"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {destinationName}
+            </AppText>
+            <Icon name="chevron-down" size={14} color="onPrimary" />
+          </View>
         </Touchable>
       </View>
       <IconButton
@@ -76,9 +78,11 @@ const styles = StyleSheet.create({
   selector: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  destination: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

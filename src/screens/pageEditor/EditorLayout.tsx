@@ -35,8 +35,14 @@ export function EditorLayout({
   const gridColor = isDark ? 'canvas' : 'surface';
 
   if (!isWideLayout) {
+    // With large text, the controls and a notice can be higher than the screen.
+    const footer = (
+      <ScrollView alwaysBounceVertical={false} style={styles.footer}>
+        <BottomBar>{controls}</BottomBar>
+      </ScrollView>
+    );
     return (
-      <Screen header={header} footer={<BottomBar>{controls}</BottomBar>} contentColor={gridColor}>
+      <Screen header={header} footer={footer} contentColor={gridColor}>
         {renderGrid(width)}
       </Screen>
     );
@@ -69,5 +75,6 @@ export function EditorLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
+  footer: { maxHeight: '65%', flexGrow: 0, flexShrink: 0 },
   controlColumn: { width: CONTROL_COLUMN_WIDTH, flexGrow: 0, flexShrink: 0 },
 });

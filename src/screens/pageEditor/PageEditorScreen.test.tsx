@@ -112,6 +112,16 @@ describe('PageEditorScreen', () => {
     await pressControl('Back');
 
     await waitFor(() => expect(listStoredDrafts(services)).toEqual([]));
+  });
+
+  it('offers no Undo once the editor is left', async () => {
+    await openEditor(['A']);
+    await pressControl('Delete');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressControl('Back');
+
+    await screen.findByText('No documents filed yet');
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 

@@ -4,7 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { navigateBack } from '../../navigation/routes';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { RedactionList } from './RedactionList';
 import type { RedactLayoutProps } from './redactLayoutProps';
 import { RedactToolbar } from './RedactToolbar';
@@ -19,13 +21,15 @@ export function CompactLayout(props: RedactLayoutProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   // The unconfirmed box does not count, so the page keeps still between the drag and the scribble.
   const listHeight = redactions.length > 1 ? SCROLLING_LIST_HEIGHT : CARD_HEIGHT;
+  // With large text, Undo has a line of its own.
+  const undoHeight = useIsLargeText() ? MIN_TOUCH_SIZE : 0;
   const footer = (
     <BottomBar>
       <RedactionList
         redactions={redactions}
         box={box}
         onUndo={onUndo}
-        style={{ height: listHeight * Math.max(1, fontScale) }}
+        style={{ height: listHeight * Math.max(1, fontScale) + undoHeight }}
       />
       <Button label={t('common.done')} onPress={navigateBack} />
     </BottomBar>

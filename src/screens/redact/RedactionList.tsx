@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { FlatList, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
@@ -28,7 +28,7 @@ function RedactionCard({ redaction, onUndo }: RedactionCardProps): ReactNode {
         icon="eye-off-outline"
         title={t('redact.list.title', { redactionNumber })}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={
+        accessory={
           <TextButton
             label={t('common.undo')}
             accessibilityLabel={t('redact.list.undo', { redactionNumber })}
@@ -49,7 +49,7 @@ function UnconfirmedBoxCard({ onRemove }: { onRemove(): void }): ReactNode {
         tone="warning"
         title={t('redact.unconfirmed.title')}
         subtitle={t('redact.unconfirmed.subtitle')}
-        trailing={<TextButton label={t('redact.unconfirmed.remove')} onPress={onRemove} />}
+        accessory={<TextButton label={t('redact.unconfirmed.remove')} onPress={onRemove} />}
       />
     </Card>
   );

@@ -51,7 +51,7 @@ export function SuggestionGroups({
         tone={isOccurrence ? 'warning' : 'quiet'}
         title={title}
         subtitle={`${describePages(targets)} · ${t(`redact.suggestions.kinds.${kind}`)}`}
-        trailing={
+        accessory={
           <TextButton
             label={t('redact.blackOut')}
             accessibilityLabel={t('redact.suggestions.blackOutOne', { text: title })}

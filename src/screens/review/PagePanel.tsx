@@ -20,12 +20,14 @@ export function PagePanel({ pages, pageIndex, region, onSelectPage }: PagePanelP
   const page = pages[pageIndex];
   return (
     <View style={[styles.panel, { backgroundColor: colors.canvas, borderColor: colors.border }]}>
-      <PageStrip
-        direction="vertical"
-        pages={pages}
-        selectedIndex={pageIndex}
-        onSelect={onSelectPage}
-      />
+      {pages.length > 1 && (
+        <PageStrip
+          direction="vertical"
+          pages={pages}
+          selectedIndex={pageIndex}
+          onSelect={onSelectPage}
+        />
+      )}
       <ZoomableView key={page.id} naturalSize={page.output ?? page.source}>
         {(size) => (
           <OutlinedPage

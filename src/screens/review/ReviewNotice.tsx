@@ -38,7 +38,7 @@ function PageFailureBanner({ draft, failure }: { draft: Draft; failure: Failure 
   );
 }
 
-/** The one thing that most needs the user's attention before Save, if any. */
+/** Shows the most severe problem only: those that block a save come first. */
 export function ReviewNotice({ review }: { review: Review }): ReactNode {
   const { draft, destination, plan } = review;
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { useSheet } from '../../../components/sheet/useSheet';
 import { Touchable } from '../../../components/Touchable';
 import type { DiagramDraft } from '../../../core/model/diagramDraft';
 import { useDestination } from '../../../hooks/useDestination';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { BUTTON_HEIGHT, spacing } from '../../../theme/metrics';
 import { planDiagramFiling } from '../../../workflows/diagram/planDiagramFiling';
@@ -20,19 +21,21 @@ export function TargetRow({ draft }: { draft: DiagramDraft }): ReactNode {
   const runtime = useRuntime();
   const destination = useDestination(draft.destinationId);
   const { openSheet, visibility } = useSheet();
+  const isLargeText = useIsLargeText();
   if (!destination) return null;
   const plan = planDiagramFiling(runtime, draft, destination);
+  const label = <AppText color="textSecondary">{t('diagram.target.label')}</AppText>;
+
   return (
     <Card>
       <Touchable disabled={draft.isSaving} onPress={() => openSheet()} style={styles.row}>
-        <AppText color="textSecondary" style={styles.label}>
-          {t('diagram.target.label')}
-        </AppText>
+        {!isLargeText && label}
         <View style={styles.target}>
+          {isLargeText && label}
           <AppText variant="bodyMedium" numberOfLines={1} ellipsizeMode="head">
             {plan.notePath === null ? t('diagram.target.newNote') : formatNotePath(plan.notePath)}
           </AppText>
-          {plan.notePath === null && (
+          {plan.notePath === null && !isLargeText && (
             <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
               {plan.fileName}
             </AppText>
@@ -54,6 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
   },
-  label: { maxWidth: '45%' },
   target: { flex: 1 },
 });

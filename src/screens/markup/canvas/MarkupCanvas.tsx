@@ -61,7 +61,10 @@ export function MarkupCanvas({
 
   useAnimatedReaction(
     () => fitScale * scale.get(),
-    (value) => displayScale.set(value),
+    (value) => {
+      // fitScale is 0 until the first layout.
+      if (value > 0) displayScale.set(value);
+    },
   );
   const photoTransform = useDerivedValue<Transforms3d>(() => [
     { translateX: viewSize.width / 2 + offsetX.get() - (contentSize.width * scale.get()) / 2 },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { TONE_COLORS } from '../../../theme/colors';
@@ -24,7 +24,7 @@ interface TokenWordsProps {
 
 /**
  * Each word is its own view, so that a token wraps like text and keeps its padding and radius,
- * which nested Text cannot have on a phone. Neighbouring words overlap into one shape.
+ * which nested Text cannot have on a phone. Adjacent words overlap into one shape.
  */
 function TokenWords({ token, punctuation }: TokenWordsProps): ReactNode {
   const { colors } = useTheme();
@@ -65,6 +65,7 @@ interface SentenceTextProps {
 }
 
 export function SentenceText({ pattern, tokens }: SentenceTextProps): ReactNode {
+  const wordStyle = { marginRight: WORD_GAP * useWindowDimensions().fontScale };
   const { colors } = useTheme();
   return (
     <View
@@ -75,7 +76,7 @@ export function SentenceText({ pattern, tokens }: SentenceTextProps): ReactNode 
         return marker ? (
           <TokenWords key={wordIndex} token={tokens[marker[1]]} punctuation={marker[2]} />
         ) : (
-          <AppText key={wordIndex} variant="sentence" style={styles.word}>
+          <AppText key={wordIndex} variant="sentence" style={wordStyle}>
             {word}
           </AppText>
         );
@@ -95,7 +96,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.panel,
   },
-  word: { marginRight: WORD_GAP },
   tokenWord: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-end' },
   token: { flexShrink: 1, paddingHorizontal: TOKEN_PADDING, paddingVertical: 1, borderRadius: 5 },
 });

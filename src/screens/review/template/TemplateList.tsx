@@ -2,6 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { RetryBanner } from '../../../components/RetryBanner';
 import { Spinner } from '../../../components/Spinner';
@@ -52,49 +53,52 @@ export function TemplateList({
         onChangeText={setQuery}
         autoCorrect={false}
       />
-      <FlatList
-        data={matches}
-        keyExtractor={({ path }) => path}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        renderItem={({ item: { path, name } }) => (
-          <TemplateRow
-            destination={destination}
-            path={path}
-            title={isNameShared(name) ? path : name}
-            isSelected={path === selectedPath}
-            onSelect={() => onSelect(path)}
-          />
-        )}
-        ListHeaderComponent={
-          <ListRow
-            role="radio"
-            title={t('review.template.none')}
-            subtitle={t('review.template.noneHint')}
-            icon="document-outline"
-            isChecked={selectedPath === null}
-            onPress={() => onSelect(null)}
-          />
-        }
-        ListEmptyComponent={
-          <View style={styles.message}>
-            {isLoading && <Spinner />}
-            {failure && <RetryBanner message={describeFailure(t, failure)} onRetry={reloadValue} />}
-            {value && (
-              <AppText color="textSecondary" isCentered>
-                {templates.length === 0
-                  ? t('review.template.empty')
-                  : t('review.template.noMatches')}
-              </AppText>
-            )}
-          </View>
-        }
-      />
+      <Card style={styles.card}>
+        <FlatList
+          data={matches}
+          keyExtractor={({ path }) => path}
+          keyboardShouldPersistTaps="handled"
+          renderItem={({ item: { path, name } }) => (
+            <TemplateRow
+              destination={destination}
+              path={path}
+              title={isNameShared(name) ? path : name}
+              isSelected={path === selectedPath}
+              onSelect={() => onSelect(path)}
+            />
+          )}
+          ListHeaderComponent={
+            <ListRow
+              role="radio"
+              title={t('review.template.none')}
+              subtitle={t('review.template.noneHint')}
+              icon="document-outline"
+              isChecked={selectedPath === null}
+              onPress={() => onSelect(null)}
+            />
+          }
+          ListEmptyComponent={
+            <View style={styles.message}>
+              {isLoading && <Spinner />}
+              {failure && (
+                <RetryBanner message={describeFailure(t, failure)} onRetry={reloadValue} />
+              )}
+              {value && (
+                <AppText color="textSecondary" isCentered>
+                  {templates.length === 0
+                    ? t('review.template.empty')
+                    : t('review.template.noMatches')}
+                </AppText>
+              )}
+            </View>
+          }
+        />
+      </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.md },
+  card: { flex: 1 },
   message: { padding: spacing.xl },
 });
