@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { FLOWCHART_SOURCE } from '../dev/samples/documents/flowchart';
 import { test } from './support/DiagramPage';
 
-test('converts, breaks, fixes and appends a diagram', async ({ page, diagram, vault }) => {
+test('converts, breaks, fixes and appends a diagram', async ({ app, page, vault, diagram }) => {
   const existingText = vault.readText('Projects/Web shop.md');
   await diagram.openFromHome();
   await diagram.pickSamplePhoto();
@@ -10,17 +10,17 @@ test('converts, breaks, fixes and appends a diagram', async ({ page, diagram, va
   await expect(page.getByText('Check the arrows against the photo')).toBeVisible();
 
   await diagram.editor.fill(`${FLOWCHART_SOURCE}\n  E --> F[Notify`);
-  await diagram.pressButton('Done');
+  await app.getButton('Done').click();
   await expect(page.getByText('Line 7: the label needs a closing ]')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await expect(app.getButton('Save')).toBeDisabled();
   await expect(diagram.preview).toContainText('Ship order');
 
   const fixedSource = `${FLOWCHART_SOURCE}\n  E --> F[Notify]`;
   await diagram.editor.fill(fixedSource);
   await expect(diagram.preview).toContainText('Notify');
-  await diagram.pressButton('Done');
+  await app.getButton('Done').click();
   await diagram.chooseSampleNote();
-  await diagram.pressButton('Save');
+  await app.getButton('Save').click();
 
   await expect(page).toHaveURL(/\/saved\//);
   expect(vault.readText('Projects/Web shop.md')).toContain(
@@ -29,18 +29,18 @@ test('converts, breaks, fixes and appends a diagram', async ({ page, diagram, va
 });
 
 test.describe('a diagram from scratch', () => {
-  test.beforeEach(async ({ diagram }) => {
+  test.beforeEach(async ({ app, diagram }) => {
     await diagram.openFromHome({ model: 'unsupportedDevice' });
-    await diagram.pressButton('Start from scratch');
+    await app.getButton('Start from scratch').click();
   });
 
-  test('inserts the keys of the key row at the caret', async ({ page, diagram }) => {
+  test('inserts the keys of the key row at the caret', async ({ app, page, diagram }) => {
     await diagram.editor.click();
-    await page.getByRole('button', { name: 'Arrow', exact: true }).click();
+    await app.getButton('Arrow').click();
     await page.keyboard.type('B');
-    await diagram.pressButton('Decision');
+    await app.getButton('Decision').click();
     await page.keyboard.type('Paid?');
-    await diagram.pressButton('Arrow with a label');
+    await app.getButton('Arrow with a label').click();
     await page.keyboard.type('yes');
 
     await expect(diagram.editor).toHaveValue('flowchart TD\n  A[Start] --> B{Paid?} -->|yes| ');
@@ -71,10 +71,10 @@ test.describe('a diagram from scratch', () => {
     await expect.poll(async () => (await readWidth()) / initialWidth).toBeCloseTo(2.5, 1);
   });
 
-  test('reopens from Home after a restart', async ({ page, standIns, diagram }) => {
+  test('reopens from Home after a restart', async ({ app, page, standIns, diagram }) => {
     await diagram.editor.fill(FLOWCHART_SOURCE);
-    await diagram.pressButton('Done');
-    await diagram.pressButton('Insert into');
+    await app.getButton('Done').click();
+    await app.getRow('Insert into').click();
     await page.getByRole('textbox', { name: 'Title' }).fill('Orders');
 
     await standIns.launchApp();

@@ -45,14 +45,14 @@ test('keeps the photo with the strokes that were not undone, and a note of its t
   expect(vault.readText(notePath)).toContain('Order received');
 });
 
-test('shows a stroke while the finger is down, before React knows of it', async ({ markup, t }) => {
+test('draws a stroke before it is committed', async ({ markup, t }) => {
   await markup.startStroke(...createLineThrough(LEFT_POINT));
 
   await expect.poll(async () => isRed(await markup.readDisplayedColor(LEFT_POINT))).toBe(true);
   await expect(markup.canvas).toHaveAccessibleName(t('markup.canvas.label', { count: 0 }));
 });
 
-test('draws under the finger after a pinch, which itself draws nothing', async ({ markup, t }) => {
+test('maps a stroke to the zoomed photo after a pinch', async ({ markup, t }) => {
   // Above the unzoomed photo, where a touch draws nothing.
   const marginPoint = { x: 0.5, y: -0.1 };
   await markup.zoomIn({ x: 0.5, y: 0.5 });
@@ -63,7 +63,7 @@ test('draws under the finger after a pinch, which itself draws nothing', async (
   await expect(markup.canvas).toHaveAccessibleName(t('markup.canvas.label', { count: 1 }));
 });
 
-test('lists a kept markup once after a restart, with strokes that can still be erased', async ({
+test('erases a stroke of a kept markup after a restart', async ({
   page,
   app,
   standIns,

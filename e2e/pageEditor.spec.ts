@@ -1,41 +1,32 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { readPdf } from '../test/readers/readPdf';
-import { getCenter, holdAndDrag } from './support/drag';
+import type { AppPage } from './support/AppPage';
+import { getCenter, holdAndDrag } from './support/gestures';
 import type { SampleDirectory } from './support/SampleDirectory';
 import { test } from './support/test';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function saveAndReadPages(page: Page, vault: SampleDirectory) {
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Save').click();
-  await page.getByText(/^Filed in /).waitFor({ timeout: 0 });
+async function saveAndReadPages(app: AppPage, vault: SampleDirectory) {
+  await app.openReview();
+  await app.saveDraft();
   const [pdfPath] = vault.listPaths().filter((path) => path.endsWith('.pdf'));
   return readPdf(vault.readBytes(pdfPath)).pages;
 }
 
-test.beforeEach(async ({ page, standIns }) => {
-  await standIns.launchApp();
-  await getButton(page, 'Choose folder').click();
-  await standIns.chooseDirectory();
-  await getButton(page, 'Scan').click();
-});
+test.beforeEach(({ app }) => app.completeOnboarding());
 
 test('saves the last page first after it is dragged onto the first', async ({
+  app,
   page,
-  standIns,
   vault,
 }) => {
-  await standIns.chooseSample('bill');
-  const lastCell = page.getByRole('radio', { name: 'Page 3', exact: true });
+  await app.scanSample('bill');
+  const lastCell = app.getPageCell(3);
   await lastCell.waitFor({ timeout: 0 });
 
-  await holdAndDrag(lastCell, await getCenter(page.getByRole('radio', { name: 'Page 1' })));
+  await holdAndDrag(lastCell, await getCenter(app.getPageCell(1)));
   await page.mouse.up();
 
-  const pages = await saveAndReadPages(page, vault);
+  const pages = await saveAndReadPages(app, vault);
   expect(pages.map(({ text }) => text.split('\n')[0])).toEqual([
     'Terms of supply',
     'Northfield Energy',
@@ -44,24 +35,24 @@ test('saves the last page first after it is dragged onto the first', async ({
 });
 
 test('saves the top of a page after its bottom corners are dragged up', async ({
+  app,
   page,
-  standIns,
   vault,
 }) => {
-  await standIns.chooseSample('receipt');
-  await page.getByRole('radio', { name: 'Page 1', exact: true }).waitFor({ timeout: 0 });
-  await getButton(page, 'Crop').click();
-  const top = await getCenter(getButton(page, /^Top left corner/));
+  await app.scanSample('receipt');
+  await app.getPageCell(1).waitFor({ timeout: 0 });
+  await app.getButton('Crop').click();
+  const top = await getCenter(app.getButton(/^Top left corner/));
 
   for (const name of [/^Bottom left corner/, /^Bottom right corner/]) {
-    const { x, y } = await getCenter(getButton(page, name));
-    await holdAndDrag(getButton(page, name), { x, y: top.y + 0.3 * (y - top.y) });
+    const { x, y } = await getCenter(app.getButton(name));
+    await holdAndDrag(app.getButton(name), { x, y: top.y + 0.3 * (y - top.y) });
     await page.mouse.up();
-    await expect(getButton(page, name)).toHaveAccessibleName(/ 30% from the top$/);
+    await expect(app.getButton(name)).toHaveAccessibleName(/ 30% from the top$/);
   }
-  await getButton(page, 'Done').click();
+  await app.getButton('Done').click();
 
-  const [{ text, width, height }] = await saveAndReadPages(page, vault);
+  const [{ text, width, height }] = await saveAndReadPages(app, vault);
   expect(width).toBeGreaterThan(height);
   expect(text).toContain('Corner Hardware');
   expect(text).not.toContain('TOTAL');

@@ -1,11 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { getPixel, readPdf } from '../test/readers/readPdf';
+import { pinchOut } from './support/gestures';
 import { dragBox, getPageBounds, IBAN_RECT, startScribble } from './support/redactGestures';
 import { test } from './support/test';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function redactIban(page: Page) {
   await dragBox(page, IBAN_RECT);
@@ -14,38 +11,23 @@ async function redactIban(page: Page) {
   await page.mouse.up();
 }
 
-/** Spreads two fingers diagonally around a point in pixels. */
-async function pinchOut(page: Page, x: number, y: number) {
-  const session = await page.context().newCDPSession(page);
-  for (let offset = 30; offset <= 80; offset += 5) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: offset === 30 ? 'touchStart' : 'touchMove',
-      touchPoints: [-offset, offset].map((shift, id) => ({ id, x: x + shift, y: y + shift })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-test.beforeEach(async ({ page, standIns }) => {
-  await standIns.launchApp();
-  await getButton(page, 'Choose folder').click();
-  await standIns.chooseDirectory();
-  await getButton(page, 'Scan').click();
-  await standIns.chooseSample('bill');
-  await page.getByRole('radio', { name: 'Page 3', exact: true }).waitFor({ timeout: 0 });
-  await getButton(page, 'Redact').click();
+test.beforeEach(async ({ app }) => {
+  await app.completeOnboarding();
+  await app.scanSample('bill');
+  await app.getPageCell(3).waitFor({ timeout: 0 });
+  await app.getButton('Redact').click();
 });
 
 test('saves the IBAN black and without its text after a box and a scribble', async ({
+  app,
   page,
   vault,
 }) => {
   await redactIban(page);
   await expect(page.getByText('Page 1 · 6 words removed')).toBeVisible();
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Save').click();
-  await page.getByText(/^Filed in /).waitFor({ timeout: 0 });
+  await app.getButton('Done').click();
+  await app.openReview();
+  await app.saveDraft();
 
   const [pdfPath, notePath] = vault.listPaths().filter((path) => path.includes('2025-03-04'));
   const [{ text, rendering }] = readPdf(vault.readBytes(pdfPath), { renderScale: 1 }).pages;
@@ -54,10 +36,10 @@ test('saves the IBAN black and without its text after a box and a scribble', asy
   expect(vault.readText(notePath)).not.toMatch(/DE89|3704/);
 });
 
-test('zooms with two fingers, and redacts the same words on the zoomed page', async ({ page }) => {
+test('redacts the same words on a page that was zoomed with two fingers', async ({ page }) => {
   const { x, y, width, height } = await getPageBounds(page);
 
-  await pinchOut(page, x + 0.25 * width, y + 0.7 * height);
+  await pinchOut(page, { x: x + 0.25 * width, y: y + 0.7 * height }, 30, 80);
   await expect.poll(async () => (await getPageBounds(page)).width).toBeGreaterThan(1.3 * width);
   await redactIban(page);
 

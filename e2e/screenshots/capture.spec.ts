@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { captureState } from '../support/captureState';
 import { test } from '../support/test';
 
-test('Capture after the scanner was cancelled', async ({ page, standIns, t }) => {
+test('Capture after the scanner was cancelled', async ({ app, page, standIns, t }) => {
   await standIns.launchApp('/capture');
   await standIns.cancelChooser();
-  await expect(page.getByRole('button', { name: t('capture.import') })).toBeEnabled();
+  await expect(app.getButton(t('capture.import'))).toBeEnabled();
   await captureState(page, 'capture-ready');
 
   await page.getByRole('radio', { name: t('common.modes.bw') }).click();
@@ -35,14 +35,14 @@ test('Capture with a failing camera', async ({ page, standIns, t }) => {
   await captureState(page, 'capture-camera-failed');
 });
 
-test('the plain camera', async ({ page, standIns, t }) => {
+test('the plain camera', async ({ app, page, standIns, t }) => {
   await standIns.launchApp('/capture', { scanner: 'unavailable', recognition: 'paused' });
-  const shutter = page.getByRole('button', { name: t('capture.camera.takePhoto') });
+  const shutter = app.getButton(t('capture.camera.takePhoto'));
   await expect(shutter).toBeEnabled();
   await captureState(page, 'capture-camera');
 
   await page.getByRole('radio', { name: t('common.modes.photo') }).click();
-  await page.getByRole('button', { name: t('capture.camera.turnTorchOn') }).click();
+  await app.getButton(t('capture.camera.turnTorchOn')).click();
   await shutter.click();
   await shutter.click();
   await expect(
@@ -52,9 +52,9 @@ test('the plain camera', async ({ page, standIns, t }) => {
 });
 
 for (const camera of ['granted', 'denied'] as const) {
-  test(`the camera for one photo with access ${camera}`, async ({ page, standIns, t }) => {
+  test(`the camera for one photo with access ${camera}`, async ({ app, page, standIns, t }) => {
     await standIns.launchApp('/diagram', { camera, model: 'available' });
-    await page.getByRole('button', { name: t('capture.photoSource.takePhoto') }).click();
+    await app.getButton(t('capture.photoSource.takePhoto')).click();
     await expect(page.getByRole('dialog', { name: t('capture.photoSource.camera') })).toBeVisible();
     await captureState(page, `photo-camera-${camera}`);
   });

@@ -3,12 +3,12 @@ import { expect } from '@playwright/test';
 import { captureState } from '../support/captureState';
 import { test } from '../support/test';
 
-test('importing several unreadable files', async ({ page, standIns, t }) => {
+test('importing several unreadable files', async ({ app, page, standIns, t }) => {
   await standIns.launchApp('/capture', { camera: 'denied' });
-  await page.getByRole('button', { name: t('capture.importInstead') }).click();
+  await app.getButton(t('capture.importInstead')).click();
   await captureState(page, 'import-sources');
 
-  await page.getByRole('button', { name: t('capture.sources.filesHint') }).click();
+  await app.getRow(t('capture.sources.filesHint')).click();
   await standIns.chooseComputerFiles([
     {
       name: 'Tenancy agreement 2025 (signed copy).pdf',
@@ -21,7 +21,7 @@ test('importing several unreadable files', async ({ page, standIns, t }) => {
   await expect(page.getByText(t('capture.grouping.title'))).toBeVisible();
   await captureState(page, 'import-grouping');
 
-  await page.getByRole('button', { name: t('capture.grouping.separate') }).click();
+  await app.getRow(t('capture.grouping.separate')).click();
   await expect(page.getByText(t('capture.failures.noneTitle'))).toBeVisible();
   await captureState(page, 'import-failures');
 });

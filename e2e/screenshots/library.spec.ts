@@ -14,6 +14,17 @@ test('Home without Filings', async ({ app, page, standIns, t }) => {
   await captureState(page, 'not-found');
 });
 
+test('a screen that throws while rendering', async ({ app, page, pageErrors, t }) => {
+  await app.completeOnboarding();
+  await page.getByRole('tab', { name: t('shell.tabs.folders') }).click();
+  // A Destination's screen normalizes its example link.
+  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'));
+  await app.getRow(t('destinations.details.open')).click();
+  await page.getByText(t('shell.failure.message')).waitFor();
+  await captureState(page, 'screen-failure');
+  pageErrors.length = 0;
+});
+
 test('Home, Search and a Filing', async ({ app, page, vault, t }) => {
   test.slow();
   await app.completeOnboarding();
@@ -33,6 +44,7 @@ test('Home, Search and a Filing', async ({ app, page, vault, t }) => {
   await page.getByText(t('home.discard.message')).waitFor();
   await captureState(page, 'home-discard');
   await app.getButton(t('common.discard')).click();
+  await page.getByText(t('home.inProgress')).waitFor({ state: 'detached' });
   await app.getButton(t('home.showAs.grid')).click();
   await captureState(page, 'home-grid');
 
@@ -55,7 +67,11 @@ test('Home, Search and a Filing', async ({ app, page, vault, t }) => {
 
   await app.getButton(t('common.back')).click();
   vault.removeEntry('Attachments');
+  vault.removeEntry('Inbox');
   await app.getButton(/^Northfield Energy.*Berlin/).click();
   await page.getByText(t('errors.fileMissing')).waitFor();
   await captureState(page, 'filing-missing');
+  await app.getButton(t('common.back')).click();
+  await page.getByRole('tab', { name: t('shell.tabs.index') }).click();
+  await captureState(page, 'home-filing-missing');
 });

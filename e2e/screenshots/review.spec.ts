@@ -75,8 +75,14 @@ test('Review while reading, with an invalid name and after failed saves', async 
 
   await standIns.setSwitches({ vault: 'accessLost' });
   await app.getButton(t('common.retry')).click();
-  await app.getButton(new RegExp(t('destinations.reconnect.title'))).waitFor();
+  await app.getRow(t('destinations.reconnect.title')).waitFor();
   await captureState(page, 'review-access-lost');
+
+  await standIns.launchApp('/', { vault: 'normal' });
+  await page.getByText(t('home.status.failed')).waitFor();
+  await captureState(page, 'home-failed-draft');
+  await app.getButton(t('common.moreActions')).click();
+  await captureState(page, 'home-failed-draft-actions');
 });
 
 test('Review without a Destination and with a plain directory', async ({

@@ -2,32 +2,29 @@ import { expect } from '@playwright/test';
 import { captureState } from '../support/captureState';
 import { test } from '../support/test';
 
-test('settings and their sheets', async ({ page, standIns, t }) => {
-  const pressButton = (name: string) => page.getByRole('button', { name }).click();
-  await standIns.launchApp('/', { model: 'available' });
-  await pressButton(t('destinations.choose'));
-  await standIns.chooseDirectory();
+test('settings and their sheets', async ({ app, page, t }) => {
+  await app.completeOnboarding('Personal vault', { model: 'available' });
   await page.getByRole('tab', { name: t('shell.tabs.settings') }).click();
   await captureState(page, 'settings');
 
-  await pressButton(t('settings.defaultMode.title'));
+  await app.getRow(t('settings.defaultMode.title')).click();
   await captureState(page, 'settings-default-mode');
-  await pressButton(t('common.close'));
+  await app.closeSheet();
 
-  await pressButton(t('settings.paperSize.title'));
+  await app.getRow(t('settings.paperSize.title')).click();
   await captureState(page, 'settings-paper-size');
-  await pressButton(t('common.close'));
+  await app.closeSheet();
 
-  await pressButton(t('settings.textLanguages.title'));
+  await app.getRow(t('settings.textLanguages.title')).click();
   await page.getByRole('checkbox', { name: 'Deutsch' }).click();
   await captureState(page, 'settings-text-languages');
-  await pressButton(t('common.done'));
+  await app.getButton(t('common.done')).click();
 
-  await pressButton(t('settings.appearance.title'));
+  await app.getRow(t('settings.appearance.title')).click();
   await captureState(page, 'settings-appearance');
-  await pressButton(t('common.close'));
+  await app.closeSheet();
 
-  await pressButton(t('settings.fileName.title'));
+  await app.getRow(t('settings.fileName.title')).click();
   await captureState(page, 'settings-file-name');
   await page.getByRole('textbox').fill('{date} {sender}');
   await captureState(page, 'settings-file-name-invalid');
@@ -49,9 +46,9 @@ test('privacy statement', async ({ page, standIns, t }) => {
   await captureState(page, 'privacy-end');
 });
 
-test('about', async ({ page, standIns }) => {
+test('about', async ({ app, page, standIns }) => {
   await standIns.launchApp('/about');
-  const licenseRow = page.getByRole('button', { name: 'date-fns' });
+  const licenseRow = app.getRow('date-fns');
   await expect(licenseRow).toBeVisible();
   await captureState(page, 'about');
   await licenseRow.click();

@@ -23,6 +23,17 @@ export class AppPage {
     return this.getButton(new RegExp(`^${label}: `));
   }
 
+  /** A row, card or banner, whose name has more text than `text`. */
+  getRow(text: string): Locator {
+    return this.page.getByRole('button', { name: text }).last();
+  }
+
+  /** A page's cell in the Page editor. Without `details`, it matches once the page is read. */
+  getPageCell(pageNumber: number, ...details: string[]): Locator {
+    const name = [this.t('common.pageNumber', { pageNumber }), ...details].join(', ');
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
   async closeSheet(): Promise<void> {
     await this.page
       .getByRole('dialog')
@@ -44,6 +55,13 @@ export class AppPage {
   /** From Home to the Page editor. */
   async scanSample(sampleId: SampleId): Promise<void> {
     await this.getButton(this.t('home.scan')).click();
+    await this.standIns.chooseSample(sampleId);
+    await this.getButton(this.t('common.next')).waitFor();
+  }
+
+  /** From a first launch to the Page editor, without a Destination. */
+  async launchAndScanSample(sampleId: SampleId, switches?: Partial<Switches>): Promise<void> {
+    await this.standIns.launchApp('/capture', switches);
     await this.standIns.chooseSample(sampleId);
     await this.getButton(this.t('common.next')).waitFor();
   }

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Switches } from '../../dev/browser/switches';
+import type { AppPage } from './AppPage';
 import type { StandIns } from './StandIns';
 import { test as baseTest } from './test';
 
@@ -10,6 +11,7 @@ class DiagramPage {
 
   constructor(
     private readonly page: Page,
+    private readonly app: AppPage,
     private readonly standIns: StandIns,
     private readonly t: TFunction,
   ) {
@@ -19,31 +21,26 @@ class DiagramPage {
     });
   }
 
-  pressButton(name: string) {
-    return this.page.getByRole('button', { name }).last().click();
-  }
-
   /** A first launch: chooses the sample vault, and opens Diagram from Home. */
   async openFromHome(switches: Partial<Switches> = { model: 'available' }) {
-    await this.standIns.launchApp('/', switches);
-    await this.pressButton(this.t('destinations.choose'));
-    await this.standIns.chooseDirectory();
-    await this.pressButton(this.t('home.diagram'));
+    await this.app.completeOnboarding('Personal vault', switches);
+    await this.app.getButton(this.t('home.diagram')).click();
   }
 
   async pickSamplePhoto() {
-    await this.pressButton(this.t('capture.photoSource.choosePhoto'));
+    await this.app.getButton(this.t('capture.photoSource.choosePhoto')).click();
     await this.standIns.chooseSample('flowchart');
   }
 
   async chooseSampleNote() {
-    await this.pressButton(this.t('diagram.target.label'));
+    await this.app.getRow(this.t('diagram.target.label')).click();
     await this.page.getByRole('radio', { name: this.t('diagram.target.existingNote') }).click();
-    await this.pressButton('Projects');
-    await this.pressButton('Web shop');
+    await this.app.getRow('Projects').click();
+    await this.app.getRow('Web shop').click();
   }
 }
 
 export const test = baseTest.extend<{ diagram: DiagramPage }>({
-  diagram: ({ page, standIns, t }, provide) => provide(new DiagramPage(page, standIns, t)),
+  diagram: ({ page, app, standIns, t }, provide) =>
+    provide(new DiagramPage(page, app, standIns, t)),
 });

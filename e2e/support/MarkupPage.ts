@@ -5,6 +5,7 @@ import { FLOWCHART_PAGE } from '../../dev/samples/documents/flowchart';
 import { fitSize, type Point } from '../../src/core/model/geometry';
 import { spacing } from '../../src/theme/metrics';
 import type { AppPage } from './AppPage';
+import { getBounds, pinchOut } from './gestures';
 import type { StandIns } from './StandIns';
 import { test as baseTest } from './test';
 
@@ -52,19 +53,8 @@ class MarkupPage {
 
   /** Spreads two fingers around `focus`. */
   async zoomIn(focus: Point) {
-    const [{ x, y }] = await this.mapToViewport([focus]);
-    const session = await this.page.context().newCDPSession(this.page);
-    for (let stepIndex = 0; stepIndex < 12; stepIndex++) {
-      const distance = 20 + 8 * stepIndex;
-      await session.send('Input.dispatchTouchEvent', {
-        type: stepIndex === 0 ? 'touchStart' : 'touchMove',
-        touchPoints: [
-          { x: x - distance, y },
-          { x: x + distance, y },
-        ],
-      });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    const [center] = await this.mapToViewport([focus]);
+    await pinchOut(this.page, center, 20, 110);
   }
 
   async readDisplayedColor(point: Point) {
@@ -75,8 +65,7 @@ class MarkupPage {
   }
 
   private async mapToViewport(points: Point[]): Promise<Point[]> {
-    const box = await this.canvas.boundingBox();
-    if (!box) throw new Error(`${this.canvas.toString()} is not visible`);
+    const box = await getBounds(this.canvas);
     const photoSize = fitSize(FLOWCHART_PAGE.size, {
       width: box.width - 2 * spacing.md,
       height: box.height - 2 * spacing.md,

@@ -28,15 +28,24 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /**
  * Writes the current state to `screenshots/<name>/<language>-<viewport>-<color scheme>.png`. A
- * serious axe violation fails the test without stopping it.
+ * serious axe violation fails the test without stopping it. `restoreState` is for a state that the
+ * change to the tablet's layout resets.
  */
-export async function captureState(page: Page, name: string): Promise<void> {
+export async function captureState(
+  page: Page,
+  name: string,
+  restoreState?: () => Promise<void>,
+): Promise<void> {
   const language = await page.evaluate(() => navigator.language.slice(0, 2));
   const initialViewport = page.viewportSize() ?? VIEWPORTS.phone;
   const violations = new Set<string>();
 
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
+    if (restoreState && viewport === VIEWPORTS.tablet) {
+      await waitForStableLayout(page);
+      await restoreState();
+    }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForStableLayout(page);

@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { Point, Rect } from '../../src/core/model/geometry';
+import { getBounds } from './gestures';
 
 const SCRIBBLE_SEGMENT_COUNT = 12;
 
 /** On the first page of the sample bill. */
 export const IBAN_RECT: Rect = { x: 0.15, y: 0.7, width: 0.375, height: 0.029 };
 
-export async function getPageBounds(page: Page): Promise<Rect> {
-  const image = page.getByTestId('redaction-overlay');
-  const bounds = await image.boundingBox();
-  if (!bounds) throw new Error(`${image.toString()} is not visible`);
-  return bounds;
+export function getPageBounds(page: Page): Promise<Rect> {
+  return getBounds(page.getByTestId('redaction-overlay'));
 }
 
 /** `points` are normalized to the page image. The mouse button stays down. */
