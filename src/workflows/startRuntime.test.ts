@@ -1,10 +1,6 @@
-import { createPageFixture } from '../../test/fixtures/createPageFixture';
+import { scanPage } from '../../test/drafts/draftActions';
 import { listSavedPaths } from '../../test/support/savedFiles';
-import {
-  createScannedDraft,
-  launchRuntime,
-  startTestRuntime,
-} from '../../test/support/startTestRuntime';
+import { launchRuntime, startTestRuntime } from '../../test/support/startTestRuntime';
 import type { Draft } from '../core/model/draft';
 import { requireDestination } from './destinations/destinationAccess';
 import { createRuntime } from './runtime';
@@ -14,7 +10,7 @@ import { startRuntime } from './startRuntime';
 /** Stores a Draft in `state` whose save has left a temporary file in the vault. */
 async function storeInterruptedDraft(state: Draft['state']) {
   const { services, runtime } = await startTestRuntime();
-  const draftId = await createScannedDraft(runtime, [createPageFixture(services)]);
+  const draftId = await scanPage(services, runtime);
   await waitForPages(runtime, draftId);
   services.vaultStore.addFile('.marker.tmp', '%PDF');
   const pendingWrite = {

@@ -6,7 +6,7 @@ import { updatePage } from '../../src/workflows/drafts/updatePage';
 import type { Runtime } from '../../src/workflows/runtime';
 import { waitForPages } from '../../src/workflows/saving/waitForPages';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { createPageFixture } from '../fixtures/createPageFixture';
+import { createPageFixture, type PageFixtureOptions } from '../fixtures/createPageFixture';
 import { readPdf, type ReadPdfOptions } from '../readers/readPdf';
 import { readSavedPdfBytes } from '../support/savedFiles';
 import {
@@ -29,11 +29,24 @@ export async function startPendingDraft(texts: string[], mode?: PageMode) {
 /** Like `startPendingDraft`, but the queue has processed every page and is idle. */
 export async function startProcessedDraft(texts: string[], mode?: PageMode) {
   const launch = await startPendingDraft(texts, mode);
-  const { pageQueue } = launch.runtime;
-  pageQueue.resumeProcessing(PAUSE_HOLDER_ID);
+  launch.runtime.pageQueue.resumeProcessing(PAUSE_HOLDER_ID);
   await waitForPages(launch.runtime, launch.draftId);
-  await waitForState(pageQueue.state, ({ activePageId }) => activePageId === null);
+  await waitForIdleQueue(launch.runtime);
   return launch;
+}
+
+/** Resolves to the id of a new Draft with one page fixture. */
+export function scanPage(
+  services: FakeServices,
+  runtime: Runtime,
+  options?: PageFixtureOptions,
+  mode?: PageMode,
+) {
+  return createScannedDraft(runtime, [createPageFixture(services, options)], mode);
+}
+
+export function waitForIdleQueue({ pageQueue }: Runtime) {
+  return waitForState(pageQueue.state, ({ activePageId }) => activePageId === null);
 }
 
 export function listPages(runtime: Runtime, draftId: string) {

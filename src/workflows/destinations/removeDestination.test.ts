@@ -1,10 +1,6 @@
 import { startMultiDirectoryRuntime } from '../../../test/destinations/startMultiDirectoryRuntime';
-import { createPageFixture } from '../../../test/fixtures/createPageFixture';
-import {
-  createScannedDraft,
-  reviewAndSaveDraft,
-  startTestRuntime,
-} from '../../../test/support/startTestRuntime';
+import { scanPage } from '../../../test/drafts/draftActions';
+import { reviewAndSaveDraft, startTestRuntime } from '../../../test/support/startTestRuntime';
 import { startDraft, updateDraftEdits } from '../drafts/draftLifecycle';
 import { chooseDestination } from './connectDestination';
 import { requireDestination } from './destinationAccess';
@@ -55,7 +51,7 @@ describe('removeDestination', () => {
 
   it('leaves a Draft that can be saved once a directory is chosen', async () => {
     const { services, runtime } = await startTestRuntime({});
-    const draftId = await createScannedDraft(runtime, [createPageFixture(services)]);
+    const draftId = await scanPage(services, runtime);
     await removeDestination(runtime, requireDestination(runtime, null).id);
     await chooseDestination(runtime);
 

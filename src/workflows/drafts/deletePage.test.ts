@@ -3,6 +3,7 @@ import {
   saveAndReadPages,
   startPendingDraft,
   startProcessedDraft,
+  waitForIdleQueue,
 } from '../../../test/drafts/draftActions';
 import { launchRuntime, stopRuntime } from '../../../test/support/startTestRuntime';
 import { waitForState } from '../../store/waitForState';
@@ -12,12 +13,20 @@ import { discardDraft } from './discardDraft';
 import { setPageMode } from './editPages';
 
 describe('deletePage', () => {
-  it('leaves the page out of the PDF and out of private storage after a save', async () => {
+  it('leaves the page out of the PDF', async () => {
     const { services, runtime, draftId, pageIds } = await startPendingDraft(['A', 'B']);
 
     await deletePage(runtime, draftId, pageIds[0]);
 
     expect(await saveAndReadPages(services, runtime, draftId)).toMatchObject([{ text: 'B' }]);
+  });
+
+  it('leaves no file of the page after a save', async () => {
+    const { services, runtime, draftId, pageIds } = await startPendingDraft(['A', 'B']);
+    await deletePage(runtime, draftId, pageIds[0]);
+
+    await saveAndReadPages(services, runtime, draftId);
+
     expect(await services.fileStorage.listDirectory('pages')).toEqual([]);
   });
 
@@ -58,7 +67,7 @@ describe('restorePage', () => {
     await setPageMode(runtime, draftId, pageIds[0], 'bw');
     await waitForState(runtime.pageQueue.state, ({ activePageId }) => activePageId !== null);
     const deletion = await deletePage(runtime, draftId, pageIds[0]);
-    await waitForState(runtime.pageQueue.state, ({ activePageId }) => activePageId === null);
+    await waitForIdleQueue(runtime);
 
     await restorePage(runtime, deletion!);
 

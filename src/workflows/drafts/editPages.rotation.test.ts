@@ -44,7 +44,7 @@ async function rotateByDegrees(
 }
 
 describe('rotatePage', () => {
-  it('places the text within 3 pt of the printed words after a 180° turn that follows OCR', async () => {
+  it('positions the text within 3 pt of the printed words after a 180° turn that follows OCR', async () => {
     const { services, runtime } = await startTestRuntime();
     const fixture = createPageFixture(services, { lines: ['Invoice 42'], rotation: 180 });
     const draftId = await createScannedDraft(runtime, [fixture], 'photo');

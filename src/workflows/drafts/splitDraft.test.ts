@@ -37,13 +37,21 @@ describe('splitDraft', () => {
     expect(listPageIdsByDraft(runtime)).toEqual([[pageIds[0]], [pageIds[1], pageIds[2]]]);
   });
 
-  it('gives the new Draft the Destination but not the edits', async () => {
+  it('gives the new Draft the same Destination', async () => {
     const { runtime, draftId } = await startPendingDraft(['A', 'B']);
     await updateDraftEdits(runtime, draftId, { title: 'First letter' });
 
     const newDraft = runtime.stores.drafts.getRecord(await splitDraft(runtime, draftId, 1));
 
     expect(newDraft.destinationId).toBe(runtime.stores.destinations.listRecords()[0].id);
+  });
+
+  it('does not copy the edits to the new Draft', async () => {
+    const { runtime, draftId } = await startPendingDraft(['A', 'B']);
+    await updateDraftEdits(runtime, draftId, { title: 'First letter' });
+
+    const newDraft = runtime.stores.drafts.getRecord(await splitDraft(runtime, draftId, 1));
+
     expect(newDraft.edits).toEqual({ properties: {} });
   });
 

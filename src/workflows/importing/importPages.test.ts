@@ -39,13 +39,21 @@ describe('importPages', () => {
     expect(pages.map(({ isSourceCropped }) => isSourceCropped)).toEqual([true, false]);
   });
 
-  it('names a truncated JPEG and imports the other files', async () => {
+  it('reports unreadableFile with the name of a truncated JPEG', async () => {
+    const { runtime, createImage, createTruncatedImage } = await startImportTest();
+
+    const files = [createImage('A'), createTruncatedImage('B.jpg'), createImage('C')];
+    const { failures } = await importPages(runtime, { files, mode });
+
+    expect(failures).toEqual([{ code: 'unreadableFile', parameters: { fileName: 'B.jpg' } }]);
+  });
+
+  it('imports the files before and after a truncated JPEG', async () => {
     const { runtime, createImage, createTruncatedImage, readPageTexts } = await startImportTest();
 
     const files = [createImage('A'), createTruncatedImage('B.jpg'), createImage('C')];
-    const { draftIds, failures } = await importPages(runtime, { files, mode });
+    const { draftIds } = await importPages(runtime, { files, mode });
 
-    expect(failures).toEqual([{ code: 'unreadableFile', parameters: { fileName: 'B.jpg' } }]);
     expect(await readPageTexts(draftIds[0])).toEqual(['A', 'C']);
   });
 

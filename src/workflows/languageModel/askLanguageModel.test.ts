@@ -5,9 +5,11 @@ async function askWithAnswer(answer: string | Error | Promise<string>) {
   const { services, runtime } = await startTestRuntime();
   services.recognizer.queueModelAnswers(answer);
   jest.useFakeTimers();
-  const asking = askLanguageModel(runtime, (recognizer) => recognizer.generateText('prompt'));
+  const answerPromise = askLanguageModel(runtime, (recognizer) =>
+    recognizer.generateText('prompt'),
+  );
   await jest.runAllTimersAsync();
-  return asking;
+  return answerPromise;
 }
 
 afterEach(() => jest.useRealTimers());

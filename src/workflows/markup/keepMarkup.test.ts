@@ -11,7 +11,7 @@ import { discardMarkup } from './discardMarkup';
 import { keepMarkup } from './keepMarkup';
 
 describe('keepMarkup', () => {
-  it('creates a Draft that saves as the marked-up JPEG and a note of its text', async () => {
+  it('creates a Draft that saves as the marked-up JPEG', async () => {
     const { services, runtime, markup } = await startMarkupTest();
 
     await keepMarkup(runtime, markup, [RED_STROKE]);
@@ -19,6 +19,14 @@ describe('keepMarkup', () => {
 
     const [imagePath] = listSavedPaths(services);
     expect(containsRedStroke(services.vaultStore.readBytes(imagePath))).toBe(true);
+  });
+
+  it('creates a Draft whose note embeds the JPEG above its text', async () => {
+    const { services, runtime, markup } = await startMarkupTest();
+
+    await keepMarkup(runtime, markup, [RED_STROKE]);
+    await saveDraft(runtime, markup.id);
+
     expect(readSavedNote(services)).toMatch(/!\[\[.*\.jpg\]\].*Sprint goals/s);
   });
 

@@ -1,9 +1,5 @@
-import { createPageFixture } from '../../../test/fixtures/createPageFixture';
-import {
-  createScannedDraft,
-  launchRuntime,
-  startTestRuntime,
-} from '../../../test/support/startTestRuntime';
+import { scanPage } from '../../../test/drafts/draftActions';
+import { launchRuntime, startTestRuntime } from '../../../test/support/startTestRuntime';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { getPageStatus } from '../../core/model/pageStatus';
 import { discardDraft } from '../drafts/discardDraft';
@@ -19,9 +15,7 @@ function getFirstPage(runtime: Runtime, draftId: string) {
 async function startSlowRecognition() {
   const { services, runtime } = await startTestRuntime();
   const resumeRecognition = services.recognizer.pauseRecognition();
-  const draftId = await createScannedDraft(runtime, [
-    createPageFixture(services, { lines: ['Invoice 42'] }),
-  ]);
+  const draftId = await scanPage(services, runtime, { lines: ['Invoice 42'] });
   await waitUntil(() => services.recognizer.textRequests.length === 1);
   return { services, runtime, draftId, resumeRecognition };
 }
@@ -29,9 +23,10 @@ async function startSlowRecognition() {
 describe('PageQueue', () => {
   it('turns an upside-down page upright in Document mode', async () => {
     const { services, runtime } = await startTestRuntime();
-    const draftId = await createScannedDraft(
+    const draftId = await scanPage(
+      services,
       runtime,
-      [createPageFixture(services, { lines: ['Invoice 42'], rotation: 180 })],
+      { lines: ['Invoice 42'], rotation: 180 },
       'document',
     );
 
@@ -42,9 +37,10 @@ describe('PageQueue', () => {
 
   it('leaves an upside-down page unrotated in Photo mode', async () => {
     const { services, runtime } = await startTestRuntime();
-    const draftId = await createScannedDraft(
+    const draftId = await scanPage(
+      services,
       runtime,
-      [createPageFixture(services, { lines: ['Invoice 42'], rotation: 180 })],
+      { lines: ['Invoice 42'], rotation: 180 },
       'photo',
     );
 
@@ -90,18 +86,14 @@ describe('PageQueue', () => {
     const { services, runtime } = await startTestRuntime();
     runtime.pageQueue.pauseProcessing('gesture');
 
-    await createScannedDraft(runtime, [createPageFixture(services)]);
+    await scanPage(services, runtime);
 
     expect(runtime.pageQueue.state.getState().activePageId).toBeNull();
   });
 
   it('keeps the recognition when only the mode changes', async () => {
     const { services, runtime } = await startTestRuntime();
-    const draftId = await createScannedDraft(
-      runtime,
-      [createPageFixture(services, { lines: ['Invoice 42'] })],
-      'document',
-    );
+    const draftId = await scanPage(services, runtime, { lines: ['Invoice 42'] }, 'document');
     await waitForPages(runtime, draftId);
 
     await updatePage(runtime, draftId, getFirstPage(runtime, draftId).id, () => ({ mode: 'bw' }));
@@ -113,9 +105,7 @@ describe('PageQueue', () => {
   it('gives the status textFailed when the Recognizer rejects', async () => {
     const { services, runtime } = await startTestRuntime();
     services.recognizer.isTextRecognitionFailing = true;
-    const draftId = await createScannedDraft(runtime, [
-      createPageFixture(services, { lines: ['Invoice 42'] }),
-    ]);
+    const draftId = await scanPage(services, runtime, { lines: ['Invoice 42'] });
 
     await waitForPages(runtime, draftId);
 

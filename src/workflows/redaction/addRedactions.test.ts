@@ -1,5 +1,5 @@
 import { decode } from 'jpeg-js';
-import { saveAndReadPages } from '../../../test/drafts/draftActions';
+import { saveAndReadPages, waitForIdleQueue } from '../../../test/drafts/draftActions';
 import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { findTextBounds } from '../../../test/fixtures/createPageFixture';
 import {
@@ -15,7 +15,6 @@ import {
   reviewAndSaveDraft,
 } from '../../../test/support/startTestRuntime';
 import { getRectCorners, type Rect } from '../../core/model/geometry';
-import { waitForState } from '../../store/waitForState';
 import { updateDraftEdits } from '../drafts/draftLifecycle';
 import { discardDraft } from '../drafts/discardDraft';
 import { cropPage, movePage, rotatePage } from '../drafts/editPages';
@@ -171,7 +170,7 @@ describe('addRedactions', () => {
   it('leaves no file and no hidden text after the Draft is discarded', async () => {
     const { services, runtime, draftId, redactText } = await startRedactionTest([BILL]);
     await redactText('Maria Weber');
-    await waitForState(runtime.pageQueue.state, ({ activePageId }) => activePageId === null);
+    await waitForIdleQueue(runtime);
     expect(await findLeaks(services, 'Weber')).not.toEqual([]);
 
     await discardDraft(runtime, draftId);

@@ -1,3 +1,4 @@
+import { scanPage } from '../../../test/drafts/draftActions';
 import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { createPageFixture } from '../../../test/fixtures/createPageFixture';
 import { readSavedFrontMatter } from '../../../test/support/savedFiles';
@@ -74,7 +75,7 @@ describe('a page without text that is saved with a template', () => {
   async function saveWithTemplate(frontMatter: string, properties: DraftEdits['properties'] = {}) {
     const { services, runtime } = await startTestRuntime();
     services.vaultStore.addFile(TEMPLATE_PATH, `---\n${frontMatter}\n---\n`);
-    const draftId = await createScannedDraft(runtime, [createPageFixture(services)]);
+    const draftId = await scanPage(services, runtime);
     await runtime.stores.drafts.updateRecord(draftId, (draft) => ({
       ...draft,
       createdAt: new Date(2025, 5, 7).toISOString(),

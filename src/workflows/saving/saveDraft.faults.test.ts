@@ -1,9 +1,8 @@
 import { SAMPLE_DIRECTORIES } from '../../../dev/samples/sampleDirectories';
+import { scanPage } from '../../../test/drafts/draftActions';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
-import { createPageFixture } from '../../../test/fixtures/createPageFixture';
 import { listSavedPaths } from '../../../test/support/savedFiles';
 import {
-  createScannedDraft,
   launchRuntime,
   reviewAndSaveDraft,
   startTestRuntime,
@@ -18,7 +17,7 @@ const FAULT_SWITCHES = ['isAccessLost', 'isReadOnly', 'isDiskFull'] as const;
 
 async function prepareSave() {
   const { services, runtime } = await startTestRuntime();
-  const draftId = await createScannedDraft(runtime, [createPageFixture(services)]);
+  const draftId = await scanPage(services, runtime);
   await updateDraftEdits(runtime, draftId, {
     fileName: 'Bill',
     pdfDirectory: 'Bills',

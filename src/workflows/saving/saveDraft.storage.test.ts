@@ -1,8 +1,7 @@
-import { createPageFixture } from '../../../test/fixtures/createPageFixture';
+import { scanPage } from '../../../test/drafts/draftActions';
 import { readPdf } from '../../../test/readers/readPdf';
 import { readSavedNote, readSavedPdfBytes } from '../../../test/support/savedFiles';
 import {
-  createScannedDraft,
   launchRuntime,
   reviewAndSaveDraft,
   startTestRuntime,
@@ -14,7 +13,7 @@ import { waitForPages } from './waitForPages';
 
 async function processPage(lines = ['Lease']) {
   const { services, runtime } = await startTestRuntime();
-  const draftId = await createScannedDraft(runtime, [createPageFixture(services, { lines })], 'bw');
+  const draftId = await scanPage(services, runtime, { lines }, 'bw');
   await waitForPages(runtime, draftId);
   const [page] = runtime.stores.drafts.getRecord(draftId).pages;
   return { services, runtime, draftId, page };

@@ -1,3 +1,4 @@
+import { scanPage } from '../../../test/drafts/draftActions';
 import { getValuesByKey } from '../../../test/extraction/getValuesByKey';
 import { createPageFixture } from '../../../test/fixtures/createPageFixture';
 import { readPdf } from '../../../test/readers/readPdf';
@@ -79,9 +80,7 @@ describe('saveDraft', () => {
   it('waits for a slow Recognizer and saves its text', async () => {
     const { services, runtime } = await startTestRuntime();
     const resumeRecognition = services.recognizer.pauseRecognition();
-    const draftId = await createScannedDraft(runtime, [
-      createPageFixture(services, { lines: ['Late text'] }),
-    ]);
+    const draftId = await scanPage(services, runtime, { lines: ['Late text'] });
     const phases: string[] = [];
 
     const saving = reviewAndSaveDraft(runtime, draftId, {
@@ -97,9 +96,7 @@ describe('saveDraft', () => {
   it('saves a page whose recognition failed', async () => {
     const { services, runtime } = await startTestRuntime();
     services.recognizer.isTextRecognitionFailing = true;
-    const draftId = await createScannedDraft(runtime, [
-      createPageFixture(services, { lines: BILL_LINES }),
-    ]);
+    const draftId = await scanPage(services, runtime, { lines: BILL_LINES });
 
     await reviewAndSaveDraft(runtime, draftId);
 
@@ -128,26 +125,7 @@ describe('saveDraft', () => {
     expect(listSavedPaths(services)).toEqual([]);
   });
 
-  it('stops within one page of a cancel and returns the Draft to reviewing', async () => {
-    const { services, runtime, draftId } = await scanPages([['1'], ['2'], ['3'], ['4']]);
-    await waitForPages(runtime, draftId);
-    const controller = new AbortController();
-    const completedCounts: number[] = [];
-    const onProgress = ({ completedPageCount }: SaveProgress) => {
-      completedCounts.push(completedPageCount);
-      if (completedPageCount === 2) controller.abort();
-    };
-
-    await expect(
-      reviewAndSaveDraft(runtime, draftId, { signal: controller.signal, onProgress }),
-    ).rejects.toMatchObject({ code: 'cancelled' });
-
-    expect(completedCounts).toEqual([0, 1, 2]);
-    expect(runtime.stores.drafts.getRecord(draftId).state).toBe('reviewing');
-    expect(listSavedPaths(services)).toEqual([]);
-  });
-
-  it('writes one PDF and one note after a double tap', async () => {
+  it('writes one PDF and one note for two concurrent calls', async () => {
     const { services, runtime, draftId } = await scanPages([BILL_LINES]);
 
     await Promise.allSettled([reviewAndSaveDraft(runtime, draftId), saveDraft(runtime, draftId)]);
@@ -160,9 +138,7 @@ describe('saveDraft', () => {
     services.vaultStore.beforeCall = () => new Promise((resolve) => setTimeout(resolve, 2));
     const words = ['ALPHA', 'BETA'];
     const draftIds = await Promise.all(
-      words.map((word) =>
-        createScannedDraft(runtime, [createPageFixture(services, { lines: ['Same title', word] })]),
-      ),
+      words.map((word) => scanPage(services, runtime, { lines: ['Same title', word] })),
     );
 
     const results = await Promise.all(
@@ -194,9 +170,7 @@ describe('saveDraft', () => {
   it('links by path when an earlier Filing has the same attachment name elsewhere', async () => {
     const { services, runtime, draftId } = await scanPages([['Letter 04.03.2025']]);
     await reviewAndSaveDraft(runtime, draftId);
-    const secondDraftId = await createScannedDraft(runtime, [
-      createPageFixture(services, { lines: ['Letter 04.03.2025'] }),
-    ]);
+    const secondDraftId = await scanPage(services, runtime, { lines: ['Letter 04.03.2025'] });
     await updateDraftEdits(runtime, secondDraftId, {
       pdfDirectory: 'Archive',
       noteDirectory: 'Finance',
@@ -246,22 +220,55 @@ describe('saveDraft', () => {
     await reviewAndSaveDraft(runtime, draftId);
     await services.vaultStore.removeEntry(services.vaultStore.bookmark, 'Templates/Bill.md');
 
-    const { filing } = await reviewAndSaveDraft(
-      runtime,
-      await createScannedDraft(runtime, [createPageFixture(services)]),
-    );
+    const { filing } = await reviewAndSaveDraft(runtime, await scanPage(services, runtime));
 
     expect(filing.templatePath).toBeNull();
   });
 
-  it('keeps scanned Markdown and Templater syntax inert in the note', async () => {
-    const { services, runtime, draftId } = await scanPages([
-      ['Invoice #42 [[copy]]', '<% tp.user.run() %>'],
-    ]);
+  it('keeps a scanned Templater tag inert in the note', async () => {
+    const { services, runtime, draftId } = await scanPages([['Invoice', '<% tp.user.run() %>']]);
 
     await reviewAndSaveDraft(runtime, draftId);
 
     expect(readSavedNote(services)).not.toContain('<%');
+  });
+
+  it('keeps a scanned wiki link inert in the title property', async () => {
+    const { services, runtime, draftId } = await scanPages([['Invoice #42 [[copy]]']]);
+
+    await reviewAndSaveDraft(runtime, draftId);
+
     expect(readSavedFrontMatter(services).title).not.toContain('[[');
+  });
+});
+
+describe('saveDraft cancelled at page 3 of 4', () => {
+  async function cancelDuringAssembly() {
+    const { services, runtime, draftId } = await scanPages([['1'], ['2'], ['3'], ['4']]);
+    await waitForPages(runtime, draftId);
+    const controller = new AbortController();
+    const completedCounts: number[] = [];
+    const onProgress = ({ completedPageCount }: SaveProgress) => {
+      completedCounts.push(completedPageCount);
+      if (completedPageCount === 2) controller.abort();
+    };
+
+    await expect(
+      reviewAndSaveDraft(runtime, draftId, { signal: controller.signal, onProgress }),
+    ).rejects.toMatchObject({ code: 'cancelled' });
+    return { services, runtime, draftId, completedCounts };
+  }
+
+  it('assembles no later page', async () => {
+    const { completedCounts } = await cancelDuringAssembly();
+
+    expect(completedCounts).toEqual([0, 1, 2]);
+  });
+
+  it('returns the Draft to reviewing with no file in the vault', async () => {
+    const { services, runtime, draftId } = await cancelDuringAssembly();
+
+    expect(runtime.stores.drafts.getRecord(draftId).state).toBe('reviewing');
+    expect(listSavedPaths(services)).toEqual([]);
   });
 });

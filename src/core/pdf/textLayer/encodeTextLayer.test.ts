@@ -93,13 +93,13 @@ describe('the text layer', () => {
   });
 
   it('puts every word of an uneven line within 3 pt of its box', async () => {
-    const permille = (min: number, max: number) =>
+    const createPerMilleArbitrary = (min: number, max: number) =>
       fc.integer({ min, max }).map((value) => value / 1000);
     const box = fc.record({
       text: fc.stringMatching(/^[a-z]{1,12}$/),
-      y: permille(500, 510),
-      width: permille(10, 157),
-      height: permille(5, 25),
+      y: createPerMilleArbitrary(500, 510),
+      width: createPerMilleArbitrary(10, 157),
+      height: createPerMilleArbitrary(5, 25),
     });
     const lines = fc
       .sample(fc.array(box, { minLength: 1, maxLength: 6 }), { seed: 1, numRuns: 100 })
