@@ -26,8 +26,9 @@ async function callServer(methodPath: string, callArguments: unknown[]): Promise
     return new Uint8Array(await response.arrayBuffer());
   }
   const result = await response.json();
-  if (!response.ok)
+  if (!response.ok) {
     throw new AppError(result.code ?? 'unexpected', result.message, result.parameters);
+  }
   return result;
 }
 

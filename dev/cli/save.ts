@@ -58,8 +58,9 @@ export async function runSave(commandArguments: string[]): Promise<void> {
       shouldKeepGeometry: values.recognition !== undefined,
       password: values.password,
     });
-    if (values.recognition !== undefined)
+    if (values.recognition !== undefined) {
       await replaceRecognizer(runtime, draftId, values.recognition);
+    }
     // A rectangle refers to the finished page, whose geometry is known only after processing.
     await processPages(runtime, draftId);
     for (const redaction of redactions) await applyRedaction(runtime, draftId, redaction);

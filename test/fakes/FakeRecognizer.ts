@@ -65,8 +65,9 @@ export class FakeRecognizer implements Recognizer {
   }
 
   async readQrCodes(imageUri: string): Promise<QrCode[]> {
-    if (this.isQrReadingFailing)
+    if (this.isQrReadingFailing) {
       throw new AppError('qrReadingFailed', 'isQrReadingFailing is true');
+    }
     return (await this.readPage(imageUri)).qrCodes;
   }
 

@@ -179,10 +179,12 @@ export class InMemoryVaultStore implements VaultStore {
     await this.beforeCall?.(call);
     const message = `${method} failed for path "${path}"`;
     if (this.isAccessLost || bookmark !== this.bookmark) throw new AppError('accessLost', message);
-    if (this.isReadOnly && WRITING_METHODS.includes(method))
+    if (this.isReadOnly && WRITING_METHODS.includes(method)) {
       throw new AppError('writeRefused', message);
-    if (this.isDiskFull && ALLOCATING_METHODS.includes(method))
+    }
+    if (this.isDiskFull && ALLOCATING_METHODS.includes(method)) {
       throw new AppError('diskFull', message);
+    }
     const result = await operation();
     await this.afterCall?.(call);
     return result;

@@ -49,7 +49,7 @@ describe.each(PLATFORMS)('$platform', ({ platform, extension, functionPattern, a
     ({ className, directory, declaration }) => {
       const source = readSource(listSourcePaths(directory, `/${className}${extension}`)[0]);
 
-      test('defines the functions and parameters of the TypeScript interface', () => {
+      it('defines the functions and parameters of the TypeScript interface', () => {
         const expectedSignatures = parseSignatures(declaration, METHOD_PATTERN).filter(({ name }) =>
           isPresent(name),
         );
@@ -58,19 +58,19 @@ describe.each(PLATFORMS)('$platform', ({ platform, extension, functionPattern, a
         expect(parseSignatures(source, functionPattern)).toEqual(expectedSignatures);
       });
 
-      test('defines the events of the TypeScript interface', () => {
+      it('defines the events of the TypeScript interface', () => {
         expect(findMatches(source, /Events\("(\w+)"\)/g)).toEqual(
           findMatches(declaration, /eventName: '(\w+)'/g),
         );
       });
 
-      test('registers its class name without the Module suffix', () => {
+      it('registers its class name without the Module suffix', () => {
         expect(findMatches(source, MODULE_NAME_PATTERN)).toEqual([
           className.replace(/Module$/, ''),
         ]);
       });
 
-      test('is listed in expo-module.config.json', () => {
+      it('is listed in expo-module.config.json', () => {
         const config = JSON.parse(readSource(`${directory}/expo-module.config.json`));
         const qualifiedName = [...findMatches(source, /^package (.+)/gm), className].join('.');
 
@@ -79,7 +79,7 @@ describe.each(PLATFORMS)('$platform', ({ platform, extension, functionPattern, a
     },
   );
 
-  test.each(moduleDirectories)('has the error codes of the other platform in %s', (directory) => {
+  it.each(moduleDirectories)('has the error codes of the other platform in %s', (directory) => {
     const allCodes = PLATFORMS.flatMap((other) => listErrorCodes(directory, other.extension));
 
     expect(new Set(listErrorCodes(directory, extension))).toEqual(new Set(allCodes));

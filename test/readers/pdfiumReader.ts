@@ -99,8 +99,9 @@ function readAndClosePage(api: PdfiumApi, page: number, options: ReadPdfOptions)
 serveReader(async (pdfBytes, options: ReadPdfOptions): Promise<PdfContents> => {
   const api = await PdfiumApi.load();
   const pdf = api.call('FPDF_LoadMemDocument', api.allocateBytes(pdfBytes), pdfBytes.length, 0);
-  if (pdf === 0)
+  if (pdf === 0) {
     throw new Error(`PDFium cannot open pdfBytes: error ${api.call('FPDF_GetLastError')}`);
+  }
   if (!api.call('FPDF_DocumentHasValidCrossReferenceTable', pdf)) {
     throw new Error('pdfBytes has an invalid cross-reference table');
   }

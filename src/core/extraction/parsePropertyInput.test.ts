@@ -58,7 +58,7 @@ describe.each(['de-DE', 'en-US'])('parsePropertyInput under locale %s', (locale)
   });
 });
 
-it.each([
+test.each([
   ['de-DE', 1234],
   ['en-US', 1.234],
 ])('reads the number "1.234" under locale %s as %d', (locale, value) => {

@@ -6,8 +6,9 @@ type TypedValue = Pick<PropertyValue, 'type' | 'value'>;
 
 /** The text with which a property's field starts. The field of a list adds items, so it is empty. */
 export function formatPropertyInput({ type, value }: TypedValue, locale: string): string {
-  if (typeof value === 'number')
+  if (typeof value === 'number') {
     return value.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 10 });
+  }
   if (typeof value !== 'string') return '';
   return type === 'datetime' ? value.replace(/T(\d\d:\d\d)(?::00)?/, ' $1') : value;
 }

@@ -18,7 +18,7 @@ function selectVisibleCharacters(text: string) {
 }
 
 describe('layout', () => {
-  test('writes properties, template body, link and one block for each page with text', () => {
+  it('writes properties, template body, link and one block for each page with text', () => {
     const noteText = renderNoteFixture('---\ntags:\namount:\npayee:\ndate:\n---\n# {{title}}\n', {
       properties: [
         { key: 'date', type: 'date', value: '2025-02-01', source: 'rules' },
@@ -37,50 +37,50 @@ describe('layout', () => {
     ]);
   });
 
-  test('writes only the link without properties, template and text', () => {
+  it('writes only the link without properties, template and text', () => {
     expect(renderNoteFixture(null, { pageTexts: [''] })).toBe('![[My bill.pdf]]\n');
   });
 });
 
 describe('properties', () => {
-  test.each(['01234', 'Invoice #12', 'Re: x', 'true', '[[City Utilities]]', '{{date}} $&', '---'])(
+  it.each(['01234', 'Invoice #12', 'Re: x', 'true', '[[City Utilities]]', '{{date}} $&', '---'])(
     'keeps the typed text %j as a string',
     (value) => expect(renderProperty({ value })).toBe(value),
   );
 
-  test.each([0, false])('writes %j instead of the default', (value) => {
+  it.each([0, false])('writes %j instead of the default', (value) => {
     expect(renderProperty({ value, source: 'rules' }, '5')).toBe(value);
   });
 
-  test('writes an empty value when the user cleared the default', () => {
+  it('writes an empty value when the user cleared the default', () => {
     expect(renderProperty({ value: null }, 'open')).toBeNull();
   });
 
-  test('keeps the default when no value was found', () => {
+  it('keeps the default when no value was found', () => {
     expect(renderProperty({ value: null, source: 'rules' }, '"[[Bills]]"')).toBe('[[Bills]]');
   });
 
-  test('resolves a template default again with the final note name', () => {
+  it('resolves a template default again with the final note name', () => {
     expect(renderProperty({ value: 'Earlier name', source: 'template' }, '{{title}}')).toBe(
       'My bill',
     );
   });
 
-  test('writes a fallback value for a key without a default', () => {
+  it('writes a fallback value for a key without a default', () => {
     expect(renderProperty({ value: 'Scan', source: 'template' })).toBe('Scan');
   });
 
-  test('appends a property that the template lacks', () => {
+  it('appends a property that the template lacks', () => {
     const properties: NoteProperty[] = [{ key: 'a', type: 'number', value: 1, source: 'user' }];
     expect(renderNoteFixture('---\nb: 2\n---', { properties })).toContain('---\nb: 2\na: 1\n---');
   });
 
-  test('keeps nested values and substitutes placeholders in them', () => {
+  it('keeps nested values and substitutes placeholders in them', () => {
     const noteText = renderNoteFixture('---\na:\n  b: {{title}}\n  c:\n    - d: 007\n---');
     expect(readNote(noteText).properties).toEqual({ a: { b: 'My bill', c: [{ d: '007' }] } });
   });
 
-  test('keeps every visible character of any scanned value, without link or plugin syntax', () => {
+  it('keeps every visible character of any scanned value, without link or plugin syntax', () => {
     const property = fc.property(syntaxTextArbitrary, (text) => {
       const value = renderProperty({ value: text, source: 'qr' }) ?? '';
       expect(selectVisibleCharacters(value)).toBe(selectVisibleCharacters(text));
@@ -96,7 +96,7 @@ describe('inert text', () => {
     { minLength: 1, maxLength: 3 },
   );
 
-  test('keeps any page text whole inside its own code block', () => {
+  it('keeps any page text whole inside its own code block', () => {
     const property = fc.property(pageTextsArbitrary, (pageTexts) => {
       const { codeBlocks, text } = readNote(renderNoteFixture(null, { pageTexts }));
       expect(text).toBe('![[My bill.pdf]]Text');
@@ -107,24 +107,24 @@ describe('inert text', () => {
     fc.assert(property, PROPERTY_TEST_OPTIONS);
   });
 
-  test('writes no Templater or Dataview syntax for any page text', () => {
+  it('writes no Templater or Dataview syntax for any page text', () => {
     const property = fc.property(pageTextsArbitrary, (pageTexts) => {
       expect(renderNoteFixture(null, { pageTexts })).not.toMatch(/<%|%>|::/);
     });
     fc.assert(property, PROPERTY_TEST_OPTIONS);
   });
 
-  test('keeps phrases with Markdown punctuation unchanged for vault search', () => {
+  it('keeps phrases with Markdown punctuation unchanged for vault search', () => {
     const pageText = 'Order #A17\n%% rate_2\n---';
     expect(renderNoteFixture(null, { pageTexts: [pageText] })).toContain(pageText);
   });
 
-  test('keeps page text in a code block after a template with an unclosed fence', () => {
+  it('keeps page text in a code block after a template with an unclosed fence', () => {
     const { codeBlocks } = readNote(renderNoteFixture('```\ncode', { pageTexts: ['```\n#tag'] }));
     expect(codeBlocks).toEqual(['code\n', 'Page 1\n```\n#tag\n']);
   });
 
-  test('splits a Templater tag that forms between the template and the note name', () => {
+  it('splits a Templater tag that forms between the template and the note name', () => {
     const context = { ...TEMPLATE_CONTEXT, noteName: '% run()' };
     expect(renderNoteFixture('`<{{title}}>`', { context })).not.toContain('<%');
   });

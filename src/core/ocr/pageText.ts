@@ -15,8 +15,9 @@ const MIN_SPACE_WIDTH = 0.6;
 
 /** Engines split unspaced scripts into words too, so there only a printed gap is a space. */
 export function hasSpaceBetween(word: TextBox, nextWord: TextBox): boolean {
-  if (!UNSPACED_END_PATTERN.test(word.text) && !UNSPACED_START_PATTERN.test(nextWord.text))
+  if (!UNSPACED_END_PATTERN.test(word.text) && !UNSPACED_START_PATTERN.test(nextWord.text)) {
     return true;
+  }
   const characterWidth = (word.width + nextWord.width) / [...word.text, ...nextWord.text].length;
   const gap = Math.max(nextWord.x - word.x - word.width, word.x - nextWord.x - nextWord.width);
   return gap >= MIN_SPACE_WIDTH * characterWidth;

@@ -32,9 +32,9 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
   characters.forEach((character, index) => {
     const lastSegment = segments[segments.length - 1];
     const isCombiningMark = foldedCharacters[index] === '';
-    if (lastSegment && (isCombiningMark || lastSegment.isMatch === isMatch[index]))
+    if (lastSegment && (isCombiningMark || lastSegment.isMatch === isMatch[index])) {
       lastSegment.text += character;
-    else segments.push({ text: character, isMatch: isMatch[index] });
+    } else segments.push({ text: character, isMatch: isMatch[index] });
   });
   return segments;
 }
@@ -56,8 +56,9 @@ export function buildSnippet(text: string, terms: string[]): TextSegment[] {
     .trim();
   const [prefix, ...otherSegments] = highlightTerms(passage, terms);
   const prefixCharacters = [...prefix.text];
-  if (prefix.isMatch || prefixCharacters.length <= MAX_PREFIX_LENGTH)
+  if (prefix.isMatch || prefixCharacters.length <= MAX_PREFIX_LENGTH) {
     return [prefix, ...otherSegments];
+  }
   const truncatedPrefix = prefixCharacters
     .slice(-MAX_PREFIX_LENGTH)
     .join('')

@@ -21,8 +21,9 @@ const ISO_FORMATS: Partial<Record<PropertyType, string>> = {
 /** Empty unless the value of `key` consists only of date and time placeholders and separators. */
 function findDatePlaceholders(template: Template, key: string): DatePlaceholder[] {
   const source = template.frontMatter.get(key);
-  if (typeof source !== 'string' || /[^\sT,./:-]/.test(source.replace(TOKEN_PATTERN, '')))
+  if (typeof source !== 'string' || /[^\sT,./:-]/.test(source.replace(TOKEN_PATTERN, ''))) {
     return [];
+  }
   const placeholders = findPlaceholders(source, template.placeholders);
   return placeholders.every((placeholder) => 'offset' in placeholder) ? placeholders : [];
 }

@@ -4,7 +4,7 @@ import { PROPERTY_TEST_OPTIONS, syntaxTextArbitrary } from '../../../test/vault/
 import { chooseFreeFileName, sanitizeFileName, validateFileName } from './fileName';
 
 describe('sanitizeFileName', () => {
-  test.each([
+  it.each([
     ['a/b\\c:d*e?f"g<h>i|j', 'abcdefghij'],
     ['Invoice #42 [[copy]] ^1 %%x', 'Invoice 42 copy 1 x'],
     ['100% paid', '100% paid'],
@@ -18,19 +18,19 @@ describe('sanitizeFileName', () => {
     expect(sanitizeFileName(text)).toBe(expectedName);
   });
 
-  test('truncates to 120 characters', () => {
+  it('truncates to 120 characters', () => {
     expect(sanitizeFileName('a'.repeat(500))).toBe('a'.repeat(120));
   });
 
-  test('truncates to 240 UTF-8 bytes', () => {
+  it('truncates to 240 UTF-8 bytes', () => {
     expect(sanitizeFileName('請'.repeat(120))).toBe('請'.repeat(80));
   });
 
-  test('truncates between emoji sequences', () => {
+  it('truncates between emoji sequences', () => {
     expect(sanitizeFileName('👩‍👩‍👧'.repeat(20))).toBe('👩‍👩‍👧'.repeat(13));
   });
 
-  test('returns a valid or empty name for any text', () => {
+  it('returns a valid or empty name for any text', () => {
     const property = fc.property(syntaxTextArbitrary, (text) => {
       const fileName = sanitizeFileName(text);
       expect(validateFileName(fileName)).toBe(fileName === '' ? 'empty' : null);
@@ -38,7 +38,7 @@ describe('sanitizeFileName', () => {
     fc.assert(property, PROPERTY_TEST_OPTIONS);
   });
 
-  test('is idempotent', () => {
+  it('is idempotent', () => {
     const property = fc.property(syntaxTextArbitrary.map(sanitizeFileName), (fileName) => {
       expect(sanitizeFileName(fileName)).toBe(fileName);
     });

@@ -41,7 +41,7 @@ function readShare(payloads: SharePayload[], file: NativeSharedFile | null) {
 }
 
 describe('subscribeToScanRequests', () => {
-  test('delivers an earlier request to the first subscriber only', () => {
+  it('delivers an earlier request to the first subscriber only', () => {
     const scanIntent = new FakeScanIntent();
     scanIntent.runIntent();
 
@@ -49,7 +49,7 @@ describe('subscribeToScanRequests', () => {
     expect(subscribeListener(scanIntent).listener).not.toHaveBeenCalled();
   });
 
-  test('delivers each later request once', () => {
+  it('delivers each later request once', () => {
     const scanIntent = new FakeScanIntent();
     const { listener } = subscribeListener(scanIntent);
 
@@ -59,7 +59,7 @@ describe('subscribeToScanRequests', () => {
     expect(listener).toHaveBeenCalledTimes(2);
   });
 
-  test('delivers nothing after unsubscribing', () => {
+  it('delivers nothing after unsubscribing', () => {
     const scanIntent = new FakeScanIntent();
     const { listener, unsubscribe } = subscribeListener(scanIntent);
 
@@ -69,7 +69,7 @@ describe('subscribeToScanRequests', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  test('delivers nothing when scanIntent is null', () => {
+  it('delivers nothing when scanIntent is null', () => {
     expect(subscribeListener(null).listener).not.toHaveBeenCalled();
   });
 });
@@ -81,7 +81,7 @@ describe('readIncomingShare', () => {
     mimeType: 'application/pdf',
   };
 
-  test('combines a payload with the name and size of its file', async () => {
+  it('combines a payload with the name and size of its file', async () => {
     expect(await readShare([PDF_PAYLOAD], { name: 'Bill.pdf', byteCount: 900 })).toEqual({
       files: [
         { uri: 'content://mail/7', name: 'Bill.pdf', mimeType: 'application/pdf', byteCount: 900 },
@@ -90,13 +90,13 @@ describe('readIncomingShare', () => {
     });
   });
 
-  test('converts a negative byteCount to null', async () => {
+  it('converts a negative byteCount to null', async () => {
     const { files } = await readShare([PDF_PAYLOAD], { name: 'Bill.pdf', byteCount: -1 });
 
     expect(files[0].byteCount).toBeNull();
   });
 
-  test.each(['text', 'url'] as const)(
+  it.each(['text', 'url'] as const)(
     'counts a %s payload that names a file as unsupported',
     async (shareType) => {
       const share = await readShare([{ shareType, value: 'file:///page.jpg' }], {
@@ -108,7 +108,7 @@ describe('readIncomingShare', () => {
     },
   );
 
-  test('counts a URI that describeFile refuses as unsupported', async () => {
+  it('counts a URI that describeFile refuses as unsupported', async () => {
     expect(await readShare([PDF_PAYLOAD], null)).toEqual({ files: [], unsupportedItemCount: 1 });
   });
 });

@@ -43,8 +43,9 @@ export async function addDestination(runtime: Runtime, grant: DirectoryGrant): P
   await storeGrant(runtime, destinationId, grant);
   await runtime.stores.settings.updateSetting('activeDestinationId', destinationId);
   for (const draft of runtime.stores.drafts.listRecords()) {
-    if (draft.destinationId === null)
+    if (draft.destinationId === null) {
       await assignDraftDestination(runtime, draft.id, destinationId);
+    }
   }
 }
 

@@ -9,8 +9,9 @@ import type { VaultAccess } from '../vault/vaultAccess';
 
 export function getFilingVault(runtime: Runtime, { destinationId }: Filing): VaultAccess {
   const destination = runtime.stores.destinations.findRecord(destinationId);
-  if (!destination)
+  if (!destination) {
     throw new AppError('destinationRemoved', `Destination ${destinationId} does not exist`);
+  }
   return getVaultAccess(runtime, destination);
 }
 

@@ -13,8 +13,9 @@ export async function verifyFilingFiles(runtime: Runtime, filing: Filing): Promi
   };
 
   const missingFiles: Filing['missingFiles'] = [];
-  if (filing.attachmentPath !== null && (await isFileMissing(filing.attachmentPath)))
+  if (filing.attachmentPath !== null && (await isFileMissing(filing.attachmentPath))) {
     missingFiles.push('attachment');
+  }
   if (await isFileMissing(filing.notePath)) missingFiles.push('note');
   if (missingFiles.join() === (filing.missingFiles ?? []).join()) return;
   await runtime.stores.filings.updateRecord(filing.id, (record) => ({ ...record, missingFiles }));

@@ -37,8 +37,9 @@ async function listPdfPageSources(
         return pixelSize;
       });
   } catch (error) {
-    if (!requestPassword || !hasErrorCode(error, 'passwordRequired', 'passwordIncorrect'))
+    if (!requestPassword || !hasErrorCode(error, 'passwordRequired', 'passwordIncorrect')) {
       throw error;
+    }
     const nextPassword = await requestPassword({ fileName: file.name, isRetry: password !== null });
     if (nextPassword === null) throw error;
     return listPdfPageSources(pdfRasterizer, file, nextPassword, requestPassword);

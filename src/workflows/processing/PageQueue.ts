@@ -114,8 +114,9 @@ export class PageQueue {
     if (!this.activeStep) return;
     const { page, controller } = this.activeStep;
     const currentPage = this.findPage(page.id);
-    if (!currentPage || computeOutputKey(currentPage) !== computeOutputKey(page))
+    if (!currentPage || computeOutputKey(currentPage) !== computeOutputKey(page)) {
       controller.abort();
+    }
   }
 
   private findPendingPage(): Page | undefined {

@@ -31,7 +31,8 @@ export async function removeStaleRevisions(
   const currentRevisions = [page?.recognition?.revision, page?.output?.revision];
   for (const name of await fileStorage.listDirectory(directory)) {
     const path = `${directory}/${name}`;
-    if (path !== buildSourcePath(pageId) && !currentRevisions.includes(name))
+    if (path !== buildSourcePath(pageId) && !currentRevisions.includes(name)) {
       await fileStorage.removeEntry(path);
+    }
   }
 }

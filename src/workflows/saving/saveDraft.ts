@@ -49,8 +49,9 @@ export async function saveDraft(
 ): Promise<SaveResult> {
   const { drafts } = runtime.stores;
   const state = drafts.findRecord(draftId)?.state ?? 'saved';
-  if (state === 'saving' || state === 'saved')
+  if (state === 'saving' || state === 'saved') {
     throw new AppError('cancelled', `Draft ${draftId} is already ${state}`);
+  }
 
   const destination = resolveDestination(runtime, drafts.getRecord(draftId).destinationId);
   let result: SaveResult;

@@ -14,12 +14,13 @@ export async function waitForPages(
   const areAllPagesProcessed = (): boolean => {
     const pages = drafts.findRecord(draftId)?.pages ?? [];
     const pendingCount = pages.filter(isPagePending).length;
-    if (pendingCount > 0)
+    if (pendingCount > 0) {
       onProgress?.({
         phase: 'reading',
         completedPageCount: pages.length - pendingCount,
         pageCount: pages.length,
       });
+    }
     return pendingCount === 0;
   };
   await waitForState(drafts.state, areAllPagesProcessed, signal);

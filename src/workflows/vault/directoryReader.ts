@@ -75,8 +75,9 @@ export function createDirectoryReader(
 
   return async (requestedPath) => {
     const normalizedPath = normalizePath(requestedPath);
-    if (normalizedPath === null)
+    if (normalizedPath === null) {
       throw createInvalidDirectoryError(requestedPath, 'leaves the root');
+    }
     const missingPaths: string[] = [];
     let path = '';
     let listing = await readListing(path);

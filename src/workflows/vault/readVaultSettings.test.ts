@@ -19,7 +19,7 @@ describe('settings directory', () => {
     '.obsidian.mobile/app.json': '{"attachmentFolderPath":"Phone"}',
   };
 
-  test('detects a plain directory when no hidden directory holds settings', async () => {
+  it('detects a plain directory when no hidden directory holds settings', async () => {
     const settings = await readSettings({
       '.cache/a.json': '',
       '.trash/app.json': '{}',
@@ -28,11 +28,11 @@ describe('settings directory', () => {
     expect(settings).toEqual(PLAIN_DIRECTORY_SETTINGS);
   });
 
-  test('detects a vault from an empty .obsidian directory', async () => {
+  it('detects a vault from an empty .obsidian directory', async () => {
     expect(await readSettings({ '.obsidian/': '' })).toEqual(DEFAULT_VAULT_SETTINGS);
   });
 
-  test.each(['core-plugins.json', '.app.json.icloud'])(
+  it.each(['core-plugins.json', '.app.json.icloud'])(
     'detects an overridden directory from %s',
     async (fileName) => {
       const settings = await readSettings({ [`.config/${fileName}`]: '' });
@@ -40,14 +40,14 @@ describe('settings directory', () => {
     },
   );
 
-  test('prefers the candidate whose name contains "mobile"', async () => {
+  it('prefers the candidate whose name contains "mobile"', async () => {
     expect(await readSettings(files)).toMatchObject({
       attachmentDirectory: 'Phone',
       settingsDirectoryCandidates: ['.obsidian.mobile', '.obsidian'],
     });
   });
 
-  test('reads the candidate that the user chose', async () => {
+  it('reads the candidate that the user chose', async () => {
     const overrides = { settingsDirectory: '.obsidian' };
     const settings = await readSettings(files, {
       detectedSettings: DEFAULT_VAULT_SETTINGS,
@@ -58,7 +58,7 @@ describe('settings directory', () => {
 });
 
 describe('values', () => {
-  test.each([
+  it.each([
     ['', ''],
     ['/', ''],
     ['.', 'Inbox'],
@@ -78,7 +78,7 @@ describe('values', () => {
     },
   );
 
-  test.each([
+  it.each([
     ['folder', 'Inbox', false],
     ['root', '', false],
     ['current', '', true],
@@ -90,19 +90,19 @@ describe('values', () => {
     },
   );
 
-  test('reads link settings from a file with a byte order mark, CRLF and trailing spaces', async () => {
+  it('reads link settings from a file with a byte order mark, CRLF and trailing spaces', async () => {
     const text = '\ufeff{ \r\n"useMarkdownLinks": true, \r\n"newLinkFormat": "relative" \r\n} \r\n';
     const settings = await readSettings({ '.obsidian/app.json': text });
     expect(settings).toMatchObject({ linkStyle: 'markdown', linkPathFormat: 'relative' });
   });
 
-  test('maps types.json to lower-case keys, and unknown types to text', async () => {
+  it('maps types.json to lower-case keys, and unknown types to text', async () => {
     const text = '{"types":{"Due":"date","people":"multitext","map":"location"}}';
     const settings = await readSettings({ '.obsidian/types.json': text });
     expect(settings.propertyTypes).toEqual({ due: 'date', people: 'list', map: 'text' });
   });
 
-  test('treats an empty format in templates.json as absent', async () => {
+  it('treats an empty format in templates.json as absent', async () => {
     const settings = await readSettings({
       '.obsidian/templates.json': '{"dateFormat":"","timeFormat":"h A"}',
     });
@@ -111,19 +111,19 @@ describe('values', () => {
 });
 
 describe('faults', () => {
-  test('keeps valid keys beside a key of the wrong type', async () => {
+  it('keeps valid keys beside a key of the wrong type', async () => {
     const settings = await readAppFile({ attachmentFolderPath: 7, useMarkdownLinks: true });
     expect(settings).toMatchObject({ attachmentDirectory: '', linkStyle: 'markdown' });
   });
 
-  test('falls back to the root and wiki links for invalid JSON, and names the file', async () => {
+  it('falls back to the root and wiki links for invalid JSON, and names the file', async () => {
     expect(await readSettings({ '.obsidian/app.json': '{"useMarkdownLinks":true' })).toEqual({
       ...DEFAULT_VAULT_SETTINGS,
       unreadableSettingsPaths: ['.obsidian/app.json'],
     });
   });
 
-  test('keeps the last known values of only the offloaded file', async () => {
+  it('keeps the last known values of only the offloaded file', async () => {
     const detectedSettings = {
       ...DEFAULT_VAULT_SETTINGS,
       attachmentDirectory: 'Files',
@@ -136,7 +136,7 @@ describe('faults', () => {
     expect(settings).toMatchObject({ attachmentDirectory: 'Files', dateFormat: 'YYYY-MM-DD' });
   });
 
-  test('falls back to defaults when only the settings directory is protected', async () => {
+  it('falls back to defaults when only the settings directory is protected', async () => {
     const vaultStore = createVaultFixture({ '.obsidian/app.json': '{"useMarkdownLinks":true}' });
     vaultStore.beforeCall = ({ path }) => {
       if (path.startsWith('.obsidian')) throw new AppError('accessLost', 'injected fault');
@@ -147,7 +147,7 @@ describe('faults', () => {
     });
   });
 
-  test('rejects when the grant is lost while the files are read', async () => {
+  it('rejects when the grant is lost while the files are read', async () => {
     const vaultStore = createVaultFixture({ '.obsidian/app.json': '{}' });
     vaultStore.beforeCall = ({ method }) => {
       if (method === 'readFile') vaultStore.isAccessLost = true;
@@ -159,7 +159,7 @@ describe('faults', () => {
 });
 
 describe('template directories', () => {
-  test.each(['templates_folder', 'template_folder'])(
+  it.each(['templates_folder', 'template_folder'])(
     'combines the core directory with the Templater key %s',
     async (key) => {
       const settings = await readSettings({
@@ -173,7 +173,7 @@ describe('template directories', () => {
     },
   );
 
-  test('never uses the root as a template directory', async () => {
+  it('never uses the root as a template directory', async () => {
     const settings = await readSettings({
       '.obsidian/templates.json': '{"folder":"/"}',
       'a.md': '',
@@ -181,7 +181,7 @@ describe('template directories', () => {
     expect(settings.templateDirectories).toEqual([]);
   });
 
-  test.each(['_templates', '📋 Templates', 'Z-Template', 'Admin/99 - Vorlagen', 'System/模板'])(
+  it.each(['_templates', '📋 Templates', 'Z-Template', 'Admin/99 - Vorlagen', 'System/模板'])(
     'finds %j when the configured directory is missing',
     async (path) => {
       const settings = await readSettings({
@@ -193,7 +193,7 @@ describe('template directories', () => {
     },
   );
 
-  test('lists at most 24 of 500 directories while searching', async () => {
+  it('lists at most 24 of 500 directories while searching', async () => {
     const vaultStore = createVaultFixture({ '.obsidian/': '' });
     for (let index = 0; index < 500; index++) vaultStore.addFile(`Topic ${index}/a.md`, '');
     await readVaultSettings(vaultStore.access);

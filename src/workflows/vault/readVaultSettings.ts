@@ -53,8 +53,9 @@ async function readSettingsFile(
     if (hasErrorCode(error, 'accessLost')) await vaultStore.verifyAccess(bookmark);
     const defaults = file.parse({});
     if (hasErrorCode(error, 'fileMissing')) return defaults;
-    if (!hasErrorCode(error, 'fileOffloaded'))
+    if (!hasErrorCode(error, 'fileOffloaded')) {
       return { ...defaults, unreadableSettingsPaths: [path] };
+    }
     return Object.fromEntries(Object.entries(lastKnownSettings).filter(([key]) => key in defaults));
   }
 }

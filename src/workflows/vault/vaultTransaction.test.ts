@@ -62,7 +62,7 @@ test('the fault positions cover every VaultStore call of a save and of its rollb
 });
 
 describe.each(listPositions(SAVE_CALL_COUNT))('at $hook $callNumber of a save', (position) => {
-  test.each(['writeRefused', 'diskFull'] as const)('%s is rolled back at once', async (code) => {
+  it.each(['writeRefused', 'diskFull'] as const)('rolls back %s at once', async (code) => {
     const fixture = createTransactionFixture(EXISTING_FILES);
     injectFault(fixture, position, () => Promise.reject(new AppError(code, 'injected fault')));
     await expect(fixture.writeFiles()).rejects.toMatchObject({ code });
@@ -70,7 +70,7 @@ describe.each(listPositions(SAVE_CALL_COUNT))('at $hook $callNumber of a save', 
     await expectRetryToSaveOnePair(fixture);
   });
 
-  test('a lost grant is rolled back after reconnecting', async () => {
+  it('rolls back a lost grant after reconnecting', async () => {
     const fixture = createTransactionFixture(EXISTING_FILES);
     injectFault(fixture, position, () => {
       fixture.vaultStore.isAccessLost = true;
@@ -81,13 +81,13 @@ describe.each(listPositions(SAVE_CALL_COUNT))('at $hook $callNumber of a save', 
     await expectRetryToSaveOnePair(fixture);
   });
 
-  test('a kill is rolled back from the stored PendingWrite', async () => {
+  it('rolls back a kill from the stored PendingWrite', async () => {
     const fixture = createTransactionFixture(EXISTING_FILES);
     await runUntilKilled(fixture, position, fixture.writeFiles);
     await expectRetryToSaveOnePair(fixture);
   });
 
-  test('a kill is rolled back when the provider changes temporary names', async () => {
+  it('rolls back a kill when the provider changes temporary names', async () => {
     const fixture = createTransactionFixture(EXISTING_FILES);
     fixture.vaultStore.assignFileName = (name) => name.replace(/^\.(.*\.tmp)$/, '_$1.txt');
     await runUntilKilled(fixture, position, fixture.writeFiles);

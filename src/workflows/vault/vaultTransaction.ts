@@ -105,8 +105,9 @@ class VaultTransaction {
     const fileName = getEntryName(requestedPath);
     const { listing } = await createDirectoryReader(this.vault)(getParentPath(requestedPath));
     const isOtherName = computeNameKey(assignedName) !== computeNameKey(fileName);
-    if (isOtherName && listing.hasEntry(fileName))
+    if (isOtherName && listing.hasEntry(fileName)) {
       throw new AppError('fileExists', message, { fileName });
+    }
     const isUsable =
       getExtension(assignedName) === getExtension(fileName) &&
       validateFileName(getFileStem(assignedName)) === null;

@@ -48,7 +48,7 @@ test('links to the assigned name when the provider replaces characters', async (
 });
 
 describe.each([false, true])('with renamesDuplicates %j', (renamesDuplicates) => {
-  test('gives each of three concurrent saves its own pair of files', async () => {
+  it('gives each of three concurrent saves its own pair of files', async () => {
     const { writeFiles, vaultStore } = createTransactionFixture();
     vaultStore.renamesDuplicates = renamesDuplicates;
     const writeIds = ['alpha', 'beta', 'gamma'];
@@ -65,7 +65,7 @@ describe.each([false, true])('with renamesDuplicates %j', (renamesDuplicates) =>
     });
   });
 
-  test('appends " 2" to both files when a sync client takes the note name during the save', async () => {
+  it('appends " 2" to both files when a sync client takes the note name during the save', async () => {
     const { writeFiles, vaultStore, readAllFiles } = createTransactionFixture();
     vaultStore.renamesDuplicates = renamesDuplicates;
     vaultStore.afterCall = ({ method }) => {

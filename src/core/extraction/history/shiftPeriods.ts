@@ -115,8 +115,9 @@ export function updateDirectoryDate(directory: string, change: DateChange, local
   const yearIndex = directory.search(YEAR_PATTERN);
   if (yearIndex < 0) return directory;
   // A fiscal year such as "2024-2025" keeps its two different years.
-  if (new Set(directory.match(YEAR_PATTERN)).size > 1)
+  if (new Set(directory.match(YEAR_PATTERN)).size > 1) {
     return shiftPeriods(directory, change, locale);
+  }
   const [previousMonth, month] = [countMonths(change.previousDate), countMonths(change.date)];
   const datedPart = replaceMonth(
     directory.slice(yearIndex),

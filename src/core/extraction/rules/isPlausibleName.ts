@@ -27,8 +27,9 @@ export function isPlausibleName({
   hasLegalForm,
 }: NameMention): boolean {
   if (phrases.length > MAX_NAME_WORD_COUNT || SENTENCE_PATTERN.test(value)) return false;
-  if (hasLegalForm)
+  if (hasLegalForm) {
     return phrases[0].role !== 'legalForm' || LEADING_LEGAL_FORM_PATTERN.test(value);
+  }
   const letterCount = value.match(/\p{L}/gu)?.length ?? 0;
   return (
     !NON_NAME_SUFFIX_PATTERN.test(row.text.slice(end)) &&

@@ -36,7 +36,7 @@ function createModelRecognizer(methods: Partial<LanguageModelModule>) {
 }
 
 describe('recognizeText', () => {
-  test.each([
+  it.each([
     ['Vision', VISION_SPACE, VISION_BOUNDS],
     ['ML Kit', ML_KIT_SPACE, ML_KIT_BOUNDS],
   ])('converts %s bounds to 0..1 with a top-left origin', async (_engine, space, bounds) => {
@@ -45,7 +45,7 @@ describe('recognizeText', () => {
     expect(lines).toEqual([{ words: [{ text: 'Total', ...EXPECTED_RECT }] }]);
   });
 
-  test('clips bounds that exceed the image', async () => {
+  it('clips bounds that exceed the image', async () => {
     const bounds = { minX: -100, minY: 1400, maxX: 200, maxY: 1800 };
 
     const { lines } = await recognizeLines(ML_KIT_SPACE, createLine('Total', 0, bounds));
@@ -53,7 +53,7 @@ describe('recognizeText', () => {
     expect(lines[0].words[0]).toMatchObject({ x: 0, y: 0.875, width: 0.25, height: 0.125 });
   });
 
-  test('estimates empty word bounds from the line bounds', async () => {
+  it('estimates empty word bounds from the line bounds', async () => {
     const words = ['No.', '4711'].map((text) => ({ text, bounds: EMPTY_BOUNDS }));
 
     const { lines } = await recognizeLines(VISION_SPACE, {
@@ -65,7 +65,7 @@ describe('recognizeText', () => {
     expect(lines[0].words[1]).toEqual({ ...EXPECTED_RECT, text: '4711', x: 0.375, width: 0.25 });
   });
 
-  test('passes languages to the native module', async () => {
+  it('passes languages to the native module', async () => {
     const recognizeText = jest.fn(async () => ({ coordinateSpace: VISION_SPACE, lines: [] }));
     const recognizer = createRecognizerWith({
       textRecognizer: createModuleStub({ recognizeText }),
@@ -76,7 +76,7 @@ describe('recognizeText', () => {
     expect(recognizeText).toHaveBeenCalledWith('file:///page.jpg', ['de-DE', 'ja-JP']);
   });
 
-  test('rejects with recognitionFailed when the engine fails', async () => {
+  it('rejects with recognitionFailed when the engine fails', async () => {
     const recognizer = createRecognizerWith({
       textRecognizer: createModuleStub({ recognizeText: rejectWithCode('ERR_UNEXPECTED') }),
     });
@@ -88,7 +88,7 @@ describe('recognizeText', () => {
 });
 
 describe('uprightRotation', () => {
-  test.each([
+  it.each([
     [3, 0],
     [88, 270],
     [-92, 90],
@@ -100,7 +100,7 @@ describe('uprightRotation', () => {
     expect(text.uprightRotation).toBe(expectedRotation);
   });
 
-  test.each([
+  it.each([
     [0, 0],
     [90, 90],
     [-90, 270],
@@ -111,31 +111,31 @@ describe('uprightRotation', () => {
     expect(text.uprightRotation).toBe(expectedRotation);
   });
 
-  test('is 0 when most lines but fewer than half of the characters are sideways', async () => {
+  it('is 0 when most lines but fewer than half of the characters are sideways', async () => {
     const lines = [createLine('Electricity'), createLine('A1', 90), createLine('B2', 90)];
 
     expect((await recognizeLines(ML_KIT_SPACE, ...lines)).uprightRotation).toBe(0);
   });
 
-  test('is 0 for Japanese text that runs from top to bottom', async () => {
+  it('is 0 for Japanese text that runs from top to bottom', async () => {
     expect((await recognizeLines(ML_KIT_SPACE, createLine('請求書です', 90))).uprightRotation).toBe(
       0,
     );
   });
 
-  test('is 0 without lines', async () => {
+  it('is 0 without lines', async () => {
     expect((await recognizeLines(VISION_SPACE)).uprightRotation).toBe(0);
   });
 });
 
 describe('readQrCodes', () => {
-  test('returns the message bytes of ML Kit unchanged', async () => {
+  it('returns the message bytes of ML Kit unchanged', async () => {
     const codes = await readCode(ML_KIT_SPACE, { bounds: ML_KIT_BOUNDS, bytes: [0x4d, 0xfc] });
 
     expect(codes).toEqual([{ bytes: [0x4d, 0xfc], bounds: EXPECTED_RECT }]);
   });
 
-  test('prefers the ISO 8859-1 bytes of a Vision bit stream to its UTF-8 text', async () => {
+  it('prefers the ISO 8859-1 bytes of a Vision bit stream to its UTF-8 text', async () => {
     const bitStream = { codewords: [0x40, 0x24, 0xdf, 0xc0], symbolVersion: 1 };
 
     const codes = await readCode(VISION_SPACE, {
@@ -147,7 +147,7 @@ describe('readQrCodes', () => {
     expect(codes).toEqual([{ bytes: [0x4d, 0xfc], bounds: EXPECTED_RECT }]);
   });
 
-  test('keeps the bounds of a code with a malformed bit stream', async () => {
+  it('keeps the bounds of a code with a malformed bit stream', async () => {
     const bitStream = { codewords: [0xff], symbolVersion: 1 };
 
     const codes = await readCode(VISION_SPACE, { bounds: VISION_BOUNDS, bytes: [], bitStream });
@@ -155,7 +155,7 @@ describe('readQrCodes', () => {
     expect(codes).toEqual([{ bytes: [], bounds: EXPECTED_RECT }]);
   });
 
-  test('rejects with qrReadingFailed when the engine fails', async () => {
+  it('rejects with qrReadingFailed when the engine fails', async () => {
     const recognizer = createRecognizerWith({
       qrReader: { readQrCodes: rejectWithCode('ERR_UNEXPECTED') },
     });
@@ -167,7 +167,7 @@ describe('readQrCodes', () => {
 });
 
 describe('language model', () => {
-  test.each([
+  it.each([
     ['available', 'available'],
     ['deviceNotEligible', 'unsupportedDevice'],
     ['appleIntelligenceNotEnabled', 'disabledInSystem'],
@@ -178,13 +178,13 @@ describe('language model', () => {
     expect(await recognizer.getLanguageModelStatus()).toBe(expectedStatus);
   });
 
-  test('reports unsupportedDevice when getStatus rejects', async () => {
+  it('reports unsupportedDevice when getStatus rejects', async () => {
     const recognizer = createModelRecognizer({ getStatus: rejectWithCode('ERR_UNEXPECTED') });
 
     expect(await recognizer.getLanguageModelStatus()).toBe('unsupportedDevice');
   });
 
-  test('removes duplicate keys', async () => {
+  it('removes duplicate keys', async () => {
     const recognizer = createModelRecognizer({
       generateResponse: async (_prompt, keys) => keys.join(),
     });
@@ -194,7 +194,7 @@ describe('language model', () => {
     );
   });
 
-  test('resolves to null when generateResponse rejects', async () => {
+  it('resolves to null when generateResponse rejects', async () => {
     const recognizer = createModelRecognizer({
       generateResponse: rejectWithCode('ERR_UNEXPECTED'),
     });
