@@ -34,7 +34,9 @@ export function highlightTerms(text: string, terms: string[]): TextSegment[] {
     const isCombiningMark = foldedCharacters[index] === '';
     if (lastSegment && (isCombiningMark || lastSegment.isMatch === isMatch[index])) {
       lastSegment.text += character;
-    } else segments.push({ text: character, isMatch: isMatch[index] });
+    } else {
+      segments.push({ text: character, isMatch: isMatch[index] });
+    }
   });
   return segments;
 }

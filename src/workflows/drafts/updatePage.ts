@@ -1,7 +1,7 @@
 import type { Page } from '../../core/model/page';
 import type { Runtime } from '../runtime';
 
-/** The page queue observes the Drafts, so a changed geometry, mode or redaction needs no call to it. */
+/** The page queue observes the Drafts, so it processes a changed page without a call. */
 export function updatePages(
   runtime: Runtime,
   draftId: string,
