@@ -2,6 +2,7 @@ import type { Page } from '../../core/model/page';
 import { isPagePending } from '../../core/model/pageStatus';
 import { computeMedian } from '../../core/ocr/median';
 import { estimatePdfByteCount } from '../../core/pdf/estimatePdfByteCount';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { Runtime } from '../../workflows/runtime';
 
 /**
@@ -18,5 +19,8 @@ export function formatDraftDetails({ i18n, formatters }: Runtime, pages: Page[])
     estimatePdfByteCount(pages.map(({ output }) => output?.byteCount ?? medianByteCount)),
   );
   const isApproximate = knownByteCounts.length < pages.length || pages.some(isPagePending);
-  return `${pageCountText} · ${isApproximate ? i18n.t('pages.approximateSize', { size }) : size}`;
+  return joinDetails([
+    pageCountText,
+    isApproximate ? i18n.t('pages.approximateSize', { size }) : size,
+  ]);
 }

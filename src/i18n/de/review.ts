@@ -103,5 +103,5 @@ export const review: typeof english = {
     writing: 'Wird abgelegt …',
   },
   notSaved: 'Nicht gespeichert',
-  saved: { title: 'In {{name}} abgelegt', scanAnother: 'Weiter scannen' },
+  saved: { title: 'In {{name}} abgelegt', scanAnother: 'Neuer Scan' },
 };

@@ -93,7 +93,7 @@ function FilingView({ filing }: { filing: Filing }): ReactNode {
               <Button
                 label={shareAction.title}
                 icon={shareAction.icon}
-                isDisabled={isAccessLost || pages.failure !== null}
+                isDisabled={isAccessLost || !destination}
                 onPress={shareAction.onPress}
               />
             )}

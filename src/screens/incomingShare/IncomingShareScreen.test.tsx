@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { emitAppState } from '../../../test/support/emitAppState';
-import { openSystemLink } from '../../../test/support/openSystemLink';
 import { findPageEditor } from '../../../test/support/findPageEditor';
+import { openSystemLink } from '../../../test/support/openSystemLink';
 import { pressControl, renderApp } from '../../../test/support/renderApp';
 import { startImportTest } from '../../../test/support/startImportTest';
 
@@ -50,6 +50,7 @@ describe('an incoming share', () => {
 
     await openSystemLink('scannotes://expo-sharing');
 
+    await findPageEditor();
     expect(await screen.findByText(/^2 items were left out/)).toBeOnTheScreen();
   });
 

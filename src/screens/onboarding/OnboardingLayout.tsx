@@ -16,10 +16,16 @@ const TITLE_WIDTH = 280;
 interface OnboardingLayoutProps {
   children: ReactNode;
   actions: ReactNode;
+  /** Shrinks the illustration on a phone. */
+  hasLongContent: boolean;
 }
 
 /** A wide window has the illustration beside the text, and `actions` directly below the text. */
-export function OnboardingLayout({ children, actions }: OnboardingLayoutProps): ReactNode {
+export function OnboardingLayout({
+  children,
+  actions,
+  hasLongContent,
+}: OnboardingLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
@@ -62,7 +68,7 @@ export function OnboardingLayout({ children, actions }: OnboardingLayoutProps): 
       }
     >
       <ScrollColumn contentStyle={styles.content}>
-        <ScanIllustration size={height * 0.34} />
+        <ScanIllustration size={height * (hasLongContent ? 0.22 : 0.34)} />
         {title}
         {children}
       </ScrollColumn>

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -25,6 +25,7 @@ export function OnboardingScreen(): ReactNode {
   if (destination) return <Redirect href="/" />;
   return (
     <OnboardingLayout
+      hasLongContent={isDenied}
       actions={
         <>
           <Button

@@ -33,7 +33,7 @@ export function AddPagesTile({ size, onPress }: AddPagesTileProps): ReactNode {
           isCentered
           numberOfLines={2}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
         >
           {t('pages.add.title')}
         </AppText>

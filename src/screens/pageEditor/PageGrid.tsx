@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { AppText } from '../../components/AppText';
 import { MAX_PAGE_COUNT } from '../../core/model/draft';

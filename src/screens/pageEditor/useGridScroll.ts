@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ interface GridScroll {
 
 /** Scrolls to appended pages, and to a page that another screen has selected. */
 export function useGridScroll(pageItems: PageItem[], columnCount: number): GridScroll {
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const laidOutItemsRef = useRef(pageItems);
   const contentHeightRef = useRef(0);
@@ -19,20 +19,31 @@ export function useGridScroll(pageItems: PageItem[], columnCount: number): GridS
     pageItems.findIndex(({ isSelected }) => isSelected) / columnCount,
   );
 
-  const scrollToRow = useEffectEvent((rowIndex: number) => {
-    const rowCount = Math.ceil((pageItems.length + 1) / columnCount);
+  const lastShownRowIndexRef = useRef(selectedRowIndex);
+
+  const scrollToChangedRow = useEffectEvent(() => {
+    if (selectedRowIndex === lastShownRowIndexRef.current) return;
+    const rowHeight = contentHeightRef.current / Math.ceil((pageItems.length + 1) / columnCount);
     // Half of the previous row stays in view.
-    const y = (Math.max(0, rowIndex - 0.5) * contentHeightRef.current) / rowCount;
-    if (!navigation.isFocused()) scrollRef.current?.scrollTo({ y, animated: false });
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, selectedRowIndex - 0.5) * rowHeight,
+      animated: false,
+    });
   });
-  useEffect(() => scrollToRow(selectedRowIndex), [selectedRowIndex]);
+  // A covered screen cannot scroll. This effect must run before the one that updates the ref.
+  useEffect(() => {
+    if (isFocused) scrollToChangedRow();
+  }, [isFocused]);
+  useEffect(() => {
+    if (isFocused) lastShownRowIndexRef.current = selectedRowIndex;
+  }, [isFocused, selectedRowIndex]);
 
   function onContentSizeChange(_width: number, height: number): void {
     const lastPageId = pageItems.at(-1)?.pageId;
     const isLastPageNew = laidOutItemsRef.current.every(({ pageId }) => pageId !== lastPageId);
     if (isLastPageNew) scrollRef.current?.scrollToEnd();
     laidOutItemsRef.current = pageItems;
-    contentHeightRef.current = height;
+    if (height > 0) contentHeightRef.current = height;
   }
 
   return { scrollRef, onContentSizeChange };

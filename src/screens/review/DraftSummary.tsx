@@ -10,7 +10,9 @@ import { Touchable } from '../../components/Touchable';
 import type { Draft } from '../../core/model/draft';
 import type { Page } from '../../core/model/page';
 import { isPagePending } from '../../core/model/pageStatus';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRuntime } from '../../hooks/useRuntime';
+import { joinDetails } from '../../i18n/joinDetails';
 import { buildDraftHref } from '../../navigation/routes';
 import { spacing } from '../../theme/metrics';
 
@@ -25,12 +27,12 @@ function describeText(t: TFunction, pages: Page[]): string {
       count: pages.length,
     });
   const redactionCount = pages.flatMap(({ redactions }) => redactions).length;
-  return [
+  return joinDetails([
     pages.some(({ output }) => output?.wordCount)
       ? t('review.summary.searchable')
       : t('review.summary.noText'),
     ...(redactionCount > 0 ? [t('common.redactionCount', { count: redactionCount })] : []),
-  ].join(' · ');
+  ]);
 }
 
 interface DraftSummaryProps {
@@ -44,11 +46,12 @@ export function DraftSummary({
 }: DraftSummaryProps): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const thumbnailCount = useIsLargeText() ? 1 : MAX_THUMBNAIL_COUNT;
   const content = (
     <>
       {hasThumbnails &&
         pages
-          .slice(0, MAX_THUMBNAIL_COUNT)
+          .slice(0, thumbnailCount)
           .map((page) => (
             <PagePreview
               key={page.id}
