@@ -166,6 +166,10 @@ describe('companyName', () => {
   it('is not the first article of a receipt', () => {
     expect(listValues('Coffee      3.50\nTotal       3.50', 'companyName')).toEqual([]);
   });
+
+  it('returns no part of a date with a comma', () => {
+    expect(listValues('24 October, 2007\nTotal       3.50', 'companyName')).toEqual([]);
+  });
 });
 
 describe('invoiceNumber', () => {

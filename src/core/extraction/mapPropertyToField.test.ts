@@ -21,6 +21,7 @@ describe('mapPropertyToField', () => {
     ['Währung', 'text', 'currency'],
     ['IBAN', 'text', 'iban'],
     ['title', 'text', 'title'],
+    ['note_title', 'text', 'title'],
   ])('maps the key "%s" of type %s to %s', (key, type, fieldName) => {
     expect(mapPropertyToField({ key, type })).toBe(fieldName);
   });

@@ -1,4 +1,5 @@
 import { containsAmount } from '../parsing/matchAmounts';
+import { matchDates } from '../parsing/matchDates';
 import type { TextRow } from '../text/textRows';
 import { findStackedCell, getSpanText, listCells, type TextSpan } from '../text/textSpan';
 import { isPlausibleName } from './isPlausibleName';
@@ -87,8 +88,15 @@ function joinWrappedName(upper: NameMention, names: NameMention[]): NameMention 
   return { ...upper, value, phrases: matchCompanyPhrases(value), hasLegalForm: lower.hasLegalForm };
 }
 
+/** The comma of "24 October, 2007" leaves a part that would pass as a name. */
+function isPartOfDate({ row, start, end }: NameMention): boolean {
+  return matchDates(row.text, 'dayFirst').some((date) => date.start <= start && end <= date.end);
+}
+
 /** The texts of `rows` that can be the name of a company or a person. */
 export function listNameMentions(rows: TextRow[]): NameMention[] {
   const names = rows.flatMap(listCells).flatMap(splitIntoParts).map(readName);
-  return names.filter(isPlausibleName).map((name) => joinWrappedName(name, names));
+  return names
+    .filter((name) => isPlausibleName(name) && !isPartOfDate(name))
+    .map((name) => joinWrappedName(name, names));
 }

@@ -1,6 +1,6 @@
 /** The words of template keys. Each role but the last two is a FieldName. */
 export const PROPERTY_KEYS = {
-  title: ['title, titel, titre, título, titolo'],
+  title: ['title, note title, titel, notiztitel, titre, título, titolo'],
   subject: ['subject, betreff, objet, onderwerp, betreft, asunto, oggetto'],
   date: [
     'date, dated, issued, issue date, date of issue, purchased, letter date, day',
