@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { openBrowser } from './openBrowser';
 
 const { port } = parseArgs({ options: { port: { type: 'string', default: '8081' } } }).values;
 
@@ -12,7 +13,9 @@ for (const fileName of ['canvaskit.js', 'canvaskit.wasm']) {
   );
 }
 
-console.log(`Open Scan Notes at http://localhost:${port}`);
+const url = `http://localhost:${port}`;
+console.log(`Scan Notes runs at ${url}. The first load takes a minute or two.`);
+if (process.stdout.isTTY) void openBrowser(url);
 
 const expoProcess = spawn(
   process.execPath,
