@@ -21,6 +21,15 @@ export function getPixelColor({ rgba }: RgbaPixels, pixelIndex: number): Color {
   return [rgba[4 * pixelIndex], rgba[4 * pixelIndex + 1], rgba[4 * pixelIndex + 2]];
 }
 
+/** The largest difference in one channel. */
+export function computeColorDistance(first: Color, second: Color): number {
+  return Math.max(
+    Math.abs(first[0] - second[0]),
+    Math.abs(first[1] - second[1]),
+    Math.abs(first[2] - second[2]),
+  );
+}
+
 /** The median of each channel. `colors` must not be empty. */
 export function computeMedianColor(colors: Color[]): Color {
   const computeChannelMedian = (channel: number): number =>

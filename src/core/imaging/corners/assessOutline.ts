@@ -1,5 +1,6 @@
 import type { Point, Quad } from '../../model/geometry';
 import {
+  computeColorDistance,
   computeLuma,
   computeMedianColor,
   getPixelColor,
@@ -111,7 +112,8 @@ export function crossesPaper({ surfaces }: PhotoLayers, corners: Quad): boolean 
 
 /**
  * Whether `larger` is `corners` with one side moved outward over a printed band, such as a
- * letterhead that runs off the sheet. Such a band differs from the table at both of its ends.
+ * letterhead that runs off the sheet. Such a band differs from the table at each end that the photo
+ * shows.
  */
 export function addsPrintedBand({ surfaces }: PhotoLayers, corners: Quad, larger: Quad): boolean {
   const findNearest = (point: Point): Point =>
@@ -127,14 +129,12 @@ export function addsPrintedBand({ surfaces }: PhotoLayers, corners: Quad, larger
     interpolatePoints(corner, findNearest(corner), 0.5),
   );
   const sampleShare = SAMPLE_DISTANCE / computeDistance(bandEnds[0], bandEnds[1]);
-  return bandEnds.every((end, index) => {
+  const endSteps = bandEnds.flatMap((end, index) => {
     const inside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], 0.2));
     const outside = getColorAt(surfaces, interpolatePoints(end, bandEnds[1 - index], -sampleShare));
-    return (
-      outside &&
-      inside?.some((value, channel) => Math.abs(value - outside[channel]) >= MIN_BAND_STEP)
-    );
+    return inside && outside ? computeColorDistance(inside, outside) : [];
   });
+  return endSteps.length > 0 && Math.min(...endSteps) >= MIN_BAND_STEP;
 }
 
 /** How many rays from the outline outward reach text without leaving paper. */

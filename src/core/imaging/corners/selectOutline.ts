@@ -30,7 +30,7 @@ const HIGH_CONFIDENCE = 0.7;
 const MAX_TEXT_RAY_COUNTS = { lowConfidence: 2, highConfidence: 7 };
 
 /** A dark band has fainter edges on a dark table than the paper has. */
-const MIN_BAND_SCORE_RATIO = 0.8;
+const MIN_BAND_SCORE_RATIO = 0.83;
 const MIN_BAND_AREA_RATIO = 1.04;
 
 interface Outline extends QuadCandidate {
@@ -64,18 +64,16 @@ function isSafeCrop({ corners, score, paperMargin }: Outline, layers: PhotoLayer
 }
 
 function includePrintedBands(
-  outline: QuadCandidate,
+  outline: Quad,
   candidates: QuadCandidate[],
   layers: PhotoLayers,
 ): Quad {
-  const area = computePolygonArea(outline.corners);
+  const minArea = MIN_BAND_AREA_RATIO * computePolygonArea(outline);
   const larger = candidates.find(
-    ({ corners, score }) =>
-      score >= MIN_BAND_SCORE_RATIO * outline.score &&
-      computePolygonArea(corners) > MIN_BAND_AREA_RATIO * area &&
-      addsPrintedBand(layers, outline.corners, corners),
+    ({ corners }) =>
+      computePolygonArea(corners) > minArea && addsPrintedBand(layers, outline, corners),
   );
-  return larger ? includePrintedBands(larger, candidates, layers) : outline.corners;
+  return larger ? includePrintedBands(larger.corners, candidates, layers) : outline;
 }
 
 /**
@@ -97,5 +95,8 @@ export async function selectOutline(
     if (!best || rank > best.rank) best = { corners, score, paperMargin, rank };
     await yieldIfDue();
   }
-  return best && isSafeCrop(best, layers) ? includePrintedBands(best, candidates, layers) : null;
+  if (!best || !isSafeCrop(best, layers)) return null;
+  const minScore = MIN_BAND_SCORE_RATIO * best.score;
+  const strongCandidates = candidates.filter(({ score }) => score >= minScore);
+  return includePrintedBands(best.corners, strongCandidates, layers);
 }

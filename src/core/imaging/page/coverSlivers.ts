@@ -1,33 +1,44 @@
 import { clampNumber } from '../../model/geometry';
 import {
+  computeColorDistance,
   computeLuma,
   computeMedianColor,
   getPixelColor,
   isSameSurface,
   type Color,
 } from '../color';
+import { computeQuantile } from '../computeQuantile';
 import type { RgbaPixels } from '../skia/pixels';
 
-/** A strip samples the page along one edge. Each of its rows runs from that edge inward. */
-export const STRIP_SIZE = { width: 80, height: 192 };
+/** A strip samples the photo across one edge of the crop. Each of its rows runs inward. */
+export const STRIP_SIZE = { width: 126, height: 192 };
+/** In strip pixels: how far outside the crop a row starts, where it shows the table. */
+export const STRIP_OUTSET = 6;
 /** As a share of the page's shorter side. A strip pixel is about 0.2 mm deep and 1.5 mm long. */
-export const STRIP_DEPTH = 0.08;
+export const STRIP_PIXEL_DEPTH = 0.001;
 
 /** A pixel with a channel below this share of the paper's is not paper. */
 const MIN_PAPER_RATIO = 0.88;
 const PAPER_HUE_TOLERANCE = 0.2;
-const MIN_SHADOW_RATIO = 0.42;
+const MIN_SHADOW_RATIO = 0.3;
 
 // Depths are in strip pixels.
 /** A table of the paper's color can precede the dark line of the paper's edge. */
-const MAX_LEADING_DEPTH = 7;
+const MAX_LEADING_DEPTH = STRIP_OUTSET + 7;
 /** The clear paper that follows a sliver, and is covered with it. */
 const CLEARANCE = 4;
 /** Nothing is printed this close to a sheet's edge, except a fill that runs off it. */
-const MARGIN_DEPTH = 16;
-const MAX_DEPTH_STEP = 4;
+const MARGIN_DEPTH = STRIP_OUTSET + 16;
+/** The shadow and the blur of the paper's edge. */
+const EDGE_DEPTH = 6;
+/** Specks in the table's texture. */
+const MAX_SPECK_SHARE = 0.06;
+/** A sheet's outline changes by this much from row to row; a picture at its edge by more. */
+const MAX_DEPTH_STEP = 2;
+const MAX_STEP_PER_DEPTH = 0.3;
 /** Text near the edge has no smooth outline for this many rows. */
 const MIN_SLIVER_ROW_COUNT = 12;
+/** The rows at a corner can lie in the adjacent edge's sliver, so they repeat their neighbor. */
 const CORNER_ROW_COUNT = 4;
 
 /** `end` is exclusive. */
@@ -43,10 +54,14 @@ function isPaperColor(color: Color, paperColor: Color): boolean {
   );
 }
 
+function getRowColor(strip: RgbaPixels, row: number, depthShare: number): Color {
+  return getPixelColor(strip, Math.floor((row + depthShare) * strip.width));
+}
+
 /** The brightest of a few colors in the inner half of `row`. */
 function findInnerColor(strip: RgbaPixels, row: number): Color {
   return [0.5, 0.65, 0.8, 0.9, 0.99]
-    .map((share) => getPixelColor(strip, Math.floor((row + share) * strip.width)))
+    .map((share) => getRowColor(strip, row, share))
     .reduce((brightest, color) =>
       computeLuma(color) > computeLuma(brightest) ? color : brightest,
     );
@@ -67,28 +82,56 @@ function measureDepth({ width, rgba }: RgbaPixels, row: number, paperColor: Colo
   return 0;
 }
 
+/** Whether `row` has the table's color up to `depth`, unlike print and shadowed text. */
+function showsOnlyTable(strip: RgbaPixels, row: number, depth: number, paperColor: Color): boolean {
+  // Beyond the photo's border, the strip is transparent.
+  const colors = Array.from(
+    { length: depth - EDGE_DEPTH },
+    (_, column) => row * strip.width + column,
+  )
+    .filter((index) => strip.rgba[4 * index + 3] === 255)
+    .map((index) => getPixelColor(strip, index));
+  if (colors.length === 0) return true;
+  const tolerance = computeColorDistance(colors[0], paperColor) / 2;
+  const specks = colors.filter((color) => computeColorDistance(color, colors[0]) > tolerance);
+  return specks.length <= MAX_SPECK_SHARE * colors.length;
+}
+
+/** Curled paper darkens toward its edge, so colors nearer to it are tried after `innerColor`. */
+function measureSliverDepth(
+  strip: RgbaPixels,
+  row: number,
+  innerColor: Color,
+  paperColor: Color,
+): number {
+  const nearerColors = [0.4, 0.2].map((share) => getRowColor(strip, row, share));
+  for (const color of [innerColor, ...nearerColors]) {
+    if (!isPaperColor(color, paperColor)) continue;
+    const depth = measureDepth(strip, row, color);
+    if (depth <= MARGIN_DEPTH || showsOnlyTable(strip, row, depth, color)) return depth;
+  }
+  return 0;
+}
+
 function measureSliverDepths(strip: RgbaPixels): number[] {
   const innerColors = Array.from({ length: strip.height }, (_, row) => findInnerColor(strip, row));
   const paperColor = computeMedianColor(innerColors);
-  return innerColors.map((innerColor, row) => {
-    if (!isPaperColor(innerColor, paperColor)) return 0;
-    const depth = measureDepth(strip, row, innerColor);
-    const showsPaper = [0.15, 0.35, 0.55, 0.75].some((share) =>
-      isPaperColor(getPixelColor(strip, row * strip.width + Math.floor(share * depth)), innerColor),
-    );
-    // Beyond the margin, anything that looks like paper, even in a shadow, can hold text.
-    return depth > MARGIN_DEPTH && showsPaper ? 0 : depth;
-  });
+  const depths = innerColors.map((color, row) => measureSliverDepth(strip, row, color, paperColor));
+  // The median bridges the rows in which a speck or a joint interrupts the table.
+  const bridgedDepths = depths.map((depth, row) =>
+    Math.max(depth, computeQuantile(depths.slice(Math.max(0, row - 3), row + 4), 0.5)),
+  );
+  return bridgedDepths.fill(0, 0, CORNER_ROW_COUNT).fill(0, -CORNER_ROW_COUNT);
 }
 
-/** Splits the rows into runs of positive depth, which changes smoothly within the margin. */
+/** Splits the rows into runs of positive depth, which changes smoothly. */
 function listSmoothRuns(depths: number[]): RowRange[] {
   const runs: RowRange[] = [];
   depths.forEach((depth, row) => {
     if (depth === 0) return;
     const lastRun = runs[runs.length - 1];
-    const isDeep = Math.max(depth, depths[row - 1]) > MARGIN_DEPTH;
-    const isSmooth = isDeep || Math.abs(depth - depths[row - 1]) <= MAX_DEPTH_STEP;
+    const maxStep = MAX_DEPTH_STEP + MAX_STEP_PER_DEPTH * Math.min(depth, depths[row - 1]);
+    const isSmooth = Math.abs(depth - depths[row - 1]) <= maxStep;
     if (lastRun?.end === row && isSmooth) lastRun.end++;
     else runs.push({ start: row, end: row + 1 });
   });
@@ -102,7 +145,6 @@ export function coverSlivers(strip: RgbaPixels): RgbaPixels {
   const stripPixels = new Uint32Array(new Uint8Array(strip.rgba).buffer);
   const coverPixels = new Uint32Array(stripPixels.length);
   for (const { start, end } of listSmoothRuns(depths)) {
-    // The rows at a corner lie wholly in the sliver of the adjacent edge, and have no depth.
     const firstRow = start <= CORNER_ROW_COUNT ? 0 : start;
     const endRow = height - end <= CORNER_ROW_COUNT ? height : end;
     const isLong = end - start >= MIN_SLIVER_ROW_COUNT || firstRow === 0 || endRow === height;

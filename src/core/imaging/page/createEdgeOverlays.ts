@@ -13,18 +13,19 @@ import { getImageSize } from '../skia/imageSize';
 import { createRgbaImage, readPixels } from '../skia/pixels';
 import { renderImage } from '../skia/renderImage';
 import type { SkiaScope } from '../skia/SkiaScope';
-import { coverSlivers, STRIP_DEPTH, STRIP_SIZE } from './coverSlivers';
+import { coverSlivers, STRIP_OUTSET, STRIP_PIXEL_DEPTH, STRIP_SIZE } from './coverSlivers';
 import { drawWarpedImage, type Overlay } from './renderPageImage';
 
 /** Maps the normalized coordinates of the left, right, top and bottom strip to the source's. */
 function listStripTransforms(source: SkImage, corners: Quad): Homography[] {
   const { width, height } = computeCropSize(getImageSize(source), corners);
-  const depth = STRIP_DEPTH * Math.min(width, height);
+  const pixelDepth = STRIP_PIXEL_DEPTH * Math.min(width, height);
+  const [depth, outset] = [STRIP_SIZE.width * pixelDepth, STRIP_OUTSET * pixelDepth];
   return [
-    [depth / width, 0, 0, 0, 1, 0, 0, 0, 1],
-    [-depth / width, 0, 1, 0, 1, 0, 0, 0, 1],
-    [0, 1, 0, depth / height, 0, 0, 0, 0, 1],
-    [0, 1, 0, -depth / height, 0, 1, 0, 0, 1],
+    [depth / width, 0, -outset / width, 0, 1, 0, 0, 0, 1],
+    [-depth / width, 0, 1 + outset / width, 0, 1, 0, 0, 0, 1],
+    [0, 1, 0, depth / height, 0, -outset / height, 0, 0, 1],
+    [0, 1, 0, -depth / height, 0, 1 + outset / height, 0, 0, 1],
   ].map((stripToCrop) => chainHomographies(stripToCrop, createSquareToQuad(corners)));
 }
 
