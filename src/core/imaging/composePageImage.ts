@@ -12,13 +12,14 @@ import { SkiaScope } from './skia/SkiaScope';
 const UNPACKING_SKSL = `
   uniform shader bytes;
 
+  float extractBit(float value, float x) {
+    float shift = exp2(mod(floor(x), 8) - 8);
+    return step(0.5, fract((value * 255 + 0.5) * shift));
+  }
+
   half4 main(float2 position) {
     float value = bytes.eval(position).a;
-    if (value > 0) {
-      float shift = exp2(mod(floor(position.x), 8) - 8);
-      value = step(0.5, fract((value * 255 + 0.5) * shift));
-    }
-    return half4(0, 0, 0, value);
+    return half4(0, 0, 0, value > 0 ? extractBit(value, position.x) : 0);
   }`;
 
 function drawBitmap(scope: SkiaScope, canvas: SkCanvas, { width, height, bits }: Bitmap): void {

@@ -1,4 +1,5 @@
 import { loadSkia } from '../../../dev/node/loadSkia';
+import { addNoise } from '../../../test/imaging/addNoise';
 import { BODY_TEXT, drawPage, PAGE_SIZE, type PageOptions } from '../../../test/imaging/drawPage';
 import {
   getRectCenter,
@@ -45,6 +46,27 @@ test('leaves a hard shadow and its edge white', async () => {
   expect(measureBlackShare(mask, WHOLE_PAGE)).toBe(0);
 });
 
+test('leaves the sensor noise of a deep shadow white', async () => {
+  const { source: page } = drawPage(skia, {
+    paperColor: '#787878',
+    texts: BODY_TEXT,
+    hasShadow: true,
+  });
+  const { layers } = await renderLayers(skia, { source: addNoise(skia, page, 4), mode: 'bw' });
+  expect(measureBlackShare(layers.foregroundMask!, BAR)).toBe(0);
+});
+
+test('keeps pale pink pen on grainy paper', async () => {
+  const rect = { x: 0.1, y: 0.75, width: 0.8, height: 2 / PAGE_SIZE.height };
+  const { source: page } = drawPage(skia, {
+    paperColor: GRAY_PAPER,
+    texts: BODY_TEXT,
+    fills: [{ rect, color: '#E6A5BE' }],
+  });
+  const { layers } = await renderLayers(skia, { source: addNoise(skia, page, 10), mode: 'bw' });
+  expect(measureBlackShare(layers.foregroundMask!, getRectCenter(rect))).toBe(1);
+});
+
 test.each([
   ['pale pink pen', GRAY_PAPER, '#E6A5BE'],
   ['yellow pen', GRAY_PAPER, '#E6D250'],
@@ -67,6 +89,35 @@ test.each(['#202020', '#4A90D9', '#E08A1E'])(
     expect(Math.abs(wordShares[0] - 0.78)).toBeLessThan(0.1);
   },
 );
+
+test('turns black text on a dark bar white', async () => {
+  const { wordShares } = await renderMask({
+    fills: [{ rect: BAR, color: '#7A2028' }],
+    texts: [TEXT_ON_BAR],
+  });
+  expect(Math.abs(wordShares[0] - 0.78)).toBeLessThan(0.1);
+});
+
+test('keeps a redaction on a dark bar black', async () => {
+  const redactionRect = { x: 0.3, y: 0.575, width: 0.3, height: 0.05 };
+  const { source } = drawPage(skia, {
+    fills: [{ rect: { ...BAR, y: 0.5, height: 0.2 }, color: '#7A2028' }],
+  });
+  const { layers } = await renderLayers(skia, {
+    source,
+    mode: 'bw',
+    redactionRects: [redactionRect],
+  });
+  expect(measureBlackShare(layers.foregroundMask!, redactionRect)).toBe(1);
+});
+
+test('turns faint text on a dark bar white', async () => {
+  const { wordShares } = await renderMask({
+    fills: [{ rect: BAR, color: '#28287A' }],
+    texts: [{ ...TEXT_ON_BAR, color: '#363688' }],
+  });
+  expect(Math.abs(wordShares[0] - 0.78)).toBeLessThan(0.1);
+});
 
 test.each(['#FFF040', '#D8D8D8', '#909090'])(
   'turns a fill of %s white and keeps its black text',

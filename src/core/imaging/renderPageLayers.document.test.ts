@@ -13,6 +13,7 @@ import {
   WHOLE_PAGE,
 } from '../../../test/imaging/measurePixels';
 import { renderLayers, renderPixels } from '../../../test/imaging/renderLayers';
+import type { Quad } from '../model/geometry';
 import { IDENTITY_GEOMETRY } from '../model/page';
 import type { SkiaApi } from '../model/skiaApi';
 
@@ -49,6 +50,25 @@ describe('the paper becomes white', () => {
       geometry: { ...IDENTITY_GEOMETRY, skewDegrees: 5 },
     });
     expect(measureColorError(page, WHOLE_PAGE, [255, 255, 255])).toBeLessThan(0.5);
+  });
+
+  test('in a dim photo that is deskewed', async () => {
+    const { source } = drawPage(skia, { paperColor: 'rgb(80, 100, 120)' });
+    const page = await renderPixels(skia, {
+      source,
+      geometry: { ...IDENTITY_GEOMETRY, skewDegrees: 8 },
+    });
+    expect(measureRange(page, getRectCenter(WHOLE_PAGE)).min).toBeGreaterThan(250);
+  });
+
+  test('along the edge of a crop that includes a deep wedge of a gray table', async () => {
+    const sheetCorners = projectSheet({ elongation: Math.SQRT2, tiltDegrees: 0 });
+    const sheet = drawPage(skia, { paperColor: GRAY_PAPER }).source;
+    const source = drawPhoto(skia, sheet, sheetCorners, { tableColor: '#909090' });
+    const [topLeft, ...otherCorners] = sheetCorners;
+    const corners: Quad = [{ x: topLeft.x - 0.04, y: topLeft.y }, ...otherCorners];
+    const page = await renderPixels(skia, { source, geometry: { ...IDENTITY_GEOMETRY, corners } });
+    expect(measureRange(page, { x: 0, y: 0.05, width: 0.2, height: 0.9 }).min).toBeGreaterThan(240);
   });
 
   test('along the edges of a crop that includes a sliver of the table', async () => {
@@ -106,6 +126,25 @@ describe('the layers', () => {
     const shares = page.wordRects.map((rect) => measureBlackShare(layers.foregroundMask!, rect));
     expect(Math.min(...shares)).toBeGreaterThan(0.1);
   });
+
+  test.each([
+    ['every word', '#666666', '#888888', true],
+    ['no word', '#969696', '#666666', false],
+  ])(
+    'have %s of a photo in foregroundMask for text of %s with one line of %s',
+    async (_, color, lineColor, expected) => {
+      const texts = BODY_TEXT.map((text, index) => ({
+        ...text,
+        color: index === 0 ? lineColor : color,
+      }));
+      const page = drawPage(skia, { paperColor: GRAY_PAPER, texts });
+      const mask = (await renderLayers(skia, page)).layers.foregroundMask;
+      const maskedStates = page.wordRects.map(
+        (rect) => mask !== null && measureBlackShare(mask, rect) > 0.1,
+      );
+      expect(new Set(maskedStates)).toEqual(new Set([expected]));
+    },
+  );
 
   test('have no trace of the black words in colorImage', async () => {
     const { layers } = await renderLayers(skia, drawPage(skia, { texts: BODY_TEXT }));

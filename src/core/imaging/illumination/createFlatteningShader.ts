@@ -14,22 +14,27 @@ const FLATTENING_SKSL = `
 
   // Reflectances. Noise and show-through fade to white between the last two.
   const float BLACK_POINT = 0.08;
-  const float FADE_START = 0.82;
-  const float WHITE_POINT = 0.93;
+  const float FADE_START = 0.85;
+  const float WHITE_POINT = 0.95;
+  // Sensor noise does not shrink with the light, so a deep shadow needs a lower white point.
+  const float SENSOR_NOISE = 0.016;
+
+  half4 flattenColor(float2 position, float3 color, float3 paperColor) {
+    // Sharpening comes first, so that thin pale strokes escape the fade.
+    color += sharpening * (color - blurredPage.eval(position).rgb);
+    float3 gain = 1 / (paperColor + 0.001);
+    float3 lifted = gain * (color + SENSOR_NOISE);
+    float darkest = min(lifted.r, min(lifted.g, lifted.b));
+    float fade = saturate((darkest - FADE_START) / (WHITE_POINT - FADE_START));
+    float3 stretched = saturate((gain * color - BLACK_POINT) / (1 - BLACK_POINT));
+    return half4(mix(stretched, float3(1), fade), 1);
+  }
 
   half4 main(float2 position) {
     float3 color = page.eval(position).rgb;
     float3 paperColor = paperColors.eval(position).rgb;
-    half4 result = half4(1);
-    if (any(lessThan(color, WHITE_POINT * paperColor))) {
-      // Sharpening comes first, so that thin pale strokes escape the fade.
-      color += sharpening * (color - blurredPage.eval(position).rgb);
-      float3 reflectance = color / (paperColor + 0.001);
-      float darkest = min(reflectance.r, min(reflectance.g, reflectance.b));
-      float fade = saturate((darkest - FADE_START) / (WHITE_POINT - FADE_START));
-      result.rgb = mix(saturate((reflectance - BLACK_POINT) / (1 - BLACK_POINT)), float3(1), fade);
-    }
-    return result;
+    bool isPrint = any(lessThan(color + SENSOR_NOISE, WHITE_POINT * paperColor));
+    return isPrint ? flattenColor(position, color, paperColor) : half4(1);
   }`;
 
 /**

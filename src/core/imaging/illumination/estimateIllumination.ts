@@ -40,12 +40,12 @@ export interface Illumination {
 
 export async function estimateIllumination(
   scope: SkiaScope,
-  { gridSize, cellMaximum }: PagePyramid,
+  { gridSize, localMaximum }: PagePyramid,
   yieldIfDue: YieldIfDue,
 ): Promise<Illumination> {
   const background = erodeImage(
     scope,
-    dilateImage(scope, cellMaximum, DILATION_RADIUS),
+    dilateImage(scope, localMaximum, DILATION_RADIUS - 1),
     EROSION_RADIUS,
   );
   const sharpness = readPixels(applyShader(scope, gridSize, SHARPNESS_SKSL, [background]));

@@ -29,6 +29,8 @@ const PAGE_SAMPLE_COUNT = 2000;
 const MIN_PAPER_NEUTRALITY = 0.42;
 /** The paper's luma over that of the page's brightest cells. A darker ground carries light text. */
 const MIN_PAPER_BRIGHTNESS = 0.45;
+/** The share of the page that one corner added by deskewing can have. */
+const MAX_PADDING_SHARE = 0.15;
 
 const SHADOW_HUE_TOLERANCE = 0.08;
 /** The luma of a hard shadow over the paper's. */
@@ -63,14 +65,27 @@ function sampleColors(background: RgbaPixels, runs: Run[], maxCount: number): Co
   return samplePixelIndices(runs, maxCount).map((index) => getPixelColor(background, index));
 }
 
+/** Whether a cell can be part of the white corners that deskewing adds, which are not lit paper. */
+function canBePadding(background: RgbaPixels, cellIndex: number): boolean {
+  const isWhite = (index: number): boolean =>
+    computeLuma(getPixelColor(background, index)) >= PURE_WHITE_LEVEL;
+  const rowStart = cellIndex - (cellIndex % background.width);
+  return isWhite(cellIndex) && (isWhite(rowStart) || isWhite(rowStart + background.width - 1));
+}
+
 function findMainRegion(regions: Region[], background: RgbaPixels): Region | undefined {
   const lumas = sampleImageIndices(background, PAGE_SAMPLE_COUNT).map((index) =>
-    computeLuma(getPixelColor(background, index)),
+    canBePadding(background, index) ? 0 : computeLuma(getPixelColor(background, index)),
   );
+  const maxPaddingCount = MAX_PADDING_SHARE * background.width * background.height;
   const brightestLuma = computeQuantile(lumas, 0.99);
   const computeScore = ({ cellCount, color }: Region): number =>
     cellCount * computeLuma(color) ** 3;
   return regions
+    .filter(
+      ({ runs, cellCount }) =>
+        cellCount > maxPaddingCount || !canBePadding(background, runs[0].start),
+    )
     .filter(({ color }) => Math.min(...color) > MIN_PAPER_NEUTRALITY * Math.max(...color))
     .filter(({ color }) => computeLuma(color) >= MIN_PAPER_BRIGHTNESS * brightestLuma)
     .sort((first, second) => computeScore(second) - computeScore(first))[0];

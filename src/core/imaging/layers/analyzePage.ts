@@ -3,7 +3,7 @@ import type { YieldIfDue } from '../../model/timeSlice';
 import { LUMA_SKSL } from '../color';
 import { estimateIllumination, type Illumination } from '../illumination/estimateIllumination';
 import { buildPagePyramid, type PagePyramid } from '../page/pagePyramid';
-import { dilateImage, erodeImage } from '../skia/morphology';
+import { erodeImage } from '../skia/morphology';
 import { readPixels, type RgbaPixels } from '../skia/pixels';
 import { applyShader } from '../skia/renderImage';
 import { halveImage } from '../skia/resizeImage';
@@ -66,8 +66,6 @@ export interface PageAnalysis {
   pyramid: PagePyramid;
   illumination: Illumination;
   cellMinimum: SkImage;
-  /** The brightest color within one cell's distance. */
-  localMaximum: SkImage;
   /** The color of the paper or fill behind strokes up to about 2 mm wide. */
   background: SkImage;
   /** The darkest color as it would look on white: white where there is no stroke. */
@@ -82,11 +80,10 @@ export async function analyzePage(
   yieldIfDue: YieldIfDue,
 ): Promise<PageAnalysis> {
   const pyramid = buildPagePyramid(scope, page);
-  const { gridSize, halfImage, quarterImage, cellMaximum } = pyramid;
+  const { gridSize, halfImage, quarterImage, localMaximum } = pyramid;
   const illumination = await estimateIllumination(scope, pyramid, yieldIfDue);
 
   const cellMinimum = applyShader(scope, gridSize, CELL_MINIMUM_SKSL, [halfImage]);
-  const localMaximum = dilateImage(scope, cellMaximum, 1);
   // The larger radius assigns a cell on a fill's edge to the fill, so that the edge is no stroke.
   const background = erodeImage(scope, localMaximum, 2);
 
@@ -98,5 +95,5 @@ export async function analyzePage(
   const strokeColors = renderCellMap(STROKE_COLOR_SKSL, inputs);
   const levels = renderCellMap(LEVELS_SKSL, [...inputs, halveImage(scope, quarterImage)]);
   await yieldIfDue();
-  return { pyramid, illumination, cellMinimum, localMaximum, background, strokeColors, levels };
+  return { pyramid, illumination, cellMinimum, background, strokeColors, levels };
 }

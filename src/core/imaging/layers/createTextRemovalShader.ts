@@ -18,21 +18,24 @@ const TEXT_REMOVAL_SKSL = `
     return min(page.eval(position - offset), page.eval(position + offset));
   }
 
+  float findDarkestLuma(float2 position) {
+    half4 darkest = findDarkerOpposite(position, float2(1, 0));
+    darkest = min(darkest, findDarkerOpposite(position, float2(0, 1)));
+    darkest = min(darkest, findDarkerOpposite(position, float2(0.5, 0.5)));
+    darkest = min(darkest, findDarkerOpposite(position, float2(0.5, -0.5)));
+    return dot(darkest.rgb, LUMA);
+  }
+
   half4 main(float2 position) {
     half4 color = page.eval(position);
-    half4 result = background.eval(position);
+    half4 backgroundColor = background.eval(position);
     float luma = dot(color.rgb, LUMA);
-    float backgroundLuma = dot(result.rgb, LUMA);
+    float backgroundLuma = dot(backgroundColor.rgb, LUMA);
     // The mask is thresholded after sharpening, so it also holds somewhat lighter pixels.
     float threshold = mix(thresholds.eval(position).r, backgroundLuma, 0.25);
-    if (luma >= threshold && luma < 0.96 * backgroundLuma) {
-      half4 darkest = findDarkerOpposite(position, float2(1, 0));
-      darkest = min(darkest, findDarkerOpposite(position, float2(0, 1)));
-      darkest = min(darkest, findDarkerOpposite(position, float2(0.5, 0.5)));
-      darkest = min(darkest, findDarkerOpposite(position, float2(0.5, -0.5)));
-      if (dot(darkest.rgb, LUMA) >= threshold) result = color;
-    }
-    return result;
+    bool canBeHalo = luma >= threshold && luma < 0.96 * backgroundLuma;
+    float darkestLuma = canBeHalo ? findDarkestLuma(position) : 0;
+    return darkestLuma >= threshold ? color : backgroundColor;
   }`;
 
 /**

@@ -1,6 +1,7 @@
 import type { YieldIfDue } from '../../model/timeSlice';
 import { computeQuantile } from '../computeQuantile';
 import {
+  countPixels,
   createMask,
   findRegions,
   samplePixelIndices,
@@ -14,8 +15,10 @@ import { LEVEL_CHANNELS } from './analyzePage';
 const FILL_LEVEL_LIMITS = [205, 132];
 /** A lighter fill always becomes white. */
 const MAX_SOLID_LEVEL = 178;
-/** A darker fill carries no dark text. */
+/** A darker fill is solid even with dark text on it, unless it is a large, uneven stain. */
 const MIN_TEXT_FILL_LEVEL = 115;
+const MIN_STAIN_CELL_COUNT = 300;
+const MIN_STAIN_LEVEL_SPREAD = 30;
 /**
  * Dark text is this many levels below the fill's own grain. In the interior, this share of the
  * grain's level is enough; near the edge, ink and camera sharpening leave a rim as dark as that.
@@ -32,11 +35,15 @@ function isSolidFill({ width, rgba }: RgbaPixels, fillMask: GrayPixels, runs: Ru
   const cellIndices = samplePixelIndices(runs, SAMPLE_COUNT);
   const listLevels = (channel: number): number[] =>
     cellIndices.map((index) => rgba[4 * index + channel]);
+  const backgroundLevels = listLevels(LEVEL_CHANNELS.background);
   // A low quantile leaves out the cells on the fill's edge and those with light text.
-  const fillLevel = computeQuantile(listLevels(LEVEL_CHANNELS.background), 0.3);
+  const fillLevel = computeQuantile(backgroundLevels, 0.3);
   if (fillLevel > MAX_SOLID_LEVEL) return false;
   const darkestLevels = listLevels(LEVEL_CHANNELS.darkest).filter((level) => level <= fillLevel);
-  if (fillLevel < MIN_TEXT_FILL_LEVEL || darkestLevels.length === 0) return true;
+  const isStain =
+    countPixels(runs) >= MIN_STAIN_CELL_COUNT &&
+    computeQuantile(backgroundLevels, 0.7) - fillLevel >= MIN_STAIN_LEVEL_SPREAD;
+  if ((!isStain && fillLevel < MIN_TEXT_FILL_LEVEL) || darkestLevels.length === 0) return true;
 
   const grainLevel = computeQuantile(darkestLevels, 0.75);
   const isInterior = (index: number): boolean =>

@@ -18,21 +18,39 @@ const PACKING_SKSL = `
   uniform float maskWidth;
   ${LUMA_SKSL}
 
+  const float4 PIXEL_OFFSETS = float4(0.5, 1.5, 2.5, 3.5);
+
+  float readLuma(float x, float y) {
+    return dot(page.eval(float2(x, y)).rgb, LUMA);
+  }
+
+  // The blurred page is smooth enough to be sampled only at both ends of the 4 pixels.
+  float packNibble(float2 start, float2 blurredEnds, float3 cell) {
+    float4 xs = start.x + PIXEL_OFFSETS;
+    float y = start.y;
+    float4 lumas =
+      float4(readLuma(xs[0], y), readLuma(xs[1], y), readLuma(xs[2], y), readLuma(xs[3], y));
+    float4 blurredLumas = mix(blurredEnds.xxxx, blurredEnds.yyyy, PIXEL_OFFSETS / 4);
+    // An unsharp mask restores the thin strokes and small counters that the lens blurred.
+    lumas = saturate(lumas + cell.g * (lumas - blurredLumas));
+    float4 bits = step(cell.b, lumas) * (1 - step(cell.r, lumas)) * (1 - step(maskWidth, xs));
+    return dot(bits, float4(8, 4, 2, 1));
+  }
+
+  float packByte(float2 center, float3 cell) {
+    float2 start = center - float2(4, 0);
+    float3 blurredLumas = float3(
+      dot(blurredPage.eval(start).rgb, LUMA),
+      dot(blurredPage.eval(center).rgb, LUMA),
+      dot(blurredPage.eval(center + float2(4, 0)).rgb, LUMA));
+    float highNibble = packNibble(start, blurredLumas.xy, cell);
+    return 16 * highNibble + packNibble(center, blurredLumas.yz, cell);
+  }
+
   half4 main(float2 position) {
     float2 center = float2(8 * position.x, position.y);
-    float2 cell = thresholds.eval(center).rg;
-    float threshold = cell.r;
-    float bits = 0;
-    if (threshold > 0) {
-      for (float offset = -3.5; offset < 4; offset++) {
-        float2 pixel = center + float2(offset, 0);
-        float3 color = page.eval(pixel).rgb;
-        // An unsharp mask restores the thin strokes and small counters that the lens blurred.
-        color += cell.g * (color - blurredPage.eval(pixel).rgb);
-        bits = 2 * bits + float(dot(color, LUMA) < threshold && pixel.x < maskWidth);
-      }
-    }
-    return half4(bits / 255, 0, 0, 1);
+    float3 cell = thresholds.eval(center).rgb;
+    return half4(cell.r > 0 ? packByte(center, cell) / 255 : 0, 0, 0, 1);
   }`;
 
 /** Thresholds the page at the mask's resolution. `thresholds` covers the cell grid. */

@@ -8,10 +8,10 @@ import { sampleNearest } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
 import type { PageAnalysis } from './analyzePage';
 import { alignToMaskBytes } from './cells';
-import { isBlackText } from './isBlackText';
 import { renderBitmap } from './renderBitmap';
 import { renderColorLayer } from './renderColorLayer';
 import { renderThresholds } from './renderThresholds';
+import { selectBlackWords } from './selectBlackWords';
 
 /** `thresholds` inside `rects` and 0 elsewhere, with one pixel for each mask byte. */
 function clipThresholds(
@@ -35,11 +35,7 @@ export async function renderDocumentLayers(
   { wordRects, redactionRects }: { wordRects: Rect[]; redactionRects: Rect[] },
   yieldIfDue: YieldIfDue,
 ): Promise<PageLayers> {
-  const rects: Rect[] = [];
-  for (const rect of wordRects) {
-    if (isBlackText(analysis, rect)) rects.push(rect);
-    await yieldIfDue();
-  }
+  const rects = await selectBlackWords(analysis, wordRects, yieldIfDue);
   if (rects.length === 0) {
     const colorImage = renderColorLayer(scope, analysis, null, redactionRects);
     return { colorImage, foregroundMask: null };

@@ -3,11 +3,14 @@ import type { YieldIfDue } from '../../model/timeSlice';
 import { LUMA_SKSL } from '../color';
 import { erodeImage } from '../skia/morphology';
 import { createAlphaImage } from '../skia/pixels';
-import { applyShader } from '../skia/renderImage';
+import { applyShader, renderShader } from '../skia/renderImage';
+import { createRuntimeShader, sampleNearest } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
 import type { PageAnalysis } from './analyzePage';
+import { createSolidThresholdShader } from './createSolidThresholdShader';
 import { detectStrokes } from './detectStrokes';
 import { findSolidFills } from './findSolidFills';
+import { measureContrasts, SHADOW_NOISE_SKSL } from './measureContrasts';
 
 const STROKE_MINIMUM_SKSL = `
   uniform shader cellMinimum;
@@ -22,57 +25,53 @@ const STROKE_MINIMUM_SKSL = `
 const THRESHOLD_SKSL = `
   uniform shader background;
   uniform shader nearbyStrokeMinimum;
-  uniform shader fartherStrokeMinimum;
-  uniform shader localMaximum;
   uniform shader paperColors;
   uniform shader solidMask;
-  uniform float noise;
+  uniform shader solidThresholds;
+  uniform float litNoise;
+  ${SHADOW_NOISE_SKSL}
   ${LUMA_SKSL}
 
-  // Shares of the paper's luma: what is always solid, and how uneven and light a solid can be.
+  // A background below this share of the paper's luma is always solid.
   const float BLACK_LEVEL = 0.3;
-  const float SOLID_MARGIN = 0.03;
-  const float MAX_FILL_LEVEL = 0.78;
-  // A lighter solid has more grain.
-  const float GRAIN_FACTOR = 1.16;
+  // A stroke's edge lies at this share of its contrast.
+  const float EDGE_SHARE = 0.31;
   // A camera's sharpening leaves ripples around text, with up to this share of its contrast.
   const float RINGING_SHARE = 0.25;
 
-  // Light text on the area stays white.
-  float computeSolidThreshold(float darkLuma, float lightLuma, float paperLuma) {
-    float fillLuma = GRAIN_FACTOR * darkLuma + (SOLID_MARGIN + 3 * noise) * paperLuma;
-    return max(mix(darkLuma, lightLuma, 0.55), min(fillLuma, MAX_FILL_LEVEL * paperLuma));
+  // The darkest stroke within two cells' distance.
+  float findFartherLuma(float2 cell) {
+    half4 falling = min(nearbyStrokeMinimum.eval(cell - 1), nearbyStrokeMinimum.eval(cell + 1));
+    half4 rising = min(
+      nearbyStrokeMinimum.eval(cell + float2(-1, 1)),
+      nearbyStrokeMinimum.eval(cell + float2(1, -1)));
+    return dot(min(falling, rising).rgb, LUMA);
   }
 
-  // Noise exaggerates a stroke's contrast, so its edge lies at a smaller share of that contrast.
-  float computeStrokeThreshold(float strokeLuma, float backgroundLuma) {
-    float edgeShare = max(0.31, 0.38 - 2 * noise);
-    float noiseLuma = (1 - max(0.05, 2 * noise)) * backgroundLuma;
-    return min(mix(backgroundLuma, strokeLuma, edgeShare), noiseLuma);
+  half4 computeStrokeThresholds(float2 cell, float strokeLuma, float backgroundLuma, float noise) {
+    float edgeLuma = mix(backgroundLuma, strokeLuma, EDGE_SHARE);
+    float ringingLuma = mix(backgroundLuma, findFartherLuma(cell), RINGING_SHARE);
+    float noiseLuma = (1 - max(0.05, 1.5 * noise)) * backgroundLuma;
+    // Sharpening would amplify the noise of degraded paper and of a deep shadow.
+    float sharpening = saturate(1 - 30 * noise);
+    return half4(min(edgeLuma, min(ringingLuma, noiseLuma)), sharpening, 0, 1);
   }
 
   half4 main(float2 cell) {
     float backgroundLuma = dot(background.eval(cell).rgb, LUMA);
     float strokeLuma = dot(nearbyStrokeMinimum.eval(cell).rgb, LUMA);
     float paperLuma = max(0.1, dot(paperColors.eval(cell).rgb, LUMA));
-    float threshold = 0;
+    float noise = litNoise + computeShadowNoise(paperLuma);
     bool isSolid = solidMask.eval(cell).a > 0.5 || backgroundLuma < BLACK_LEVEL * paperLuma;
-    if (isSolid) {
-      float lightLuma = dot(localMaximum.eval(cell).rgb, LUMA);
-      float darkLuma = (backgroundLuma + min(strokeLuma, backgroundLuma)) / 2;
-      threshold = computeSolidThreshold(darkLuma, lightLuma, paperLuma);
-    } else if (strokeLuma < 0.95 * backgroundLuma) {
-      float fartherLuma = dot(fartherStrokeMinimum.eval(cell).rgb, LUMA);
-      float ringingLuma = mix(backgroundLuma, fartherLuma, RINGING_SHARE);
-      threshold = min(computeStrokeThreshold(strokeLuma, backgroundLuma), ringingLuma);
-    }
-    // Sharpening would amplify the noise of degraded paper, and the grain of a solid area.
-    return half4(threshold, isSolid ? 0 : saturate(1 - 30 * noise), 0, 1);
+    half4 strokeThresholds = strokeLuma < 0.95 * backgroundLuma
+      ? computeStrokeThresholds(cell, strokeLuma, backgroundLuma, noise)
+      : half4(0, 0, 0, 1);
+    return isSolid ? solidThresholds.eval(cell) : strokeThresholds;
   }`;
 
 /**
- * For each cell, red is the luma below which a pixel is black, or 0 in a blank cell. Green is the
- * amount of sharpening to apply first.
+ * For each cell, a pixel is black when its luma is at least blue and below red, which is 0 in a
+ * blank cell. Green is the amount of sharpening to apply first.
  */
 export async function renderThresholds(
   scope: SkiaScope,
@@ -80,18 +79,30 @@ export async function renderThresholds(
   yieldIfDue: YieldIfDue,
 ): Promise<SkImage> {
   const { gridSize } = analysis.pyramid;
-  const solidMask = await findSolidFills(analysis.levels.pixels, yieldIfDue);
-  const strokes = await detectStrokes(scope, analysis, yieldIfDue);
-  const strokeInputs = [analysis.cellMinimum, createAlphaImage(scope, strokes.mask)];
+  const solidMask = createAlphaImage(
+    scope,
+    await findSolidFills(analysis.levels.pixels, yieldIfDue),
+  );
+  const contrasts = measureContrasts(analysis);
+  await yieldIfDue();
+  const strokeMask = await detectStrokes(scope, analysis, contrasts, yieldIfDue);
+  const strokeInputs = [analysis.cellMinimum, createAlphaImage(scope, strokeMask)];
   const strokeMinimum = applyShader(scope, gridSize, STROKE_MINIMUM_SKSL, strokeInputs);
   const nearbyStrokeMinimum = erodeImage(scope, strokeMinimum, 1);
   const inputs = [
     analysis.background,
     nearbyStrokeMinimum,
-    erodeImage(scope, nearbyStrokeMinimum, 1),
-    analysis.localMaximum,
     analysis.illumination.paperColors,
-    createAlphaImage(scope, solidMask),
+    solidMask,
   ];
-  return applyShader(scope, gridSize, THRESHOLD_SKSL, inputs, [strokes.noise]);
+  const children = [
+    ...inputs.map((image) => sampleNearest(scope, image)),
+    createSolidThresholdShader(scope, analysis, solidMask, contrasts.noise),
+  ];
+  const uniforms = [contrasts.noise, ...contrasts.shadowNoise];
+  return renderShader(
+    scope,
+    gridSize,
+    createRuntimeShader(scope, THRESHOLD_SKSL, children, uniforms),
+  );
 }

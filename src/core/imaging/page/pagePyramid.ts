@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../model/geometry';
 import { computePagePixelCount, fitPixelCount, getImageSize } from '../skia/imageSize';
+import { dilateImage } from '../skia/morphology';
 import { applyShader, renderShader } from '../skia/renderImage';
 import { halveImage } from '../skia/resizeImage';
 import { sampleLinear } from '../skia/shaders';
@@ -36,8 +37,8 @@ export interface PagePyramid {
   halfImage: SkImage;
   /** At a quarter of the mask's resolution: 2 × 2 pixels a cell. */
   quarterImage: SkImage;
-  /** The brightest color of each cell. */
-  cellMaximum: SkImage;
+  /** For each cell, the brightest color within one cell's distance. */
+  localMaximum: SkImage;
 }
 
 /** The size of the 1-bit layer of a page of `pageSize`: about 300 dpi. */
@@ -61,5 +62,6 @@ export function buildPagePyramid(scope: SkiaScope, page: SkImage): PagePyramid {
   );
   const quarterImage = halveImage(scope, halfImage);
   const cellMaximum = applyShader(scope, gridSize, CELL_MAXIMUM_SKSL, [quarterImage]);
-  return { page, maskSize, gridSize, gridExtent, halfImage, quarterImage, cellMaximum };
+  const localMaximum = dilateImage(scope, cellMaximum, 1);
+  return { page, maskSize, gridSize, gridExtent, halfImage, quarterImage, localMaximum };
 }

@@ -8,7 +8,10 @@ import type { Size } from '../../model/geometry';
 import { getImageSize } from './imageSize';
 import type { SkiaScope } from './SkiaScope';
 
-/** `children` and `uniforms` are each in the order of their declarations in `sksl`. */
+/**
+ * `children` and `uniforms` are each in the order of their declarations in `sksl`. To skip costly
+ * work, write `condition ? call() : value`: Skia's CPU backend executes both sides of an `if`.
+ */
 export function createRuntimeShader(
   scope: SkiaScope,
   sksl: string,
