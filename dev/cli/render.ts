@@ -58,6 +58,10 @@ export async function runRender(commandArguments: string[]): Promise<void> {
 
   await mkdir(outputDirectory, { recursive: true });
   await runHeadless('en-US', async (runtime) => {
+    // The text only decides the automatic rotation and Document mode's mask.
+    if (mode === 'photo' || (mode === 'bw' && values['keep-geometry'])) {
+      runtime.services.recognizer.recognizeText = async () => ({ lines: [], uprightRotation: 0 });
+    }
     for (const inputPath of inputPaths) {
       const draftId = await importInputs(runtime, [inputPath], {
         mode,
