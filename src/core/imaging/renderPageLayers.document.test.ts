@@ -1,5 +1,5 @@
 import { loadSkia } from '../../../dev/node/loadSkia';
-import { openImage, readRgbaPixels } from '../../../dev/node/rasterImage';
+import { readRgbaPixels } from '../../../dev/node/rasterImage';
 import { decodeQrCodes, encodeQrModules } from '../../../dev/node/zxing';
 import { BODY_TEXT, drawPage, type PageOptions } from '../../../test/imaging/drawPage';
 import { drawPhoto, projectSheet } from '../../../test/imaging/drawPhoto';
@@ -16,6 +16,7 @@ import { renderLayers, renderPixels } from '../../../test/imaging/renderLayers';
 import type { Quad } from '../model/geometry';
 import { IDENTITY_GEOMETRY } from '../model/page';
 import type { SkiaApi } from '../model/skiaApi';
+import { decodeImage } from './decodeImage';
 
 const LAMP_LIT_PAPER = 'rgb(225, 205, 160)';
 const GRAY_PAPER = 'rgb(230, 230, 230)';
@@ -188,7 +189,7 @@ test('a QR code with modules of 0.3 mm stays scannable on an A4 page with masked
   );
   const texts = [{ text: 'Invoice', x: 200, y: 300, fontSize: 50 }];
   const { layers } = await renderLayers(skia, drawPage(skia, { size, fills, texts }));
-  const [code] = await decodeQrCodes(readRgbaPixels(openImage(skia, layers.colorImage!.bytes)));
+  const [code] = await decodeQrCodes(readRgbaPixels(decodeImage(skia, layers.colorImage!.bytes)));
   expect(layers.foregroundMask).not.toBeNull();
   expect(String.fromCharCode(...code.bytes)).toBe(payload);
 });
