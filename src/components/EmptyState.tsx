@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/metrics';
+import { centeredContent, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -34,12 +34,6 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.xl,
-  },
+  container: { ...centeredContent, gap: spacing.lg, padding: spacing.xl },
   texts: { maxWidth: 340, gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/metrics';
+import { centeredContent, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
 interface IntroductionProps {
@@ -28,9 +28,7 @@ export function Introduction({ illustration, title, message }: IntroductionProps
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
+    ...centeredContent,
     gap: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/metrics';
+import { centeredContent, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Spinner } from './Spinner';
 
@@ -16,11 +16,5 @@ export function LoadingState({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    padding: spacing.xl,
-  },
+  container: { ...centeredContent, gap: spacing.lg, padding: spacing.xl },
 });

@@ -26,3 +26,10 @@ export const contentColumn = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** Takes the remaining height, also inside a ScrollView, and centers its children. */
+export const centeredContent = {
+  flexGrow: 1,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;

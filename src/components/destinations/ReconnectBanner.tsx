@@ -6,11 +6,10 @@ import { Banner } from '../Banner';
 
 interface ReconnectBannerProps {
   destination: Destination | undefined;
-  onReconnected?(): void;
 }
 
 /** Renders nothing unless the grant of `destination` is lost. */
-export function ReconnectBanner({ destination, onReconnected }: ReconnectBannerProps): ReactNode {
+export function ReconnectBanner({ destination }: ReconnectBannerProps): ReactNode {
   const { t } = useTranslation();
   const { reconnectDestination } = useChooseDestination();
   if (!destination?.isAccessLost) return null;
@@ -18,9 +17,7 @@ export function ReconnectBanner({ destination, onReconnected }: ReconnectBannerP
     <Banner
       title={t('destinations.reconnect.title')}
       message={t('destinations.reconnect.lost', { displayName: destination.displayName })}
-      onPress={async () => {
-        if (await reconnectDestination(destination.id)) onReconnected?.();
-      }}
+      onPress={() => void reconnectDestination(destination.id)}
     />
   );
 }
