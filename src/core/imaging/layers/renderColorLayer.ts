@@ -18,9 +18,8 @@ interface JpegSettings {
   quality: number;
 }
 
-const PLAIN_JPEG: JpegSettings = { dotsPerInch: 240, quality: 55 };
-/** By what remains outside the mask: a fine pattern such as a QR code, writing, or neither. */
-const PATTERN_JPEG: JpegSettings = { dotsPerInch: 220, quality: 45 };
+/** By what remains outside the mask: all text or a QR code's pattern, some writing, or neither. */
+const DETAIL_JPEG: JpegSettings = { dotsPerInch: 220, quality: 45 };
 const WRITING_JPEG: JpegSettings = { dotsPerInch: 150, quality: 38 };
 const BACKGROUND_JPEG: JpegSettings = { dotsPerInch: 120, quality: 45 };
 
@@ -41,12 +40,12 @@ function selectJpegSettings(
   { pyramid, strokeColors }: PageAnalysis,
   maskedText: MaskedText | null,
 ): JpegSettings {
-  if (!maskedText) return PLAIN_JPEG;
+  if (!maskedText) return DETAIL_JPEG;
   const maskedRuns = maskedText.rects.flatMap((rect) => listCellRuns(pyramid, rect));
   const { pixels } = strokeColors;
   const patternMask = thresholdRedChannel(pixels, MAX_STROKE_LEVELS.pattern);
   for (const { start, end } of maskedRuns) patternMask.values.fill(0, start, end);
-  if (openRuns(pixels, listRuns(patternMask), PATTERN_RADIUS).length > 0) return PATTERN_JPEG;
+  if (openRuns(pixels, listRuns(patternMask), PATTERN_RADIUS).length > 0) return DETAIL_JPEG;
 
   const unmaskedRuns = listRuns(createMask(pixels, maskedRuns), 0);
   return hasDarkCells(pixels, unmaskedRuns, MAX_STROKE_LEVELS.writing, MIN_WRITING_CELL_COUNT)
