@@ -30,7 +30,8 @@ export const errors: Record<ErrorCode, string> = {
   passwordRequired: '“{{fileName}}” is locked and needs its password.',
   passwordIncorrect: 'That isn’t the password of “{{fileName}}”.',
   pageLimitExceeded: 'A document can have up to 200 pages. Pages left out: {{omittedPageCount}}.',
-  pageUnreadable: 'Page {{pageNumber}} couldn’t be prepared. Retry, rescan or delete it.',
+  pageUnreadable:
+    'Page {{pageNumber}} couldn’t be prepared. Check that there is free space, then retry, rescan or delete it.',
   recognitionFailed: 'The text of page {{pageNumber}} couldn’t be read, so it won’t be searchable.',
   qrReadingFailed: 'The page couldn’t be checked for QR codes. Try again.',
   sharingFailed: 'Sharing didn’t work. Try again.',
