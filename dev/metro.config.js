@@ -1,7 +1,6 @@
 require('tsx/cjs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const phoneConfig = require('../metro.config');
 const { addDevApi } = require('./server/addDevApi.ts');
 
 const GENERATED_PATH_PATTERN = /[\\/](\.data|\.ci|test-results)([\\/]|$)/;
@@ -16,7 +15,6 @@ Promise.withResolvers ??= () => {
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = [config.resolver.blockList, GENERATED_PATH_PATTERN].flat();
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 config.server.enhanceMiddleware = addDevApi;
 
 module.exports = config;
