@@ -19,7 +19,7 @@ interface JpegSettings {
 }
 
 /** By what remains outside the mask: all text or a QR code's pattern, some writing, or neither. */
-const DETAIL_JPEG: JpegSettings = { dotsPerInch: 220, quality: 45 };
+const DETAIL_JPEG: JpegSettings = { dotsPerInch: 220, quality: 46 };
 const WRITING_JPEG: JpegSettings = { dotsPerInch: 150, quality: 38 };
 const BACKGROUND_JPEG: JpegSettings = { dotsPerInch: 120, quality: 45 };
 
