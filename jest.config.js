@@ -42,6 +42,6 @@ const appProject = {
 
 module.exports = {
   projects: [logicProject, appProject],
-  // Skia renders on the CPU under Jest, which takes seconds for each page.
-  testTimeout: 120_000,
+  // With a cold cache, the first route test also transforms the whole app and its dependencies.
+  testTimeout: 300_000,
 };
