@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { formatLocalDate } from '../core/model/localDate';
 
 export interface Formatters {
   /** `isoDate` is a calendar day (`YYYY-MM-DD`) or a timestamp. */
@@ -30,7 +30,7 @@ export function createFormatters(locale: string): Formatters {
 
   return {
     formatDate: (isoDate) => {
-      const localDay = formatISO(parseISO(isoDate), { representation: 'date' });
+      const localDay = formatLocalDate(parseISO(isoDate));
       return dateFormat.format(new Date(`${localDay}T00:00:00Z`));
     },
     formatNumber: (value) => formatWithOptions(value, { maximumFractionDigits: 10 }),

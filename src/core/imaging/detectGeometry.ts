@@ -7,7 +7,8 @@ import { detectSkew } from './geometry/detectSkew';
 import { findDarkerPixels } from './geometry/findDarkerPixels';
 import { renderPageImage } from './page/renderPageImage';
 import { computePageSize } from './pageTransform';
-import { fitPixelCount, getImageSize } from './skia/imageSize';
+import { fitPixelCount } from '../model/importLimits';
+import { getImageSize } from './skia/imageSize';
 import { halveImage } from './skia/resizeImage';
 import { SkiaScope } from './skia/SkiaScope';
 

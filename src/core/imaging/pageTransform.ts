@@ -12,7 +12,7 @@ import {
   type Homography,
 } from './geometry/homography';
 import { computeTurn } from './geometry/polygon';
-import { fitPixelCount } from './skia/imageSize';
+import { fitPixelCount } from '../model/importLimits';
 
 /** Just above a source image's limit, so that an uncropped page is never resampled. */
 const MAX_PAGE_PIXEL_COUNT = 16_100_000;

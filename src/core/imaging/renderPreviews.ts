@@ -1,7 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { JpegImage } from '../model/pageLayers';
 import type { SkiaApi } from '../model/skiaApi';
-import { computePagePixelCount, fitPixelCount, getImageSize } from './skia/imageSize';
+import { fitPixelCount } from '../model/importLimits';
+import { computePagePixelCount, getImageSize } from './skia/imageSize';
 import { encodeJpeg } from './skia/pixels';
 import { resizeImage } from './skia/resizeImage';
 import { SkiaScope } from './skia/SkiaScope';

@@ -13,10 +13,11 @@ const PDF_PIXELS_PER_POINT = 300 / 72;
 /** An A4 page at 300 dpi, rounded up. */
 const MAX_PDF_PAGE_PIXEL_COUNT = 8_720_000;
 
-function scaleToBudget({ width, height }: Size, maxScale: number, maxPixelCount: number): Size {
+/** The largest whole size in the proportions of `size` within both limits and MAX_IMAGE_SIDE. */
+export function fitPixelCount({ width, height }: Size, pixelCount: number, maxScale = 1): Size {
   const scale = Math.min(
     maxScale,
-    Math.sqrt(maxPixelCount / (width * height)),
+    Math.sqrt(pixelCount / (width * height)),
     MAX_IMAGE_SIDE / Math.max(width, height),
   );
   return {
@@ -34,10 +35,10 @@ export function computeNormalizedSize(inputSize: Size): Size {
       `pixelCount ${pixelCount} exceeds MAX_INPUT_PIXEL_COUNT ${MAX_INPUT_PIXEL_COUNT}`,
     );
   }
-  return scaleToBudget(inputSize, 1, MAX_SOURCE_PIXEL_COUNT);
+  return fitPixelCount(inputSize, MAX_SOURCE_PIXEL_COUNT);
 }
 
 /** The pixel size at which a PDF page of `pointSize` is rasterized. */
 export function computePdfPagePixelSize(pointSize: Size): Size {
-  return scaleToBudget(pointSize, PDF_PIXELS_PER_POINT, MAX_PDF_PAGE_PIXEL_COUNT);
+  return fitPixelCount(pointSize, MAX_PDF_PAGE_PIXEL_COUNT, PDF_PIXELS_PER_POINT);
 }

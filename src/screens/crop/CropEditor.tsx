@@ -9,7 +9,7 @@ import { ControlLayout } from '../../components/ControlLayout';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Draft } from '../../core/model/draft';
-import { getRectCorners } from '../../core/model/geometry';
+import { getRectCorners, UNIT_RECT } from '../../core/model/geometry';
 import { type Page, resolvePageGeometry } from '../../core/model/page';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -20,7 +20,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { cropPage } from '../../workflows/drafts/editPages';
 import { CropFrame } from './CropFrame';
 
-const WHOLE_IMAGE = getRectCorners({ x: 0, y: 0, width: 1, height: 1 });
+const WHOLE_IMAGE = getRectCorners(UNIT_RECT);
 
 /** Only Done changes the page. */
 export function CropEditor({ draft, page }: { draft: Draft; page: Page }): ReactNode {

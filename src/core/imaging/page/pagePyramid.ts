@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../model/geometry';
-import { computePagePixelCount, fitPixelCount, getImageSize } from '../skia/imageSize';
+import { fitPixelCount } from '../../model/importLimits';
+import { computePagePixelCount, getImageSize } from '../skia/imageSize';
 import { dilateImage } from '../skia/morphology';
 import { applyShader, renderShader } from '../skia/renderImage';
 import { halveImage } from '../skia/resizeImage';

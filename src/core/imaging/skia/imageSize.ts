@@ -1,6 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Rect, Size } from '../../model/geometry';
-import { MAX_IMAGE_SIDE } from '../../model/importLimits';
 
 const A4_SQUARE_INCHES = (210 * 297) / 25.4 ** 2;
 
@@ -11,19 +10,6 @@ export function getImageSize(image: SkImage): Size {
 /** A photo does not tell its paper size, so every resolution assumes the area of an A4 sheet. */
 export function computePagePixelCount(dotsPerInch: number): number {
   return A4_SQUARE_INCHES * dotsPerInch ** 2;
-}
-
-/** The largest whole size in the proportions of `size` within both limits and MAX_IMAGE_SIDE. */
-export function fitPixelCount({ width, height }: Size, pixelCount: number, maxScale = 1): Size {
-  const scale = Math.min(
-    maxScale,
-    Math.sqrt(pixelCount / (width * height)),
-    MAX_IMAGE_SIDE / Math.max(width, height),
-  );
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
 }
 
 /** Converts a normalized `rect` to the whole pixels that it touches, plus `margin` on each side. */

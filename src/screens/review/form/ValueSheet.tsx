@@ -1,4 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -7,6 +6,7 @@ import type { SheetVisibility } from '../../../components/sheet/Sheet';
 import { TextButton } from '../../../components/TextButton';
 import { TextField } from '../../../components/TextField';
 import { applyPropertyInput, formatPropertyInput } from '../../../core/filing/propertyInput';
+import { formatLocalDate } from '../../../core/model/localDate';
 import type { PropertyData, PropertyValue } from '../../../core/model/property';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useServices } from '../../../services/ServicesContext';
@@ -40,7 +40,7 @@ export function ValueSheet({
   const result = applyPropertyInput(property, text, locale);
   const isDate = type === 'date' || type === 'datetime';
   const canBeInvalid = isDate || type === 'number' || type === 'tags';
-  const pickedDateTime = String(result?.value ?? formatISO(new Date(), { representation: 'date' }));
+  const pickedDateTime = String(result?.value ?? formatLocalDate(new Date()));
 
   function finishEntry(): void {
     if (typedText !== null && result) onChange(result.value);
