@@ -53,3 +53,15 @@ test('readQrCodes returns the bytes and the normalized bounds', async () => {
   const bounds = { x: expect.closeTo(0.5), y: expect.closeTo(0.25), height: expect.closeTo(0.5) };
   expect(qrCodes).toMatchObject([{ bytes: [66, 67, 68], bounds }]);
 });
+
+test('readQrCodes returns the bounds of a code that is too damaged to decode', async () => {
+  const imageUri = await writePage([
+    { payload: 'BCD '.repeat(12), x: 150, y: 40, side: 80 },
+    { svgPath: 'M174 64H230V98H174Z', color: 'black' },
+  ]);
+
+  const qrCodes = await recognizer.readQrCodes(imageUri);
+
+  const bounds = { x: expect.closeTo(0.5), y: expect.closeTo(0.25), height: expect.closeTo(0.5) };
+  expect(qrCodes).toMatchObject([{ bytes: [], bounds }]);
+});

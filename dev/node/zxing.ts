@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm/full';
-import { computeBoundingRect } from '../../src/core/model/geometry';
+import { prepareZXingModule, readBarcodes, type ReadResult, writeBarcode } from 'zxing-wasm/full';
+import { computeBoundingRect, intersectRects, type Rect } from '../../src/core/model/geometry';
 import type { QrCode } from '../../src/core/model/recognition';
 import type { RgbaPixels } from './rasterImage';
 
@@ -8,17 +8,43 @@ import type { RgbaPixels } from './rasterImage';
 const wasmBytes = readFileSync(require.resolve('zxing-wasm/full/zxing_full.wasm'));
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmBytes).buffer } });
 
+const MAX_ASPECT_RATIO = 1.5;
+
+function computePixelBounds({ position }: ReadResult): Rect {
+  const { topLeft, topRight, bottomRight, bottomLeft } = position;
+  return computeBoundingRect([topLeft, topRight, bottomRight, bottomLeft]);
+}
+
+/** ZXing reports a damaged code several times, and also slivers that are no code. */
+function isAdditionalCode(result: ReadResult, knownResults: ReadResult[]): boolean {
+  const bounds = computePixelBounds(result);
+  const { width, height } = bounds;
+  return (
+    Math.max(width, height) < MAX_ASPECT_RATIO * Math.min(width, height) &&
+    !knownResults.some((known) => intersectRects(computePixelBounds(known), bounds))
+  );
+}
+
+/** Includes the codes that are located but cannot be decoded, as ML Kit does. */
 export async function decodeQrCodes(pixels: RgbaPixels): Promise<QrCode[]> {
-  const results = await readBarcodes(pixels as ImageData, { formats: ['QRCode'] });
-  return results.map(({ bytes, position: { topLeft, topRight, bottomRight, bottomLeft } }) => ({
-    bytes: Array.from(bytes),
-    bounds: computeBoundingRect(
-      [topLeft, topRight, bottomRight, bottomLeft].map(({ x, y }) => ({
+  const readResults = (returnErrors: boolean): Promise<ReadResult[]> =>
+    readBarcodes(pixels as ImageData, { formats: ['QRCode'], returnErrors });
+  const results = await readResults(false);
+  for (const result of await readResults(true)) {
+    if (isAdditionalCode(result, results)) results.push(result);
+  }
+  return results.map((result) => {
+    const { x, y, width, height } = computePixelBounds(result);
+    return {
+      bytes: result.isValid ? Array.from(result.bytes) : [],
+      bounds: {
         x: x / pixels.width,
         y: y / pixels.height,
-      })),
-    ),
-  }));
+        width: width / pixels.width,
+        height: height / pixels.height,
+      },
+    };
+  });
 }
 
 /** The rows of the QR code for `payload`, without a quiet zone. True is a dark module. */

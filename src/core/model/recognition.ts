@@ -12,7 +12,7 @@ export interface TextLine {
 }
 
 export interface QrCode {
-  /** The message bytes in the code's own character set, without QR segment headers. */
+  /** The message in the code's own character set, without segment headers. Empty if undecodable. */
   bytes: number[];
   bounds: Rect;
 }
