@@ -7,7 +7,7 @@ import { ProgressBar, type ProgressBarProps } from '../ProgressBar';
 import { TextButton } from '../TextButton';
 
 interface SaveProgressRowProps extends ProgressBarProps {
-  onCancel(): void;
+  onCancel?(): void;
 }
 
 /** It replaces the Save button. Cancel is at the side, so a double tap on Save does not press it. */
@@ -20,7 +20,7 @@ export function SaveProgressRow({ onCancel, ...progressProps }: SaveProgressRowP
       <View style={styles.progress}>
         <ProgressBar {...progressProps} />
       </View>
-      <TextButton label={t('common.cancel')} onPress={onCancel} />
+      {onCancel && <TextButton label={t('common.cancel')} onPress={onCancel} />}
     </View>
   );
 }

@@ -11,6 +11,8 @@ interface SaveTarget {
   draftId: string;
   /** `closed` once the record is saved or removed. */
   status: 'idle' | 'saving' | 'closed';
+  /** While false, going back leaves the save running. The default is true. */
+  isCancellable?: boolean;
   /** It stores its Failure on the record, from where the screen shows it. */
   runSave(signal: AbortSignal): Promise<unknown>;
 }
@@ -23,14 +25,19 @@ export interface SaveControls {
 }
 
 /** Going back cancels a running save. After a success, Saved replaces the flow's screens. */
-export function useSaveControls({ draftId, status, runSave }: SaveTarget): SaveControls {
+export function useSaveControls({
+  draftId,
+  status,
+  isCancellable = true,
+  runSave,
+}: SaveTarget): SaveControls {
   const isFocused = useIsFocused();
   const controllerRef = useRef<AbortController | null>(null);
   const filing = useRecord(useRuntime().stores.filings, draftId);
   const isSaved = filing !== undefined && status === 'closed';
   const cancelSave = (): void => controllerRef.current?.abort();
 
-  usePreventRemove(status === 'saving', cancelSave);
+  usePreventRemove(status === 'saving' && isCancellable, cancelSave);
   useEffect(() => {
     if (!isSaved || !isFocused) return;
     returnToHome();

@@ -112,5 +112,6 @@ export const diagram: typeof english = {
     includePhoto: 'Foto einbetten',
     includePhotoHint: 'Steht unter dem Diagramm',
   },
+  appending: 'Wird an deine Notiz angehängt …',
   noteMissing: 'Die Notiz wurde verschoben oder gelöscht. Wähle eine andere.',
 };

@@ -106,5 +106,6 @@ export const diagram = {
     includePhoto: 'Include the photo',
     includePhotoHint: 'Shown below the diagram',
   },
+  appending: 'Adding to your note…',
   noteMissing: 'The note was moved or deleted. Choose another one.',
 };

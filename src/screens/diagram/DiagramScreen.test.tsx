@@ -13,10 +13,22 @@ function findEditor() {
   return screen.findByLabelText('Diagram text');
 }
 
-async function openStoredDiagram() {
-  const { services } = await startDiagramTest({ diagramSource: DIAGRAM_SOURCE });
+async function openStoredDiagram(destinationNotePath: string | null = null) {
+  const { services } = await startDiagramTest({
+    diagramSource: DIAGRAM_SOURCE,
+    destinationNotePath,
+  });
   await renderApp(services, `/diagram?diagramId=${DIAGRAM_ID}`);
   return services;
+}
+
+async function startPendingAppend() {
+  const { vaultStore } = await openStoredDiagram('Projects/Web shop.md');
+  vaultStore.beforeCall = ({ method }) =>
+    method === 'appendToFile' ? new Promise(() => {}) : undefined;
+  await findEditor();
+  await pressControl('Save');
+  await screen.findByText('Adding to your note…');
 }
 
 describe('DiagramScreen', () => {
@@ -98,6 +110,20 @@ describe('DiagramScreen', () => {
       await screen.findByText(/up to 100 boxes, 150 arrows and 10,000 characters/),
     ).toBeOnTheScreen();
     expect(await findEditor()).toHaveDisplayValue(DIAGRAM_SOURCE);
+  });
+
+  it('offers no Cancel once the append to a note has started', async () => {
+    await startPendingAppend();
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
+
+  it('can be left while an append is pending', async () => {
+    await startPendingAppend();
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Saving…')).toBeOnTheScreen();
   });
 
   it('saves on retry after the Destination is reconnected', async () => {

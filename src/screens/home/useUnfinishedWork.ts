@@ -75,15 +75,16 @@ function describeMarkup(
 
 function describeDiagramDraft(
   t: TFunction,
-  { id, createdAt, title, photo, failure }: DiagramDraft,
+  { id, createdAt, title, photo, isSaving, failure }: DiagramDraft,
 ): UnfinishedWork {
+  const idleStatus = failure ? 'failed' : 'unfinished';
   return {
     id,
     createdAt,
     title: title || t('common.untitled.diagram'),
     details: t('common.untitled.diagram'),
     thumbnailPath: photo?.path ?? null,
-    status: failure ? 'failed' : 'unfinished',
+    status: isSaving ? 'saving' : idleStatus,
     failureMessage: failure && describeFailure(t, failure),
     href: { pathname: '/diagram', params: { diagramId: id } },
     discardWork: discardDiagramDraft,

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   DIAGRAM_ID,
   DIAGRAM_SOURCE,
@@ -16,6 +17,8 @@ const PHOTO_PATH = 'Attachments/2025/2025-03-04 Orders.jpg';
 const CODE_BLOCK = `\`\`\`mermaid\n${DIAGRAM_SOURCE}\n\`\`\`\n`;
 const NOTE_TEXT = `${CODE_BLOCK}\n![[2025-03-04 Orders.jpg]]\n`;
 const APPEND = { destinationNotePath: EXISTING_NOTE_PATH };
+/** Longer than a cancel waits for a pending call. */
+const SLOW_CALL_DURATION_MS = 700;
 
 function prepareSave(changes: Partial<DiagramDraft> = {}) {
   return startDiagramTest({ title: 'Orders', diagramSource: DIAGRAM_SOURCE, ...changes });
@@ -40,7 +43,9 @@ async function cancelPendingSave(
     controller.abort();
     return new Promise<void>((resolve) => (finishCall = resolve));
   };
-  await expect(saveDiagram(runtime, DIAGRAM_ID, controller.signal)).rejects.toMatchObject({
+  await expect(
+    saveDiagram(runtime, DIAGRAM_ID, { signal: controller.signal }),
+  ).rejects.toMatchObject({
     code: 'cancelled',
   });
   return finishCall;
@@ -137,6 +142,20 @@ describe('saveDiagram', () => {
     expect(readVault(context.services)).toEqual(initialVault);
   });
 
+  it('resolves to the Filing when a slow append is cancelled after it has started', async () => {
+    const { services, runtime } = await prepareSave(APPEND);
+    const controller = new AbortController();
+    services.vaultStore.beforeCall = async ({ method }) => {
+      if (method !== 'appendToFile') return;
+      controller.abort();
+      await setTimeout(SLOW_CALL_DURATION_MS);
+    };
+
+    const filing = await saveDiagram(runtime, DIAGRAM_ID, { signal: controller.signal });
+
+    expect(filing).toMatchObject({ notePath: EXISTING_NOTE_PATH });
+  });
+
   it('keeps the photo of an appended section when the DiagramDraft is discarded', async () => {
     const { services, runtime } = await prepareSave(APPEND);
     services.recordStorage.isWriteRefused = (key) => key.startsWith('filing/');
@@ -148,44 +167,54 @@ describe('saveDiagram', () => {
   });
 });
 
-describe.each([
-  ['a new note', {}, 'renameFile'],
-  ['an existing note', APPEND, 'renameFile'],
-  ['an existing note', APPEND, 'appendToFile'],
-  ['an existing note without the photo', { ...APPEND, isPhotoEmbedded: false }, 'appendToFile'],
-])('saveDiagram into %s', (_description, changes, method) => {
-  async function readExpectedVault() {
+describe('an unfinished saveDiagram', () => {
+  const RENAME_CASES = [
+    ['a new note', 'renameFile', {}],
+    ['an existing note', 'renameFile', APPEND],
+  ] as const;
+
+  async function readExpectedVault(changes: Partial<DiagramDraft>) {
     const { services, runtime } = await prepareSave(changes);
     await saveDiagram(runtime, DIAGRAM_ID);
     return readVault(services);
   }
 
-  it(`saves exactly once on a retry while a cancelled ${method} is pending`, async () => {
-    const context = await prepareSave(changes);
-    const finishCall = await cancelPendingSave(context, method);
+  it.each(RENAME_CASES)(
+    'into %s is saved once by a retry while a cancelled %s is pending',
+    async (_target, method, changes) => {
+      const context = await prepareSave(changes);
+      const finishCall = await cancelPendingSave(context, method);
 
-    const retry = saveDiagram(context.runtime, DIAGRAM_ID);
-    finishCall();
-    await retry;
+      const retry = saveDiagram(context.runtime, DIAGRAM_ID);
+      finishCall();
+      await retry;
 
-    expect(readVault(context.services)).toEqual(await readExpectedVault());
-  });
+      expect(readVault(context.services)).toEqual(await readExpectedVault(changes));
+    },
+  );
 
-  it(`saves exactly once after a kill that follows ${method}`, async () => {
-    const { services, runtime } = await prepareSave(changes);
-    await new Promise<void>((notifyKilled) => {
-      services.vaultStore.afterCall = (call) =>
-        call.method === method ? new Promise(() => notifyKilled()) : undefined;
-      void saveDiagram(runtime, DIAGRAM_ID);
-    });
-    services.vaultStore.afterCall = () => undefined;
+  it.each([
+    ...RENAME_CASES,
+    ['an existing note', 'appendToFile', APPEND],
+    ['an existing note without the photo', 'appendToFile', { ...APPEND, isPhotoEmbedded: false }],
+  ] as const)(
+    'into %s is saved once after a kill that follows %s',
+    async (_target, method, changes) => {
+      const { services, runtime } = await prepareSave(changes);
+      await new Promise<void>((notifyKilled) => {
+        services.vaultStore.afterCall = (call) =>
+          call.method === method ? new Promise(() => notifyKilled()) : undefined;
+        void saveDiagram(runtime, DIAGRAM_ID);
+      });
+      services.vaultStore.afterCall = () => undefined;
 
-    const nextRuntime = await launchRuntime(services);
-    // The launch itself finishes a save whose text was appended.
-    if (method !== 'appendToFile') await saveDiagram(nextRuntime, DIAGRAM_ID);
+      const nextRuntime = await launchRuntime(services);
+      // The launch itself finishes a save whose text was appended.
+      if (method !== 'appendToFile') await saveDiagram(nextRuntime, DIAGRAM_ID);
 
-    expect(readVault(services)).toEqual(await readExpectedVault());
-    expect(nextRuntime.stores.filings.listRecords()).toHaveLength(1);
-    expect(nextRuntime.stores.diagramDrafts.listRecords()).toEqual([]);
-  });
+      expect(readVault(services)).toEqual(await readExpectedVault(changes));
+      expect(nextRuntime.stores.filings.listRecords()).toHaveLength(1);
+      expect(nextRuntime.stores.diagramDrafts.listRecords()).toEqual([]);
+    },
+  );
 });

@@ -10,21 +10,41 @@ import { removeDiagramDraft } from './discardDiagramDraft';
 import { updateDiagramDraft } from './editDiagramDraft';
 import { recordDiagramFiling } from './recordDiagramFiling';
 import { settleEarlierWrite } from './settleEarlierWrite';
-import { writeDiagram } from './writeDiagram';
+import { type DiagramSaveOptions, writeDiagram } from './writeDiagram';
 
 async function writeDiagramOnce(
   runtime: Runtime,
   diagramId: string,
-  signal?: AbortSignal,
+  options: DiagramSaveOptions,
 ): Promise<FilePaths> {
   const { diagramDrafts, filings } = runtime.stores;
   await waitForState(filings.state, ({ isLoaded }) => isLoaded);
   const appendedPaths = await settleEarlierWrite(runtime, diagramId);
   if (appendedPaths) return appendedPaths;
-  throwIfAborted(signal);
+  throwIfAborted(options.signal);
   return enqueueDraftWrite(runtime, diagramId, () =>
-    writeDiagram(runtime, diagramDrafts.getRecord(diagramId), signal),
+    writeDiagram(runtime, diagramDrafts.getRecord(diagramId), options),
   );
+}
+
+/** Appended text cannot be taken back, so an append that has started is never abandoned. */
+function writeUnlessCancelled(
+  runtime: Runtime,
+  diagramId: string,
+  { signal, onAppendStart }: DiagramSaveOptions,
+): Promise<FilePaths> {
+  let hasAppendStarted = false;
+  const write = writeDiagramOnce(runtime, diagramId, {
+    signal,
+    onAppendStart() {
+      hasAppendStarted = true;
+      onAppendStart?.();
+    },
+  });
+  return abandonAfterAbort(write, signal).catch((error: unknown) => {
+    if (hasAppendStarted) return write;
+    throw error;
+  });
 }
 
 async function recordFailure(runtime: Runtime, diagramId: string, error: unknown): Promise<void> {
@@ -48,7 +68,7 @@ async function recordFailure(runtime: Runtime, diagramId: string, error: unknown
 export async function saveDiagram(
   runtime: Runtime,
   diagramId: string,
-  signal?: AbortSignal,
+  options: DiagramSaveOptions = {},
 ): Promise<Filing> {
   const draft = runtime.stores.diagramDrafts.findRecord(diagramId);
   if (!draft || draft.isSaving) {
@@ -58,7 +78,7 @@ export async function saveDiagram(
   let filing: Filing;
   try {
     await updateDiagramDraft(runtime, diagramId, { isSaving: true, failure: null });
-    const paths = await abandonAfterAbort(writeDiagramOnce(runtime, diagramId, signal), signal);
+    const paths = await writeUnlessCancelled(runtime, diagramId, options);
     filing = await recordDiagramFiling(runtime, draft, paths);
   } catch (error) {
     // On a full disk the Failure is kept in memory only, and the first error is the one to report.

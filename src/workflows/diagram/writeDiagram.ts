@@ -4,7 +4,7 @@ import { getVaultAccess, requireDestination } from '../destinations/destinationA
 import type { Runtime } from '../runtime';
 import { storePendingWrite } from '../saving/rollBackDraftWrite';
 import { buildOwnerDirectory } from '../storage/storagePaths';
-import { appendToNote } from '../vault/appendToNote';
+import { appendToNote, type AppendOptions } from '../vault/appendToNote';
 import { createDirectoryReader } from '../vault/directoryReader';
 import { describePaths, type FilePaths } from '../vault/findFreeFileName';
 import { ignoreErrorCodes } from '../vault/vaultAccess';
@@ -12,11 +12,13 @@ import type { TransactionOptions } from '../vault/vaultTransaction';
 import { writeVaultFiles } from '../vault/writeVaultFiles';
 import { planDiagramFiling } from './planDiagramFiling';
 
+export type DiagramSaveOptions = Pick<AppendOptions, 'signal' | 'onAppendStart'>;
+
 /** Writes the photo, and then the new note or the end of the picked note. */
 export function writeDiagram(
   runtime: Runtime,
   draft: DiagramDraft,
-  signal?: AbortSignal,
+  { signal, onAppendStart }: DiagramSaveOptions,
 ): Promise<FilePaths> {
   const destination = requireDestination(runtime, draft.destinationId);
   const vault = getVaultAccess(runtime, destination);
@@ -37,7 +39,13 @@ export function writeDiagram(
       storePendingWrite(runtime.stores.diagramDrafts, draft.id, pendingWrite),
   };
   if (notePath !== null) {
-    return appendToNote(vault, { ...transactionOptions, notePath, attachment, renderText });
+    return appendToNote(vault, {
+      ...transactionOptions,
+      notePath,
+      attachment,
+      renderText,
+      onAppendStart,
+    });
   }
   return writeVaultFiles(vault, {
     ...transactionOptions,

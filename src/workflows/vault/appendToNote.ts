@@ -11,11 +11,13 @@ import {
 import type { VaultAccess } from './vaultAccess';
 import { runVaultTransaction, type TransactionOptions } from './vaultTransaction';
 
-interface AppendOptions extends TransactionOptions {
+export interface AppendOptions extends TransactionOptions {
   notePath: string;
   /** `fileName` has no extension, and `sourcePath` is a private file. */
   attachment: (AttachmentTarget & { fileName: string; sourcePath: string }) | null;
   renderText(paths: FilePaths): string;
+  /** From this call on, `signal` has no effect. */
+  onAppendStart?(): void;
 }
 
 /**
@@ -39,6 +41,7 @@ export async function appendToNote(vault: VaultAccess, options: AppendOptions): 
     const noteText = new TextDecoder().decode(await vaultStore.readFile(bookmark, notePath));
     const text = formatAppendedText(noteText, options.renderText(paths));
     throwIfAborted(options.signal);
+    options.onAppendStart?.();
     await vaultStore.appendToFile(bookmark, notePath, new TextEncoder().encode(text));
     return paths;
   });

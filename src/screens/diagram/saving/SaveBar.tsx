@@ -19,16 +19,16 @@ export function SaveBar({ draft, isSavable }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   const destination = useDestination(draft.destinationId);
   const { chooseDestination, isChoosing } = useChooseDestination();
-  const { isSaving, startSave, cancelSave } = useSaveDiagram(draft.id);
+  const { isSaving, isCancellable, startSave, cancelSave } = useSaveDiagram(draft.id);
   const isNoteMissing = draft.failure?.code === 'fileMissing' && draft.destinationNotePath !== null;
 
   if (isSaving) {
     return (
       <BottomBar>
         <SaveProgressRow
-          label={t('review.progress.writing')}
+          label={isCancellable ? t('review.progress.writing') : t('diagram.appending')}
           progress={0.5}
-          onCancel={cancelSave}
+          onCancel={isCancellable ? cancelSave : undefined}
         />
       </BottomBar>
     );
