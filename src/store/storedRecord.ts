@@ -1,6 +1,6 @@
 import type { ZodType } from 'zod';
 
-/** A release that changes a stored schema raises this and migrates in `parseStoredRecord`. */
+/** A schema change other than a new optional field raises this, with a migration below. */
 const FORMAT_VERSION = 1;
 
 export function serializeStoredRecord(data: unknown): string {

@@ -6,6 +6,11 @@ const pendingFileSchema = z.object({
   temporaryMarker: z.string(),
   /** The name with its extension. Null until the temporary file is complete. */
   finalName: z.string().nullable(),
+  /**
+   * Present only while the rename runs, in which a provider can assign another name. These names
+   * resemble `finalName` but existed before, so they are never the save's own.
+   */
+  foreignNames: z.array(z.string()).optional(),
   /** The private file that was copied. */
   sourcePath: z.string(),
 });

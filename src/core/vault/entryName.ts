@@ -22,6 +22,17 @@ export function computeNameKeys(names: string[]): string[] {
   return names.length === 0 ? [] : computeNameKey(names.join('/')).split('/');
 }
 
+/** The number of a duplicate, and every character that a provider may replace or drop. */
+const VARIABLE_PART_PATTERN = /\(\d+\)|[^\p{L}\p{N}/]/gu;
+
+/** The `names` that a provider could assign in place of `fileName`, that name itself included. */
+export function filterSimilarNames(names: string[], fileName: string): string[] {
+  const [expectedKey, ...keys] = computeNameKey([fileName, ...names].join('/'))
+    .replace(VARIABLE_PART_PATTERN, '')
+    .split('/');
+  return names.filter((_, index) => keys[index] === expectedKey).map(resolveCloudPlaceholders);
+}
+
 export function isNoteName(name: string): boolean {
   return !isHiddenName(name) && /\.md$/i.test(name);
 }

@@ -1,4 +1,4 @@
-import type { VaultCall } from '../../../test/fakes/InMemoryVaultStore';
+import type { VaultCall, VaultFiles } from '../../../test/fakes/InMemoryVaultStore';
 import { createTransactionFixture } from '../../../test/vault/createTransactionFixture';
 
 /** A save that lost its grant before the first call of `method`, and has been reconnected. */
@@ -68,4 +68,61 @@ test('rejects and keeps the PendingWrite when a removal is refused', async () =>
   vaultStore.isReadOnly = true;
   await expect(rollBack()).rejects.toMatchObject({ code: 'writeRefused' });
   expect(stored.pendingWrite?.files).toHaveLength(1);
+});
+
+describe('after a kill during a rename whose name the provider changed', () => {
+  /** Saves "Q&A" with a provider that replaces "&", until it has renamed a file in `directory`. */
+  async function createKilledSave(directory: string, files: VaultFiles = {}) {
+    const fixture = createTransactionFixture(files);
+    const { vaultStore } = fixture;
+    vaultStore.renamesDuplicates = true;
+    vaultStore.assignFileName = (name) => name.replace('&', '_');
+    await new Promise<void>((notifyKilled) => {
+      vaultStore.afterCall = ({ method, path }) =>
+        method === 'renameFile' && path.startsWith(directory)
+          ? new Promise(() => notifyKilled())
+          : undefined;
+      void fixture.writeFiles({ fileName: 'Q&A' });
+    });
+    vaultStore.afterCall = undefined;
+    return fixture;
+  }
+
+  it.each(['Files/2025', 'Inbox'])('removes the renamed file in %s', async (directory) => {
+    const { vaultStore, rollBack } = await createKilledSave(directory);
+    await rollBack();
+    expect(vaultStore.listPaths()).toEqual([]);
+  });
+
+  it('keeps an identical file that had a similar name before the save', async () => {
+    const files = { 'Files/2025/Q_A.pdf': 'PDF of draft1' };
+    const { readAllFiles, rollBack } = await createKilledSave('Files/2025', files);
+    await rollBack();
+    expect(readAllFiles()).toEqual(files);
+  });
+
+  it.each([
+    ['a similar name and other bytes', 'Files/2025/Q-A.pdf', 'Foreign'],
+    ['the requested name and other bytes', 'Files/2025/Q&A.pdf', 'Foreign'],
+    ['identical bytes and another name', 'Files/2025/Backup.pdf', 'PDF of draft1'],
+  ])('keeps a new file with %s', async (_description, path, content) => {
+    const { vaultStore, rollBack } = await createKilledSave('Files/2025');
+    vaultStore.addFile(path, content);
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual([path]);
+  });
+
+  it('keeps both files when the renamed one cannot be told from a copy of it', async () => {
+    const { vaultStore, rollBack } = await createKilledSave('Files/2025');
+    vaultStore.addFile('Files/2025/Q_A (1).pdf', 'PDF of draft1');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual(['Files/2025/Q_A (1).pdf', 'Files/2025/Q_A.pdf']);
+  });
+
+  it('keeps a renamed note that the user has edited, and its attachment', async () => {
+    const { vaultStore, rollBack } = await createKilledSave('Inbox');
+    vaultStore.addFile('Inbox/Q_A.md', 'Edited');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual(['Files/2025/Q_A.pdf', 'Inbox/Q_A.md']);
+  });
 });

@@ -1,4 +1,5 @@
 import type { PendingFile, PendingWrite } from '../../core/model/pendingWrite';
+import { filterSimilarNames } from '../../core/vault/entryName';
 import { getEntryName, getParentPath, joinPath } from '../../core/vault/vaultPath';
 import type { FileStorage } from '../../services/fileStorage';
 import type { VaultEntry } from '../../services/vaultStore';
@@ -24,21 +25,44 @@ async function findTemporaryPaths(vault: VaultAccess, file: PendingFile): Promis
     .map(({ name }) => joinPath(file.directory, name));
 }
 
-/** Removes `path` unless it differs from `sourcePath`. Resolves to false when it remains. */
-async function removeUnmodifiedCopy(
+async function compareWithSource(
   { vaultStore, bookmark }: VaultAccess,
-  path: string,
-  sourcePath: string,
   fileStorage: FileStorage,
-): Promise<boolean> {
+  { directory, sourcePath }: PendingFile,
+  name: string,
+): Promise<'identical' | 'different' | 'missing'> {
+  const path = joinPath(directory, name);
   const bytes = await ignoreErrorCodes(vaultStore.readFile(bookmark, path), 'fileMissing');
-  if (bytes === null) return true;
+  if (bytes === null) return 'missing';
   const sourceBytes = await ignoreErrorCodes(fileStorage.readBytes(sourcePath), 'fileMissing');
-  const isUnmodified =
+  const isIdentical =
     sourceBytes?.length === bytes.length &&
     sourceBytes.every((byte, index) => byte === bytes[index]);
-  if (isUnmodified) await vaultStore.removeEntry(bookmark, path);
-  return isUnmodified;
+  return isIdentical ? 'identical' : 'different';
+}
+
+/**
+ * The result of a rename that was never stored: the only new file with a similar name, or among
+ * several the only one with the source's bytes. Null when there is no such file.
+ */
+async function findAssignedName(
+  vault: VaultAccess,
+  fileStorage: FileStorage,
+  file: PendingFile,
+): Promise<string | null> {
+  const { directory, finalName, foreignNames } = file;
+  if (finalName === null || !foreignNames) return null;
+  const entries = await listEntries(vault, directory);
+  const fileNames = entries.filter(({ isDirectory }) => !isDirectory).map(({ name }) => name);
+  const newNames = filterSimilarNames(fileNames, finalName).filter(
+    (name) => !foreignNames.includes(name),
+  );
+  if (newNames.length === 1) return newNames[0];
+  const results = await Promise.all(
+    newNames.map((name) => compareWithSource(vault, fileStorage, file, name)),
+  );
+  const identicalNames = newNames.filter((_, index) => results[index] === 'identical');
+  return identicalNames.length === 1 ? identicalNames[0] : null;
 }
 
 async function removeEmptyDirectory(vault: VaultAccess, path: string): Promise<void> {
@@ -62,22 +86,28 @@ export async function rollBackPendingWrite(
   { fileStorage, storePendingWrite }: RollbackOptions,
 ): Promise<void> {
   const earlierFiles = [...pendingWrite.files];
+  // It precedes a removal, which also removes the proof of how the rename ended.
+  const storeFinalName = (file: PendingFile, finalName: string | null): Promise<void> =>
+    storePendingWrite({
+      ...pendingWrite,
+      files: [...earlierFiles, { ...file, finalName, foreignNames: undefined }],
+    });
+
   for (let file = earlierFiles.pop(); file; file = earlierFiles.pop()) {
     const temporaryPaths = await findTemporaryPaths(vault, file);
     if (temporaryPaths.length > 0) {
-      // The rename did not happen, so a file under finalName is foreign. That is stored first,
-      // because removing the temporary file also removes the proof.
-      if (file.finalName !== null) {
-        await storePendingWrite({
-          ...pendingWrite,
-          files: [...earlierFiles, { ...file, finalName: null }],
-        });
-      }
+      // The rename did not happen, so a file under finalName is foreign.
+      if (file.finalName !== null) await storeFinalName(file, null);
       for (const path of temporaryPaths) await vault.vaultStore.removeEntry(vault.bookmark, path);
     } else if (file.finalName !== null) {
-      const path = joinPath(file.directory, file.finalName);
+      const assignedName = await findAssignedName(vault, fileStorage, file);
+      if (assignedName !== null) await storeFinalName(file, assignedName);
+      const name = assignedName ?? file.finalName;
+      const comparison = await compareWithSource(vault, fileStorage, file, name);
       // A note that the user has edited since keeps the attachment that it embeds.
-      if (!(await removeUnmodifiedCopy(vault, path, file.sourcePath, fileStorage))) break;
+      if (comparison === 'different') break;
+      if (comparison === 'identical')
+        await vault.vaultStore.removeEntry(vault.bookmark, joinPath(file.directory, name));
     }
   }
   for (const path of [...pendingWrite.directories].reverse()) {

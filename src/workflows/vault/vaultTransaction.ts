@@ -1,6 +1,6 @@
 import { AppError, hasErrorCode, throwIfAborted } from '../../core/model/appError';
 import type { PendingWrite } from '../../core/model/pendingWrite';
-import { computeNameKey } from '../../core/vault/entryName';
+import { computeNameKey, filterSimilarNames } from '../../core/vault/entryName';
 import { validateFileName } from '../../core/vault/fileName';
 import {
   getEntryName,
@@ -44,9 +44,12 @@ class VaultTransaction {
     const requestedName = getEntryName(path);
     const earlierFiles = this.pendingWrite.files;
     const temporaryMarker = `scan-notes-${writeId}-${earlierFiles.length}`;
-    const recordFile = (finalName: string | null): Promise<void> =>
+    const recordFile = (finalName: string | null, foreignNames?: string[]): Promise<void> =>
       this.recordStep({
-        files: [...earlierFiles, { directory, temporaryMarker, finalName, sourcePath }],
+        files: [
+          ...earlierFiles,
+          { directory, temporaryMarker, finalName, foreignNames, sourcePath },
+        ],
       });
 
     throwIfAborted(signal);
@@ -58,15 +61,18 @@ class VaultTransaction {
       fileStorage.getUri(sourcePath),
     );
 
-    await recordFile(requestedName);
+    const { listing } = await this.readDirectory(directory);
+    const existingNames = listing.entries.map(({ name }) => name);
+    await recordFile(requestedName, filterSimilarNames(existingNames, requestedName));
     throwIfAborted(signal);
     const temporaryPath = joinPath(directory, temporaryName);
     const assignedName = await vaultStore.renameFile(bookmark, temporaryPath, requestedName);
-    if (assignedName.normalize('NFC') === requestedName) return path;
+    const finalName =
+      assignedName.normalize('NFC') === requestedName ? requestedName : assignedName;
 
-    await recordFile(assignedName);
-    await this.checkAssignedName(path, assignedName);
-    return joinPath(directory, assignedName);
+    await recordFile(finalName);
+    if (finalName !== requestedName) await this.checkAssignedName(path, finalName);
+    return joinPath(directory, finalName);
   }
 
   /** Resolves to false when the rollback failed. The PendingWrite then stays stored. */
