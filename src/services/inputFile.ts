@@ -5,4 +5,6 @@ export interface InputFile {
   name: string;
   mimeType: string | null;
   byteCount: number | null;
+  /** Identifies a copy that the system offers again after a kill. No other copy ever has it. */
+  resumeKey?: string;
 }

@@ -35,6 +35,8 @@ export const draftSchema = z.object({
   state: draftStateSchema,
   createdAt: z.string(),
   pages: z.array(pageSchema),
+  /** Maps the `resumeKey` of an imported file to the index of its next page to import. */
+  importOffsets: z.record(z.string(), z.number()).optional(),
   edits: draftEditsSchema,
   failure: failureSchema.nullable(),
   pendingWrite: pendingWriteSchema.nullable(),

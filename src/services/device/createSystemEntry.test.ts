@@ -90,6 +90,17 @@ describe('readIncomingShare', () => {
     });
   });
 
+  it('uses the URI of a copy by the iOS share extension as resumeKey', async () => {
+    const value = 'file:///group/expo-sharing/7C1F/Bill.pdf';
+
+    const { files } = await readShare([{ ...PDF_PAYLOAD, value }], {
+      name: 'Bill.pdf',
+      byteCount: 900,
+    });
+
+    expect(files[0].resumeKey).toBe(value);
+  });
+
   it('converts a negative byteCount to null', async () => {
     const { files } = await readShare([PDF_PAYLOAD], { name: 'Bill.pdf', byteCount: -1 });
 

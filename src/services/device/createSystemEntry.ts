@@ -27,6 +27,8 @@ export function createSystemEntry({
       name: file.name,
       mimeType: payload.mimeType ?? null,
       byteCount: file.byteCount < 0 ? null : file.byteCount,
+      // iOS keeps each shared copy at a unique path. Android's content URIs recur in other shares.
+      resumeKey: payload.value.startsWith('file:') ? payload.value : undefined,
     };
   }
 

@@ -3,6 +3,7 @@ import type { Page, PageMode } from '../../core/model/page';
 import type { InputFile } from '../../services/inputFile';
 import type { Runtime } from '../runtime';
 import { createDetachedPage, removeDetachedPage } from './detachedPage';
+import { findNextPageIndex } from './importOffsets';
 import {
   isPdfFile,
   listPageSources,
@@ -28,15 +29,17 @@ export interface ImportRequest {
   signal?: AbortSignal;
 }
 
-interface PageSource {
+export interface PageSource {
   file: InputFile;
+  /** Within `file`. */
+  pageIndex: number;
   writeSource: PageSourceWriter;
 }
 
 interface PageSink {
   /** How many more pages fit. */
   getCapacity(): number;
-  addPage(page: Page): Promise<void>;
+  addPage(page: Page, source: PageSource): Promise<void>;
 }
 
 /** The Failure to show for `file`. A code whose message names no file becomes `unreadableFile`. */
@@ -48,7 +51,7 @@ export function convertToFileFailure(error: unknown, file: InputFile): Failure {
 
 /** Opening all files first gives the page count, and asks for passwords before the long work. */
 async function openFiles(
-  { services }: Runtime,
+  { services, stores }: Runtime,
   { files, requestPassword, signal }: ImportRequest,
 ): Promise<{ sources: PageSource[]; failures: Failure[] }> {
   const sources: PageSource[] = [];
@@ -57,7 +60,10 @@ async function openFiles(
     if (signal?.aborted) break;
     try {
       const writers = await listPageSources(services, file, requestPassword);
-      for (const writeSource of writers) sources.push({ file, writeSource });
+      const nextPageIndex = findNextPageIndex(stores.drafts.listRecords(), file);
+      for (const [pageIndex, writeSource] of writers.entries()) {
+        if (pageIndex >= nextPageIndex) sources.push({ file, pageIndex, writeSource });
+      }
     } catch (error) {
       failures.push(convertToFileFailure(error, file));
     }
@@ -78,7 +84,8 @@ async function decodeSources(
   const pageCount = Math.min(sources.length, getCapacity());
   let addedPageCount = 0;
 
-  for (const [sourceIndex, { file, writeSource }] of sources.entries()) {
+  for (const [sourceIndex, source] of sources.entries()) {
+    const { file, writeSource } = source;
     if (isStopped()) break;
     if (getCapacity() <= 0) {
       const parameters = { omittedPageCount: sources.length - sourceIndex };
@@ -94,7 +101,7 @@ async function decodeSources(
       );
       addedPageCount++;
       if (isStopped()) await removeDetachedPage(runtime, page.id);
-      else await addPage(page);
+      else await addPage(page, source);
     } catch (error) {
       failuresByFile.set(file, convertToFileFailure(error, file));
       if (hasErrorCode(error, 'diskFull')) break;

@@ -1,5 +1,8 @@
+import { createPdfFixture } from '../../../test/fixtures/createPdfFixture';
 import { startImportTest } from '../../../test/support/startImportTest';
-import { importDocuments } from './importDocuments';
+import { launchRuntime, stopRuntime } from '../../../test/support/startTestRuntime';
+import { removePages } from '../drafts/editPages';
+import { type FileGrouping, importDocuments } from './importDocuments';
 
 const mode = 'photo';
 
@@ -39,5 +42,64 @@ describe('importDocuments', () => {
     });
 
     expect(await readAllPageTexts()).toEqual([['A', 'B', 'C']]);
+  });
+});
+
+describe('importDocuments with a share that is offered again after a kill', () => {
+  /** Image A, a PDF of B and C, and PDF D, of which `pageCount` pages were stored. */
+  async function createKilledImport(pageCount: number, grouping: FileGrouping = 'combined') {
+    const context = await startImportTest();
+    const { services, createImage, createPdf } = context;
+    const twoPagePdf = createPdfFixture(services, { pages: ['B', 'C'].map(createImage) });
+    const files = [createImage('A'), twoPagePdf, createPdf('D')].map((file) => ({
+      ...file,
+      resumeKey: file.uri,
+    }));
+    const request = { files, mode, requestGrouping: async () => grouping } as const;
+    // The shared copies outlive a kill.
+    jest.spyOn(services.fileStorage, 'removeCacheCopy').mockResolvedValue();
+    const controller = new AbortController();
+    let startedPageCount = 0;
+    await importDocuments(context.runtime, {
+      ...request,
+      signal: controller.signal,
+      onProgress: () => ++startedPageCount > pageCount && controller.abort(),
+    });
+    const runtime = await launchRuntime(services);
+    stopRuntime(services);
+    return { ...context, runtime, repeatImport: () => importDocuments(runtime, request) };
+  }
+
+  it.each([0, 1, 2, 3, 4])('completes one Draft when %i pages were stored', async (pageCount) => {
+    const { repeatImport, readAllPageTexts } = await createKilledImport(pageCount);
+
+    await repeatImport();
+
+    expect(await readAllPageTexts()).toEqual([['A', 'B', 'C', 'D']]);
+  });
+
+  it.each([1, 3])('completes separate Drafts when %i pages were stored', async (pageCount) => {
+    const { repeatImport, readAllPageTexts } = await createKilledImport(pageCount, 'separate');
+
+    await repeatImport();
+
+    expect(await readAllPageTexts()).toEqual([['A'], ['B', 'C'], ['D']]);
+  });
+
+  it('resolves to the earlier Draft when no page is left to import', async () => {
+    const { runtime, repeatImport } = await createKilledImport(4);
+    const [{ id }] = runtime.stores.drafts.listRecords();
+
+    expect(await repeatImport()).toMatchObject({ draftIds: [id] });
+  });
+
+  it('does not restore a page that the user deleted before the kill', async () => {
+    const { runtime, repeatImport, readAllPageTexts } = await createKilledImport(2);
+    const [{ id, pages }] = runtime.stores.drafts.listRecords();
+    await removePages(runtime, id, [pages[0].id]);
+
+    await repeatImport();
+
+    expect(await readAllPageTexts()).toEqual([['B', 'C', 'D']]);
   });
 });

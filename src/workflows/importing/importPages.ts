@@ -3,7 +3,8 @@ import { MAX_PAGE_COUNT, transitionDraft } from '../../core/model/draft';
 import type { Page } from '../../core/model/page';
 import { startDraft } from '../drafts/draftLifecycle';
 import type { Runtime } from '../runtime';
-import { decodePages, type ImportRequest } from './decodePages';
+import { decodePages, type ImportRequest, type PageSource } from './decodePages';
+import { advanceImportOffset, findInterruptedDraft } from './importOffsets';
 
 export interface ImportResult {
   /** The Drafts that gained pages. */
@@ -15,25 +16,28 @@ export interface ImportResult {
 
 /**
  * Appends the pages of `request.files` to a Draft in order. An unreadable file does not stop the
- * others, and aborting keeps the pages that were already appended.
+ * others, and aborting keeps the pages that were already appended. Files that are offered again
+ * after a kill continue their earlier Draft.
  */
 export async function importPages(runtime: Runtime, request: ImportRequest): Promise<ImportResult> {
   const { drafts } = runtime.stores;
-  let { draftId } = request;
-  let importedPageCount = 0;
+  const interruptedDraft = findInterruptedDraft(drafts.listRecords(), request.files);
+  let draftId = request.draftId ?? interruptedDraft?.id;
+  let importedPageCount = interruptedDraft?.pages.length ?? 0;
 
   function getCapacity(): number {
     const draft = draftId === undefined ? undefined : drafts.findRecord(draftId);
     return MAX_PAGE_COUNT - (draft?.pages.length ?? 0);
   }
 
-  async function addPage(page: Page): Promise<void> {
+  async function addPage(page: Page, { file, pageIndex }: PageSource): Promise<void> {
     draftId ??= await startDraft(runtime);
     importedPageCount++;
     runtime.detachedPages.delete(page.id);
-    await drafts.updateRecord(draftId, (draft) =>
-      transitionDraft({ ...draft, pages: [...draft.pages, page] }, 'editing'),
-    );
+    await drafts.updateRecord(draftId, (draft) => {
+      const extendedDraft = transitionDraft({ ...draft, pages: [...draft.pages, page] }, 'editing');
+      return advanceImportOffset(extendedDraft, file, pageIndex);
+    });
   }
 
   const failures = await decodePages(runtime, request, { getCapacity, addPage });
