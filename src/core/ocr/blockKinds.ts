@@ -29,6 +29,15 @@ export function startsWithLabel({ text }: Fragment): boolean {
   return /^\D+[:：]( |$)/.test(text);
 }
 
+/** "Date 04.03.2025" or "Policy AB-10293": a value that needs no label from another cell. */
+export function isLabelledValue(fragment: Fragment): boolean {
+  return /^\p{L}\D+ .*\d/u.test(fragment.text) && !isAmount(fragment);
+}
+
+export function isPostalCodeLine({ text }: Fragment): boolean {
+  return POSTAL_CODE_LINE_PATTERN.test(text);
+}
+
 function computeWidth({ startX, endX }: Fragment): number {
   return endX - startX;
 }
@@ -53,7 +62,7 @@ export function isAddress(lines: Fragment[]): boolean {
   return (
     lines.length >= MIN_ADDRESS_LINE_COUNT &&
     lines.length <= MAX_ADDRESS_LINE_COUNT &&
-    lines.some(({ text }) => POSTAL_CODE_LINE_PATTERN.test(text)) &&
-    !isTrueForMost(lines, ({ text }) => POSTAL_CODE_LINE_PATTERN.test(text))
+    lines.some(isPostalCodeLine) &&
+    !isTrueForMost(lines, isPostalCodeLine)
   );
 }

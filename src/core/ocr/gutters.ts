@@ -1,4 +1,12 @@
-import { isAddress, isLabel, isProse, isTrueForMost, startsWithLabel } from './blockKinds';
+import {
+  isAddress,
+  isLabel,
+  isLabelledValue,
+  isPostalCodeLine,
+  isProse,
+  isTrueForMost,
+  startsWithLabel,
+} from './blockKinds';
 import type { Row } from './rows';
 import {
   isSameParagraph,
@@ -20,8 +28,8 @@ const MIN_NARROW_GUTTER_ROW_COUNT = 4;
 const MIN_WIDE_GUTTER_WIDTH = 1.3;
 const MAX_ALIGNED_OFFSET = 0.25;
 
-function hasTwoSides(splitRows: SplitRow[]): boolean {
-  return listSides(splitRows).every((side) => side.length >= MIN_BLOCK_LINE_COUNT);
+function hasTwoSides(splitRows: SplitRow[], minLineCount = MIN_BLOCK_LINE_COUNT): boolean {
+  return listSides(splitRows).every((side) => side.length >= minLineCount);
 }
 
 /** Wide word spaces that happen to lie above one another in a few lines. */
@@ -68,8 +76,18 @@ function followGutter(rows: Row[], end: SplitRow, step: -1 | 1): SplitRow[] {
   return next ? [next, ...followGutter(rows, next, step)] : [];
 }
 
+/** A letter's date and reference lines. They start beside the address, not below its last line. */
+function hasInformationBlock(paragraph: SplitRow[]): boolean {
+  const [before, after] = listSides(paragraph);
+  if (!isTrueForMost(after, isLabelledValue) || !isAddress(before)) return false;
+  const startIndex = paragraph.findIndex((splitRow) => splitRow.after);
+  const [linesFromStart] = listSides(paragraph.slice(startIndex));
+  return linesFromStart.some(isPostalCodeLine) && !isTrueForMost(before, isLabel);
+}
+
 /** Separating a value from its label is the worse error, so a table is assumed without evidence. */
 function hasIndependentBlocks(paragraph: SplitRow[]): boolean {
+  if (hasInformationBlock(paragraph)) return true;
   if (!hasTwoSides(paragraph)) return false;
   const [before, after] = listSides(paragraph);
   if (isTrueForMost(after, ({ isNumeric }) => isNumeric)) return false;
@@ -102,7 +120,7 @@ export function findLongestGutter(rows: Row[]): Gutter {
   for (let probeIndex = 1; probeIndex < PROBE_COUNT; probeIndex++) {
     const x = minX + ((maxX - minX) * probeIndex) / PROBE_COUNT;
     for (const run of listSplitRuns(rows, x)) {
-      if (run.length <= longestGutter.length || !hasTwoSides(run)) continue;
+      if (run.length <= longestGutter.length || !hasTwoSides(run, 1)) continue;
       for (const gutter of listGutters(rows, run)) {
         if (gutter.length > longestGutter.length && !isCoincidental(gutter)) longestGutter = gutter;
       }

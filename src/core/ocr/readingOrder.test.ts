@@ -104,6 +104,22 @@ describe('arrangeInReadingOrder', () => {
         'Replacement of two old valves  Carried out in the boiler room    31.00',
       ],
     ],
+    [
+      'items whose numbers resemble postal codes',
+      [
+        'Copper pipe        EUR 120.00',
+        '10234 Valve        EUR 31.00',
+        'Labour             EUR 80.00',
+      ],
+    ],
+    [
+      'a stock list whose numbers resemble postal codes',
+      ['Copper pipe        12 pcs', '10234 Valve        400', 'Sealing tape       25'],
+    ],
+    [
+      'a label and its value below an address',
+      ['Erika Muster', '80333 München', 'IBAN               DE89 3704 0044 0532 0130 00'],
+    ],
   ])('joins each row of %s into one line', (_, rows) => {
     expect(readLines(createCells(rows))).toEqual(collapseSpaces(rows));
   });
@@ -132,6 +148,16 @@ describe('arrangeInReadingOrder', () => {
     const pairs = ['Invoice   4711', 'Date      04.03.2025', 'Customer  77', 'Amount    12.50'];
     const lines = createCells(joinColumns(ADDRESS, pairs));
     expect(readLines(lines)).toEqual([...ADDRESS, ...collapseSpaces(pairs)]);
+  });
+
+  it.each([
+    [['Date 04.03.2025', 'Invoice 2025-03-1187', 'Customer 40 221 907']],
+    [['Hamburg, 04.03.2025', 'Policy AB-10293']],
+    [['Tel. 089 1234567', 'Fax 089 1234568', '04.03.2025']],
+    [['Date 18.02.2025']],
+  ])('reads an address before the right-aligned block %j beside it', (block) => {
+    const rows = ADDRESS.map((line, index) => line.padEnd(30) + (block[index] ?? '').padStart(30));
+    expect(readLines(createCells(rows))).toEqual([...ADDRESS, ...block]);
   });
 
   it('reads the right column of a right-to-left page first', () => {
