@@ -1,7 +1,47 @@
 import fc from 'fast-check';
 import { applyPropertyInput, formatPropertyInput } from './propertyInput';
 
+describe('formatPropertyInput', () => {
+  it.each([
+    ['de-DE', 'date', '2025-03-04', '04.03.2025'],
+    ['de-CH', 'datetime', '2025-03-04T10:30:00', '04.03.2025 10:30'],
+    ['en-US', 'date', '2025-03-04', '2025-03-04'],
+    ['de-DE', 'date', '2025-02-30', '2025-02-30'],
+  ] as const)('in %s writes the %s %s as %s', (locale, type, value, expected) => {
+    expect(formatPropertyInput({ type, value }, locale)).toBe(expected);
+  });
+});
+
 describe('applyPropertyInput', () => {
+  it.each(['04.03.2025', '4.3.25', '4. März 2025', '2025-03-04'])(
+    'parses "%s" in de-DE as an ISO date',
+    (text) => {
+      expect(applyPropertyInput({ type: 'date', value: null }, text, 'de-DE')).toEqual({
+        value: '2025-03-04',
+      });
+    },
+  );
+
+  it.each(['de-DE', 'en-US', 'nl-NL', 'hu-HU', 'ko-KR', 'th-TH'])(
+    'parses the text that formatPropertyInput gives for a date in %s',
+    (locale) => {
+      const dates = fc.date({
+        min: new Date('1950-01-01'),
+        max: new Date('2090-01-01'),
+        noInvalidDate: true,
+      });
+      fc.assert(
+        fc.property(dates, (date) => {
+          const property = { type: 'date', value: date.toISOString().slice(0, 10) } as const;
+          expect(
+            applyPropertyInput(property, formatPropertyInput(property, locale), locale),
+          ).toEqual({ value: property.value });
+        }),
+        { seed: 1 },
+      );
+    },
+  );
+
   it.each(['en-US', 'de-DE', 'fr-CH'])(
     'parses the text that formatPropertyInput gives for a number in %s',
     (locale) => {

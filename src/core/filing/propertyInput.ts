@@ -4,13 +4,31 @@ import { parseTags } from '../note/tags';
 
 type TypedValue = Pick<PropertyValue, 'type' | 'value'>;
 
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
+
+/** The numeric form of `locale`, such as 04.03.2025, or `isoDate` where that form is unclear. */
+function formatDateInput(isoDate: string, locale: string): string {
+  const text = new Date(isoDate).toLocaleDateString(locale, {
+    day: '2-digit',
+    month: '2-digit',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+  // 03/04/2025 is a different day in the US and in the UK.
+  if (text.includes('/')) return isoDate;
+  return parsePropertyInput('date', text, { locale })?.value === isoDate ? text : isoDate;
+}
+
 /** The text with which a property's field starts. The field of a list adds items, so it is empty. */
 export function formatPropertyInput({ type, value }: TypedValue, locale: string): string {
   if (typeof value === 'number') {
     return value.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 10 });
   }
   if (typeof value !== 'string') return '';
-  return type === 'datetime' ? value.replace(/T(\d\d:\d\d)(?::00)?/, ' $1') : value;
+  if (type !== 'date' && type !== 'datetime') return value;
+  return value
+    .replace(/T(\d\d:\d\d)(?::00)?/, ' $1')
+    .replace(ISO_DATE_PATTERN, (isoDate) => formatDateInput(isoDate, locale));
 }
 
 /** The property's value after the user has entered `text`, or null when `text` is invalid. */
