@@ -22,7 +22,7 @@ export function navigateBack(): void {
 
 type DraftScreenName = 'pages' | 'review' | 'crop' | 'redact' | 'view';
 
-/** `crop`, `redact` and `view` open on the page with `pageId`. */
+/** Every screen but `review` opens on the page with `pageId`. */
 export function buildDraftHref(
   draftId: string,
   screenName: DraftScreenName,

@@ -7,6 +7,10 @@ import type { Page } from '../../core/model/page';
 /** The selection of the focused screen. The Draft's screens below it follow. */
 const focusedSelection = createStore<{ draftId?: string; pageId?: string }>(() => ({}));
 
+export function selectPageInCoveredScreens(draftId: string, pageId: string | undefined): void {
+  focusedSelection.setState({ draftId, pageId });
+}
+
 export interface PageSelection {
   draft: Draft;
   page: Page;
@@ -25,7 +29,7 @@ export function usePageSelection(draft: Draft, initialPageId?: string): PageSele
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isFocused) focusedSelection.setState({ draftId: draft.id, pageId });
+    if (isFocused) selectPageInCoveredScreens(draft.id, pageId);
   }, [isFocused, draft.id, pageId]);
   useEffect(
     () =>

@@ -37,7 +37,7 @@ export const errors: typeof english = {
   pageLimitExceeded:
     'Ein Dokument kann bis zu 200 Seiten haben. Ausgelassene Seiten: {{omittedPageCount}}.',
   pageUnreadable:
-    'Seite {{pageNumber}} konnte nicht vorbereitet werden. Prüfe den freien Speicherplatz. Versuche es dann erneut, scanne sie neu oder lösche sie.',
+    'Seite {{pageNumber}} ließ sich nicht verarbeiten. Gib Speicher frei, ersetze die Seite oder lösche sie.',
   recognitionFailed:
     'Der Text von Seite {{pageNumber}} konnte nicht gelesen werden und wird nicht durchsuchbar sein.',
   qrReadingFailed: 'Die Seite konnte nicht auf QR-Codes geprüft werden. Versuche es noch einmal.',

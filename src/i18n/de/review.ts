@@ -8,6 +8,12 @@ export const review: typeof english = {
   summary: {
     searchable: 'Durchsuchbar',
     noText: 'Kein Text gefunden',
+    notRead: 'Text nicht gelesen',
+  },
+  pageFailures: {
+    failed: '{{pageCount}} Seiten ließen sich nicht verarbeiten. Prüfe sie vor dem Speichern.',
+    textFailed:
+      'Der Text von {{pageCount}} Seiten konnte nicht gelesen werden und wird nicht durchsuchbar sein.',
   },
   sentence: {
     scan: {

@@ -6,6 +6,11 @@ export const review = {
   summary: {
     searchable: 'Searchable',
     noText: 'No text found',
+    notRead: 'Text not read',
+  },
+  pageFailures: {
+    failed: '{{pageCount}} pages couldn’t be prepared. Check them before you save.',
+    textFailed: 'The text of {{pageCount}} pages couldn’t be read, so it won’t be searchable.',
   },
   sentence: {
     scan: {

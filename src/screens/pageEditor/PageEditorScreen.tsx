@@ -20,10 +20,10 @@ import { EmptyEditor } from './EmptyEditor';
 import { PageGrid } from './PageGrid';
 import { useEditingLifecycle } from './useEditingLifecycle';
 
-function PageEditor({ draft }: { draft: Draft }): ReactNode {
+function PageEditor({ draft, initialPageId }: { draft: Draft; initialPageId?: string }): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const selection = usePageSelection(draft);
+  const selection = usePageSelection(draft, initialPageId);
   const menu = useSheet();
   const addSheet = useSheet();
   useEditingLifecycle(draft.id);
@@ -68,7 +68,11 @@ function PageEditor({ draft }: { draft: Draft }): ReactNode {
 }
 
 export function PageEditorScreen(): ReactNode {
-  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const { draftId, pageId } = useLocalSearchParams<{ draftId: string; pageId?: string }>();
   const draft = useLastKnownRecord(useRuntime().stores.drafts, draftId);
-  return draft ? <PageEditor key={draft.id} draft={draft} /> : <NotFoundScreen />;
+  return draft ? (
+    <PageEditor key={draft.id} draft={draft} initialPageId={pageId} />
+  ) : (
+    <NotFoundScreen />
+  );
 }

@@ -21,14 +21,17 @@ export function useGridScroll(pageItems: PageItem[], columnCount: number): GridS
 
   const lastShownRowIndexRef = useRef(selectedRowIndex);
 
-  const scrollToChangedRow = useEffectEvent(() => {
-    if (selectedRowIndex === lastShownRowIndexRef.current) return;
+  function scrollToSelectedRow(): void {
     const rowHeight = contentHeightRef.current / Math.ceil((pageItems.length + 1) / columnCount);
     // Half of the previous row stays in view.
     scrollRef.current?.scrollTo({
       y: Math.max(0, selectedRowIndex - 0.5) * rowHeight,
       animated: false,
     });
+  }
+
+  const scrollToChangedRow = useEffectEvent(() => {
+    if (selectedRowIndex !== lastShownRowIndexRef.current) scrollToSelectedRow();
   });
   // A covered screen cannot scroll. This effect must run before the one that updates the ref.
   useEffect(() => {
@@ -43,7 +46,9 @@ export function useGridScroll(pageItems: PageItem[], columnCount: number): GridS
     const isLastPageNew = laidOutItemsRef.current.every(({ pageId }) => pageId !== lastPageId);
     if (isLastPageNew) scrollRef.current?.scrollToEnd();
     laidOutItemsRef.current = pageItems;
+    const isFirstLayout = contentHeightRef.current === 0;
     if (height > 0) contentHeightRef.current = height;
+    if (isFirstLayout) scrollToSelectedRow();
   }
 
   return { scrollRef, onContentSizeChange };

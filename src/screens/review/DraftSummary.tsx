@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { findPageFailure } from '../../components/pages/findPageFailure';
 import { formatDraftDetails } from '../../components/pages/formatDraftDetails';
 import { PagePreview } from '../../components/pages/PagePreview';
 import { Touchable } from '../../components/Touchable';
@@ -19,6 +20,11 @@ import { spacing } from '../../theme/metrics';
 const THUMBNAIL_BOUNDS = { width: 56, height: 78 };
 const MAX_THUMBNAIL_COUNT = 3;
 
+function getTextStatus(pages: Page[]): 'searchable' | 'notRead' | 'noText' {
+  if (pages.some(({ output }) => output?.wordCount)) return 'searchable';
+  return pages.some(findPageFailure) ? 'notRead' : 'noText';
+}
+
 function describeText(t: TFunction, pages: Page[]): string {
   const pendingCount = pages.filter(isPagePending).length;
   if (pendingCount > 0)
@@ -28,9 +34,7 @@ function describeText(t: TFunction, pages: Page[]): string {
     });
   const redactionCount = pages.flatMap(({ redactions }) => redactions).length;
   return joinDetails([
-    pages.some(({ output }) => output?.wordCount)
-      ? t('review.summary.searchable')
-      : t('review.summary.noText'),
+    t(`review.summary.${getTextStatus(pages)}`),
     ...(redactionCount > 0 ? [t('common.redactionCount', { count: redactionCount })] : []),
   ]);
 }
