@@ -4,6 +4,7 @@ import type { AppPage } from './support/AppPage';
 import { getCenter, holdAndDrag } from './support/gestures';
 import type { SampleDirectory } from './support/SampleDirectory';
 import { test } from './support/test';
+import { VIEWPORTS } from './support/viewports';
 
 async function saveAndReadPages(app: AppPage, vault: SampleDirectory) {
   await app.openReview();
@@ -56,4 +57,34 @@ test('saves the top of a page after its bottom corners are dragged up', async ({
   expect(width).toBeGreaterThan(height);
   expect(text).toContain('Corner Hardware');
   expect(text).not.toContain('TOTAL');
+});
+
+test.describe('on a small phone, with a notice below the grid', () => {
+  test.use({ viewport: VIEWPORTS.small });
+  test.beforeEach(({ page }) => page.route(/readBytes.*source/, (route) => route.abort()));
+
+  test('keeps added pages in view', async ({ app, page, standIns }) => {
+    await app.scanSample('receipt');
+
+    await app.getButton('More actions').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Add pages' }).click();
+    await app.getRow('PDFs and images').click();
+    await standIns.chooseComputerFiles(['assets/icon.png', 'assets/icon.png']);
+
+    const lastCell = app.getPageCell(3, 'Failed');
+    await lastCell.waitFor();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await expect(lastCell).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test('scrolls to the failed page that Review leads to', async ({ app, page }) => {
+    await app.scanSample('bill');
+    await app.getPageCell(3, 'Failed').click();
+    await page.getByText('Hold and drag').scrollIntoViewIfNeeded();
+    await app.getButton('Next').click();
+
+    await app.getRow('3 pages couldn’t be prepared').click();
+
+    await expect(app.getPageCell(1, 'Failed')).toBeInViewport({ ratio: 0.9 });
+  });
 });

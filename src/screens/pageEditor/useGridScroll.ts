@@ -15,40 +15,35 @@ export function useGridScroll(pageItems: PageItem[], columnCount: number): GridS
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const laidOutItemsRef = useRef(pageItems);
   const contentHeightRef = useRef(0);
-  const selectedRowIndex = Math.floor(
-    pageItems.findIndex(({ isSelected }) => isSelected) / columnCount,
-  );
+  const selectedIndex = pageItems.findIndex(({ isSelected }) => isSelected);
+  const lastShownIndexRef = useRef(selectedIndex);
 
-  const lastShownRowIndexRef = useRef(selectedRowIndex);
-
-  function scrollToSelectedRow(): void {
+  function scrollToPage(pageIndex: number, { animated = false } = {}): void {
+    const rowIndex = Math.floor(pageIndex / columnCount);
     const rowHeight = contentHeightRef.current / Math.ceil((pageItems.length + 1) / columnCount);
     // Half of the previous row stays in view.
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, selectedRowIndex - 0.5) * rowHeight,
-      animated: false,
-    });
+    scrollRef.current?.scrollTo({ y: Math.max(0, rowIndex - 0.5) * rowHeight, animated });
   }
 
-  const scrollToChangedRow = useEffectEvent(() => {
-    if (selectedRowIndex !== lastShownRowIndexRef.current) scrollToSelectedRow();
+  const scrollToChangedSelection = useEffectEvent(() => {
+    if (selectedIndex !== lastShownIndexRef.current) scrollToPage(selectedIndex);
   });
   // A covered screen cannot scroll. This effect must run before the one that updates the ref.
   useEffect(() => {
-    if (isFocused) scrollToChangedRow();
+    if (isFocused) scrollToChangedSelection();
   }, [isFocused]);
   useEffect(() => {
-    if (isFocused) lastShownRowIndexRef.current = selectedRowIndex;
-  }, [isFocused, selectedRowIndex]);
+    if (isFocused) lastShownIndexRef.current = selectedIndex;
+  }, [isFocused, selectedIndex]);
 
   function onContentSizeChange(_width: number, height: number): void {
     const lastPageId = pageItems.at(-1)?.pageId;
     const isLastPageNew = laidOutItemsRef.current.every(({ pageId }) => pageId !== lastPageId);
-    if (isLastPageNew) scrollRef.current?.scrollToEnd();
-    laidOutItemsRef.current = pageItems;
     const isFirstLayout = contentHeightRef.current === 0;
+    laidOutItemsRef.current = pageItems;
     if (height > 0) contentHeightRef.current = height;
-    if (isFirstLayout) scrollToSelectedRow();
+    if (isLastPageNew) scrollToPage(pageItems.length - 1, { animated: true });
+    else if (isFirstLayout) scrollToPage(selectedIndex);
   }
 
   return { scrollRef, onContentSizeChange };
