@@ -27,10 +27,15 @@ const VARIABLE_PART_PATTERN = /\(\d+\)|[^\p{L}\p{N}/]/gu;
 
 /** The `names` that a provider could assign in place of `fileName`, that name itself included. */
 export function filterSimilarNames(names: string[], fileName: string): string[] {
-  const [expectedKey, ...keys] = computeNameKey([fileName, ...names].join('/'))
+  // A large directory has too many names to compute a key for each.
+  const [longestWord] = fileName
+    .split(/[^a-z0-9]/i)
+    .sort((first, second) => second.length - first.length);
+  const candidates = names.filter((name) => name.includes(longestWord));
+  const [expectedKey, ...keys] = computeNameKey([fileName, ...candidates].join('/'))
     .replace(VARIABLE_PART_PATTERN, '')
     .split('/');
-  return names.filter((_, index) => keys[index] === expectedKey).map(resolveCloudPlaceholders);
+  return candidates.filter((_, index) => keys[index] === expectedKey).map(resolveCloudPlaceholders);
 }
 
 export function isNoteName(name: string): boolean {

@@ -106,8 +106,9 @@ export async function rollBackPendingWrite(
       const comparison = await compareWithSource(vault, fileStorage, file, name);
       // A note that the user has edited since keeps the attachment that it embeds.
       if (comparison === 'different') break;
-      if (comparison === 'identical')
+      if (comparison === 'identical') {
         await vault.vaultStore.removeEntry(vault.bookmark, joinPath(file.directory, name));
+      }
     }
   }
   for (const path of [...pendingWrite.directories].reverse()) {
