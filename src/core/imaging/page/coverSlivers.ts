@@ -11,31 +11,35 @@ import { computeQuantile } from '../computeQuantile';
 import type { RgbaPixels } from '../skia/pixels';
 
 /** A strip samples the photo across one edge of the crop. Each of its rows runs inward. */
-export const STRIP_SIZE = { width: 126, height: 192 };
+export const STRIP_SIZE = { width: 186, height: 192 };
 /** In strip pixels: how far outside the crop a row starts, where it shows the table. */
 export const STRIP_OUTSET = 6;
 /** As a share of the page's shorter side. A strip pixel is about 0.2 mm deep and 1.5 mm long. */
 export const STRIP_PIXEL_DEPTH = 0.001;
 
-/** A pixel with a channel below this share of the paper's is not paper. */
-const MIN_PAPER_RATIO = 0.88;
+/** As shares of the paper's luma: the least contrast of a sliver, and the slope of its blur. */
+const MIN_CONTRAST = 0.12;
+const MIN_BLUR_SLOPE = 0.03;
+/** The paper starts where less than this share of the table's contrast remains. */
+const MAX_REMAINING_CONTRAST_SHARE = 0.33;
+/** The table varies by this much, 0..255, plus a multiple of its texture. */
+const TABLE_TOLERANCE = { base: 12, textureFactor: 5 };
 const PAPER_HUE_TOLERANCE = 0.2;
-const MIN_SHADOW_RATIO = 0.3;
+const MAX_SPECK_SHARE = 0.06;
 
 // Depths are in strip pixels.
 /** A table of the paper's color can precede the dark line of the paper's edge. */
 const MAX_LEADING_DEPTH = STRIP_OUTSET + 7;
-/** The clear paper that follows a sliver, and is covered with it. */
-const CLEARANCE = 4;
-/** Nothing is printed this close to a sheet's edge, except a fill that runs off it. */
+/** A sliver up to this deep can show anything, such as a finger or a patterned cloth. */
 const MARGIN_DEPTH = STRIP_OUTSET + 16;
+const PAPER_SAMPLE_DEPTHS = Array.from({ length: 24 }, (_, index) => MARGIN_DEPTH + 7 * index);
 /** The shadow and the blur of the paper's edge. */
 const EDGE_DEPTH = 6;
-/** Specks in the table's texture. */
-const MAX_SPECK_SHARE = 0.06;
 /** A sheet's outline changes by this much from row to row; a picture at its edge by more. */
 const MAX_DEPTH_STEP = 2;
 const MAX_STEP_PER_DEPTH = 0.3;
+/** A stroke that touches the edge, or a joint in the table, spans at most this many rows. */
+const MEDIAN_RADIUS = 3;
 /** Text near the edge has no smooth outline for this many rows. */
 const MIN_SLIVER_ROW_COUNT = 12;
 /** The rows at a corner can lie in the adjacent edge's sliver, so they repeat their neighbor. */
@@ -47,44 +51,59 @@ interface RowRange {
   end: number;
 }
 
-function isPaperColor(color: Color, paperColor: Color): boolean {
-  return (
-    computeLuma(color) >= MIN_SHADOW_RATIO * computeLuma(paperColor) &&
-    isSameSurface(color, paperColor, PAPER_HUE_TOLERANCE)
+function getStripColor(strip: RgbaPixels, row: number, depth: number): Color {
+  return getPixelColor(strip, row * strip.width + Math.min(depth, strip.width - 1));
+}
+
+function listNeighbors<Value>(values: Value[], row: number, radius: number): Value[] {
+  return values.slice(Math.max(0, row - radius), row + radius + 1);
+}
+
+/** The brightest of a few colors beyond the margin of `row`. */
+function findPaperColor(strip: RgbaPixels, row: number): Color {
+  return PAPER_SAMPLE_DEPTHS.map((depth) => getStripColor(strip, row, depth)).reduce(
+    (brightest, color) => (computeLuma(color) > computeLuma(brightest) ? color : brightest),
   );
 }
 
-function getRowColor(strip: RgbaPixels, row: number, depthShare: number): Color {
-  return getPixelColor(strip, Math.floor((row + depthShare) * strip.width));
-}
+/**
+ * The depth at which the first step from the table toward `paperColor` ends, or 0 without one.
+ * Whatever follows that step is on the paper, however close to its edge.
+ */
+function findPaperEdge({ width, rgba }: RgbaPixels, row: number, paperColor: Color): number {
+  const [red, green, blue] = paperColor;
+  const luma = computeLuma(paperColor) + 1;
+  const measureContrast = (depth: number): number => {
+    const offset = 4 * (row * width + depth);
+    // Beyond the photo's border, the strip is transparent.
+    if (rgba[offset + 3] < 255) return 2 * MIN_CONTRAST;
+    return Math.max(red - rgba[offset], green - rgba[offset + 1], blue - rgba[offset + 2]) / luma;
+  };
 
-/** The brightest of a few colors in the inner half of `row`. */
-function findInnerColor(strip: RgbaPixels, row: number): Color {
-  return [0.5, 0.65, 0.8, 0.9, 0.99]
-    .map((share) => getRowColor(strip, row, share))
-    .reduce((brightest, color) =>
-      computeLuma(color) > computeLuma(brightest) ? color : brightest,
-    );
-}
-
-/** The count of pixels in `row` before the clear paper starts, or 0 if it never does. */
-function measureDepth({ width, rgba }: RgbaPixels, row: number, paperColor: Color): number {
-  const [minRed, minGreen, minBlue] = paperColor.map((value) => value * MIN_PAPER_RATIO);
-  let depth = 0;
-  for (let column = 0; column < width; column++) {
-    const offset = 4 * (row * width + column);
-    if (rgba[offset] < minRed || rgba[offset + 1] < minGreen || rgba[offset + 2] < minBlue) {
-      depth = column + 1;
-    } else if (column >= MAX_LEADING_DEPTH && column - depth >= CLEARANCE) {
-      return depth;
+  let peakContrast = 0;
+  for (let depth = 0; depth < width - 1; depth++) {
+    const contrast = measureContrast(depth);
+    peakContrast = Math.max(peakContrast, contrast);
+    if (peakContrast < MIN_CONTRAST) {
+      if (depth >= MAX_LEADING_DEPTH) return 0;
+    } else if (contrast < MAX_REMAINING_CONTRAST_SHARE * peakContrast) {
+      const isInBlur = contrast - measureContrast(depth + 1) >= MIN_BLUR_SLOPE;
+      if (!isInBlur) return depth;
     }
   }
   return 0;
 }
 
-/** Whether `row` has the table's color up to `depth`, unlike print and shadowed text. */
-function showsOnlyTable(strip: RgbaPixels, row: number, depth: number, paperColor: Color): boolean {
-  // Beyond the photo's border, the strip is transparent.
+/** The median difference between adjacent pixels of the table. */
+function measureTableTexture(strip: RgbaPixels): number {
+  const differences = Array.from({ length: strip.height - 1 }, (_, row) =>
+    computeColorDistance(getStripColor(strip, row, 0), getStripColor(strip, row + 1, 0)),
+  );
+  return computeQuantile(differences, 0.5);
+}
+
+/** Whether `row` shows only the table up to `depth`, and neither print nor paper in a shadow. */
+function showsOnlyTable(strip: RgbaPixels, row: number, depth: number, tolerance: number): boolean {
   const colors = Array.from(
     { length: depth - EDGE_DEPTH },
     (_, column) => row * strip.width + column,
@@ -92,36 +111,39 @@ function showsOnlyTable(strip: RgbaPixels, row: number, depth: number, paperColo
     .filter((index) => strip.rgba[4 * index + 3] === 255)
     .map((index) => getPixelColor(strip, index));
   if (colors.length === 0) return true;
-  const tolerance = computeColorDistance(colors[0], paperColor) / 2;
-  const specks = colors.filter((color) => computeColorDistance(color, colors[0]) > tolerance);
+  const tableColor = computeMedianColor(colors.slice(0, STRIP_OUTSET));
+  const paperColor = getStripColor(strip, row, depth);
+  const maxDistance = Math.max(tolerance, computeColorDistance(tableColor, paperColor) / 2);
+  const maxLuma = computeLuma(tableColor) + tolerance;
+  const specks = colors.filter(
+    (color) =>
+      computeColorDistance(color, tableColor) > maxDistance ||
+      (computeLuma(color) > maxLuma && isSameSurface(color, paperColor, PAPER_HUE_TOLERANCE)),
+  );
   return specks.length <= MAX_SPECK_SHARE * colors.length;
 }
 
-/** Curled paper darkens toward its edge, so colors nearer to it are tried after `innerColor`. */
-function measureSliverDepth(
-  strip: RgbaPixels,
-  row: number,
-  innerColor: Color,
-  paperColor: Color,
-): number {
-  const nearerColors = [0.4, 0.2].map((share) => getRowColor(strip, row, share));
-  for (const color of [innerColor, ...nearerColors]) {
-    if (!isPaperColor(color, paperColor)) continue;
-    const depth = measureDepth(strip, row, color);
-    if (depth <= MARGIN_DEPTH || showsOnlyTable(strip, row, depth, color)) return depth;
+function measureSliverDepth(strip: RgbaPixels, row: number, tolerance: number): number {
+  // Paper can darken toward its edge, so each search is repeated with a color nearer to it.
+  for (const color of [findPaperColor(strip, row), getStripColor(strip, row, MARGIN_DEPTH)]) {
+    const roughDepth = findPaperEdge(strip, row, color);
+    if (roughDepth === 0) continue;
+    const depth = findPaperEdge(strip, row, getStripColor(strip, row, roughDepth));
+    if (depth <= MARGIN_DEPTH || showsOnlyTable(strip, row, depth, tolerance)) return depth;
   }
   return 0;
 }
 
 function measureSliverDepths(strip: RgbaPixels): number[] {
-  const innerColors = Array.from({ length: strip.height }, (_, row) => findInnerColor(strip, row));
-  const paperColor = computeMedianColor(innerColors);
-  const depths = innerColors.map((color, row) => measureSliverDepth(strip, row, color, paperColor));
-  // The median bridges the rows in which a speck or a joint interrupts the table.
-  const bridgedDepths = depths.map((depth, row) =>
-    Math.max(depth, computeQuantile(depths.slice(Math.max(0, row - 3), row + 4), 0.5)),
+  const tolerance =
+    TABLE_TOLERANCE.base + TABLE_TOLERANCE.textureFactor * measureTableTexture(strip);
+  const depths = Array.from({ length: strip.height }, (_, row) =>
+    measureSliverDepth(strip, row, tolerance),
   );
-  return bridgedDepths.fill(0, 0, CORNER_ROW_COUNT).fill(0, -CORNER_ROW_COUNT);
+  return depths
+    .map((_, row) => computeQuantile(listNeighbors(depths, row, MEDIAN_RADIUS), 0.5))
+    .fill(0, 0, CORNER_ROW_COUNT)
+    .fill(0, -CORNER_ROW_COUNT);
 }
 
 /** Splits the rows into runs of positive depth, which changes smoothly. */
@@ -142,23 +164,29 @@ function listSmoothRuns(depths: number[]): RowRange[] {
 export function coverSlivers(strip: RgbaPixels): RgbaPixels {
   const { width, height } = strip;
   const depths = measureSliverDepths(strip);
-  const stripPixels = new Uint32Array(new Uint8Array(strip.rgba).buffer);
-  const coverPixels = new Uint32Array(stripPixels.length);
+  // A slanted edge reaches deeper between two rows than at their centers.
+  const coverDepths = depths.map((depth, row) =>
+    Math.min(depth + MAX_DEPTH_STEP, Math.max(...listNeighbors(depths, row, 1))),
+  );
+  const edgeColors = coverDepths.map((depth, row) => getStripColor(strip, row, depth + 1));
+  const rgba = new Uint8Array(strip.rgba.length);
   for (const { start, end } of listSmoothRuns(depths)) {
     const firstRow = start <= CORNER_ROW_COUNT ? 0 : start;
     const endRow = height - end <= CORNER_ROW_COUNT ? height : end;
     const isLong = end - start >= MIN_SLIVER_ROW_COUNT || firstRow === 0 || endRow === height;
     // A sliver tapers off, unlike a printed bar or tab.
     if (!isLong || Math.min(...depths.slice(start, end)) > MARGIN_DEPTH) continue;
+    const runColors = edgeColors.slice(start, end);
     for (let row = firstRow; row < endRow; row++) {
       const sliverRow = clampNumber(row, start, end - 1);
-      const coverDepth = depths[sliverRow] + CLEARANCE;
-      coverPixels.fill(
-        stripPixels[sliverRow * width + coverDepth],
-        row * width,
-        row * width + coverDepth,
-      );
+      const pixel = [
+        ...computeMedianColor(listNeighbors(runColors, sliverRow - start, MEDIAN_RADIUS)),
+        255,
+      ];
+      for (let depth = 0; depth < coverDepths[sliverRow]; depth++) {
+        rgba.set(pixel, 4 * (row * width + depth));
+      }
     }
   }
-  return { width, height, rgba: new Uint8Array(coverPixels.buffer) };
+  return { width, height, rgba };
 }
