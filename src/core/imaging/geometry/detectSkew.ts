@@ -1,4 +1,5 @@
 import type { YieldIfDue } from '../../model/timeSlice';
+import { computeQuantile } from '../computeQuantile';
 import { listRuns, samplePixelIndices } from '../regions';
 import type { GrayPixels } from '../skia/pixels';
 import { createDirection } from './line';
@@ -84,6 +85,40 @@ async function searchAngles(
   return { ...best, peakRatio: best.sharpness / candidates[stepCount].sharpness };
 }
 
+/** Splits lines that a turn by `degrees` makes horizontal into the upper, middle and lower third. */
+function splitIntoThirds({ xs, ys, radius }: PointCloud, degrees: number): PointCloud[] {
+  const { x: cosine, y: sine } = createDirection(degrees);
+  const rows = xs.map((x, index) => x * sine + ys[index] * cosine);
+  const [upperEnd, middleEnd] = [1 / 3, 2 / 3].map((share) => computeQuantile(rows, share));
+  const thirds = Array.from({ length: 3 }, (): PointCloud => ({ xs: [], ys: [], radius }));
+  rows.forEach((row, index) => {
+    const third = thirds[Number(row >= upperEnd) + Number(row >= middleEnd)];
+    third.xs.push(xs[index]);
+    third.ys.push(ys[index]);
+  });
+  return thirds;
+}
+
+/** The lines of a curved page fan out, and `sharpestDegrees` can be that of the outermost one. */
+async function findMedianAngle(
+  cloud: PointCloud,
+  axisDegrees: number,
+  sharpestDegrees: number,
+  yieldIfDue: YieldIfDue,
+): Promise<number> {
+  const angles: number[] = [];
+  for (const third of splitIntoThirds(cloud, sharpestDegrees)) {
+    const { degrees, peakRatio } = await searchAngles(
+      third,
+      axisDegrees,
+      COARSE_SEARCH,
+      yieldIfDue,
+    );
+    angles.push(peakRatio >= MIN_PEAK_RATIO ? degrees : sharpestDegrees);
+  }
+  return computeQuantile(angles, 0.5);
+}
+
 /**
  * The clockwise turn in degrees that aligns the text lines of `strokeMask` with the nearer axis,
  * found by projection profiles. It is 0 for a straight page and for one without distinct lines.
@@ -99,7 +134,8 @@ export async function detectSkew(strokeMask: GrayPixels, yieldIfDue: YieldIfDue)
     vertical.sharpness > horizontal.sharpness ? [90, vertical] : [0, horizontal];
   if (coarse.peakRatio < MIN_PEAK_RATIO) return 0;
 
-  const fine = await searchAngles(cloud, coarse.degrees, FINE_SEARCH, yieldIfDue);
+  const medianDegrees = await findMedianAngle(cloud, axisDegrees, coarse.degrees, yieldIfDue);
+  const fine = await searchAngles(cloud, medianDegrees, FINE_SEARCH, yieldIfDue);
   const skewDegrees = Math.round(10 * (fine.degrees - axisDegrees)) / 10;
   const gain = fine.sharpness / measureProfileSharpness(cloud, axisDegrees, FINE_SEARCH.rowHeight);
   return Math.abs(skewDegrees) >= MIN_SKEW_DEGREES && gain >= MIN_GAIN ? skewDegrees : 0;
