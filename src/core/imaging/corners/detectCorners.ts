@@ -58,7 +58,7 @@ export async function detectCorners(
   const coarseSurfaces = halveImage(scope, surfaces);
   const strokeMask = findDarkerPixels(scope, halveImage(scope, reducedPhoto), coarseSurfaces);
 
-  const edges = detectEdges(scope, removeStrokes(scope, coarseSurfaces));
+  const edges = detectEdges(scope, coarseSurfaces);
   const lines: TracedLine[] = [];
   for (const line of await findLines(edges, yieldIfDue)) {
     lines.push(traceLine(edges, line));

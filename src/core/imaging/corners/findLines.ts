@@ -3,11 +3,11 @@ import { createDirection, type Line } from '../geometry/line';
 import type { RgbaPixels } from '../skia/pixels';
 import { EDGE_CHANNELS } from './detectEdges';
 
-const MAX_LINE_COUNT = 28;
+const MAX_LINE_COUNT = 48;
 /** An edge pixel votes for the lines within this many degrees of its own direction. */
 const VOTE_RANGE_DEGREES = 4;
-/** About 35 pixels of a faint edge. */
-const MIN_VOTES = 1500;
+/** About 15 pixels of a distinct edge. */
+const MIN_VOTES = 3800;
 /** Two lines that are closer in both degrees and pixels count as one. */
 const MIN_SEPARATION = { degrees: 5, offset: 5 };
 
@@ -39,14 +39,14 @@ async function accumulateVotes(
   for (let row = 0; row < height; row++) {
     const y = row + 0.5 - height / 2;
     for (let column = 0, offset = 4 * row * width; column < width; column++, offset += 4) {
-      const strength = rgba[offset + EDGE_CHANNELS.strength];
-      if (strength === 0) continue;
+      const weight = rgba[offset + EDGE_CHANNELS.weight];
+      if (weight === 0) continue;
       const x = column + 0.5 - width / 2;
       const edgeDegrees = 180 + rgba[offset + EDGE_CHANNELS.degrees];
       for (let turn = -VOTE_RANGE_DEGREES; turn <= VOTE_RANGE_DEGREES; turn++) {
         const degrees = (edgeDegrees + turn) % 180;
         const normal = normals[degrees];
-        votes[(x * normal.x + y * normal.y + (2 * degrees + 1) * radius) | 0] += strength;
+        votes[(x * normal.x + y * normal.y + (2 * degrees + 1) * radius) | 0] += weight;
       }
     }
     await yieldIfDue();

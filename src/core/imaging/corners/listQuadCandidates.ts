@@ -1,16 +1,11 @@
 import { getRectCorners, type Point, type Quad, type Size } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
-import {
-  computeAlignment,
-  createLineThrough,
-  interpolatePoints,
-  intersectLines,
-  type Line,
-} from '../geometry/line';
+import { computeAlignment, createLineThrough, intersectLines, type Line } from '../geometry/line';
 import { computeDistance, computePolygonArea } from '../geometry/polygon';
 import { isConvexQuad } from '../pageTransform';
 import type { TracedLine } from './traceLine';
 
+const MAX_CANDIDATE_COUNT = 50;
 /** Cosines: adjacent sides meet at 50 degrees or more, and opposite ones at 45 or less. */
 const MAX_ADJACENT_ALIGNMENT = 0.64;
 const MIN_OPPOSITE_ALIGNMENT = 0.7;
@@ -18,8 +13,8 @@ const MIN_OPPOSITE_ALIGNMENT = 0.7;
 const MAX_CORNER_OVERHANG = 0.12;
 const MIN_SUPPORTED_SHARE = 0.3;
 /** The cost of one pixel of a side without an edge, and of an edge that runs on past a corner. */
-const GAP_PENALTY = 0.6;
-const OVERSHOOT_PENALTY = 1.5;
+const GAP_PENALTY = 0.5;
+const OVERSHOOT_PENALTY = 3;
 const OVERSHOOT_LENGTH = 16;
 /** As shares of the photo's area, by the count of sides that are the photo's own border. */
 const AREA_RANGES = [
@@ -47,14 +42,8 @@ function scoreSide(side: Side, start: Point, end: Point): number {
   const length = computeDistance(start, end);
   const support = side.measureSupport(start, end);
   if (length < OVERSHOOT_LENGTH || support < MIN_SUPPORTED_SHARE * length) return -Infinity;
-  const extension = 1 + OVERSHOOT_LENGTH / length;
-  const extendedSupport = side.measureSupport(
-    interpolatePoints(end, start, extension),
-    interpolatePoints(start, end, extension),
-  );
-  return (
-    support - GAP_PENALTY * (length - support) - OVERSHOOT_PENALTY * (extendedSupport - support)
-  );
+  const overshoot = side.measureSupport(start, end, OVERSHOOT_LENGTH) - support;
+  return support - GAP_PENALTY * (length - support) - OVERSHOOT_PENALTY * overshoot;
 }
 
 function findCorner(first: Line, second: Line, { width, height }: Size): Point | null {
@@ -81,6 +70,7 @@ function listCandidatesBetween(
   second: Side,
   others: Side[],
   size: Size,
+  minScore: number,
 ): QuadCandidate[] {
   const crossings = others
     .flatMap((side) => {
@@ -96,7 +86,7 @@ function listCandidatesBetween(
       const firstScore = scoreSide(first, near.start, far.start);
       if (firstScore === -Infinity) continue;
       const score = near.score + far.score + firstScore + scoreSide(second, near.end, far.end);
-      if (score <= 0) continue;
+      if (score <= minScore) continue;
       const borderCount = 4 - [first, second, near.side, far.side].filter(isTraced).length;
       const corners = createOutline([near.start, near.end, far.end, far.start], borderCount, size);
       if (corners) candidates.push({ corners, score });
@@ -105,7 +95,13 @@ function listCandidatesBetween(
   return candidates;
 }
 
-/** Every plausible page outline from `lines` and the borders of a photo of `size`, best first. */
+function selectBest(candidates: QuadCandidate[]): QuadCandidate[] {
+  return candidates
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** The best page outlines from `lines` and the borders of a photo of `size`, best first. */
 export async function listQuadCandidates(
   lines: TracedLine[],
   size: Size,
@@ -114,15 +110,17 @@ export async function listQuadCandidates(
   const borders = getRectCorners({ x: 0, y: 0, width: size.width, height: size.height }).map(
     (corner, index, corners) => createLineThrough(corner, corners[(index + 1) % 4]),
   );
-  const candidates: QuadCandidate[] = [];
+  let candidates: QuadCandidate[] = [];
   for (const [index, first] of lines.entries()) {
     // Only later sides are taken, so that each outline is listed once.
     const others = [...lines.slice(index + 1), ...borders];
     for (const second of others) {
       if (computeAlignment(first, second) < MIN_OPPOSITE_ALIGNMENT) continue;
-      candidates.push(...listCandidatesBetween(first, second, others, size));
+      const minScore = candidates[MAX_CANDIDATE_COUNT - 1]?.score ?? 0;
+      const added = listCandidatesBetween(first, second, others, size, minScore);
+      if (added.length > 0) candidates = selectBest([...candidates, ...added]);
       await yieldIfDue();
     }
   }
-  return candidates.sort((first, second) => second.score - first.score);
+  return candidates;
 }

@@ -3,17 +3,16 @@ import { computeQuantile } from '../computeQuantile';
 import { createLineThrough, interpolatePoints, movePoint, type Line } from '../geometry/line';
 import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
 
-const STATION_COUNT = 64;
+/** The traced edge moves sideways by at most one pixel from one station to the next. */
+const STATION_COUNT = 96;
 /** In pixels outward from the coarse side. A curled edge bulges well beyond it. */
 const MIN_OFFSET = -10;
 const MAX_OFFSET = 24;
 /** The color step, summed over the channels, that has half the maximum strength. */
 const HALF_STRENGTH_STEP = 30;
 /** The costs, in edge strength, of one pixel of sideways movement and of distance from the line. */
-const BEND_COST = 0.12;
+const BEND_COST = 0.18;
 const DISTANCE_COST = 0.008;
-/** The share of the traced edge that the refined side leaves inside. */
-const ENCLOSED_SHARE = 0.85;
 
 /** In pixels from the coarse side: where the paper's and the table's color are compared. */
 const SURFACE_DISTANCE = 5;
@@ -97,7 +96,7 @@ function traceEdge(strengthRows: number[][]): number[] {
 
 /**
  * Follows the paper's edge near the side from `start` to `end` of a clockwise outline, and returns
- * a line that leaves most of a bent edge inside.
+ * a line that leaves all of a bent edge inside.
  */
 export function refineSide(photo: RgbaPixels, start: Point, end: Point): Line {
   const { normal } = createLineThrough(start, end);
@@ -114,7 +113,7 @@ export function refineSide(photo: RgbaPixels, start: Point, end: Point): Line {
   const slopes = offsets.slice(halfCount).map((offset, index) => 2 * (offset - offsets[index]));
   const slope = computeQuantile(slopes, 0.5);
   const residuals = offsets.map((offset, index) => offset - slope * positions[index]);
-  const shift = computeQuantile(residuals, ENCLOSED_SHARE);
+  const shift = Math.max(...residuals);
   return createLineThrough(
     movePoint(start, normal, shift - slope / 2),
     movePoint(end, normal, shift + slope / 2),

@@ -2,40 +2,43 @@ import type { Point, Quad } from '../../model/geometry';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { computeLuma, getPixelColor } from '../color';
 import { computeQuantile } from '../computeQuantile';
+import { interpolatePoints } from '../geometry/line';
 import { computePolygonArea, computeSideLengths, containsPoint } from '../geometry/polygon';
 import { listRuns, sampleImageIndices, samplePixelIndices } from '../regions';
-import {
-  addsPrintedBand,
-  countTextRays,
-  crossesPaper,
-  measurePaperMargin,
-  type PhotoLayers,
-} from './assessOutline';
+import type { GrayPixels, RgbaPixels } from '../skia/pixels';
+import { measureContinuedShare, measureLighterShare } from './assessOutline';
 import type { QuadCandidate } from './listQuadCandidates';
 
-const ASSESSED_CANDIDATE_COUNT = 40;
 const TEXT_SAMPLE_COUNT = 150;
 /** As a share of the lightest surfaces' luma. Strokes on a darker one are a table's texture. */
-const MIN_TEXT_SURFACE_RATIO = 0.6;
-/** Added to both counts of a text share, so that a few stray points cannot decide. */
+const MIN_TEXT_SURFACE_RATIO = 0.3;
+/** Added to the count of text points, so that a few stray points cannot decide. */
 const TEXT_COUNT_PRIOR = 15;
-/** The rank of an outline without any paper margin, as a share of its score. */
-const BASE_RANK = 0.4;
 
-const MIN_PAPER_MARGIN = 0.35;
-/** The confidence, an outline's score over its perimeter, plus its paper margin. Each is 0..1. */
-const MIN_EVIDENCE = 1.15;
-const HIGH_CONFIDENCE = 0.7;
-/** Next to a distinct outline, a little text belongs to another sheet. */
-const MAX_TEXT_RAY_COUNTS = { lowConfidence: 2, highConfidence: 7 };
+/** The weights of the shares, each 0..1, that are added to an outline's score per pixel. */
+const WEIGHTS = { continued: -0.4, lighter: 0.7, excludedText: -0.6 };
+const MIN_PAGE_EVIDENCE = 0.68;
+/** An outline that is darker than all its surroundings can be a picture on a larger page. */
+const MIN_LIGHTER_SHARE = 0.1;
 
-/** A dark band has fainter edges on a dark table than the paper has. */
-const MIN_BAND_SCORE_RATIO = 0.83;
-const MIN_BAND_AREA_RATIO = 1.04;
+/** A printed band has fainter edges on the table than the paper has. */
+const MIN_ENCLOSING_EVIDENCE_RATIO = 0.89;
+const MIN_ENCLOSING_AREA_RATIO = 1.04;
+/** As a share of the diagonal: how far a corner can protrude from an enclosing outline. */
+const CORNER_TOLERANCE = 0.015;
+
+/** A reduced photo, split into its strokes and the surfaces behind them. */
+interface PhotoLayers {
+  surfaces: RgbaPixels;
+  strokeMask: GrayPixels;
+}
 
 interface Outline extends QuadCandidate {
-  paperMargin: number;
-  rank: number;
+  lighterShare: number;
+  /** Up to 1: how distinctly the outline is an object's border. */
+  borderEvidence: number;
+  /** `borderEvidence`, plus the evidence that this object is a whole page. */
+  pageEvidence: number;
 }
 
 function sampleTextPoints({ surfaces, strokeMask }: PhotoLayers): Point[] {
@@ -49,54 +52,66 @@ function sampleTextPoints({ surfaces, strokeMask }: PhotoLayers): Point[] {
     .map((index) => ({ x: index % surfaces.width, y: Math.floor(index / surfaces.width) }));
 }
 
-function isSafeCrop({ corners, score, paperMargin }: Outline, layers: PhotoLayers): boolean {
-  const confidence = score / computeSideLengths(corners).reduce((sum, length) => sum + length);
-  const maxTextRayCount =
-    confidence >= HIGH_CONFIDENCE
-      ? MAX_TEXT_RAY_COUNTS.highConfidence
-      : MAX_TEXT_RAY_COUNTS.lowConfidence;
-  return (
-    confidence + paperMargin >= MIN_EVIDENCE &&
-    paperMargin >= MIN_PAPER_MARGIN &&
-    !crossesPaper(layers, corners) &&
-    countTextRays(layers, corners) <= maxTextRayCount
-  );
+function assessCandidate(
+  { corners, score }: QuadCandidate,
+  surfaces: RgbaPixels,
+  textPoints: Point[],
+): Outline {
+  const perimeter = computeSideLengths(corners).reduce((sum, length) => sum + length);
+  const excludedCount = textPoints.filter((point) => !containsPoint(corners, point)).length;
+  const lighterShare = measureLighterShare(surfaces, corners);
+  const borderEvidence =
+    score / perimeter + WEIGHTS.continued * measureContinuedShare(surfaces, corners);
+  const pageEvidence =
+    borderEvidence +
+    WEIGHTS.lighter * lighterShare +
+    WEIGHTS.excludedText * (excludedCount / (textPoints.length + TEXT_COUNT_PRIOR));
+  return { corners, score, lighterShare, borderEvidence, pageEvidence };
 }
 
-function includePrintedBands(
-  outline: Quad,
-  candidates: QuadCandidate[],
-  layers: PhotoLayers,
-): Quad {
-  const minArea = MIN_BAND_AREA_RATIO * computePolygonArea(outline);
-  const larger = candidates.find(
-    ({ corners }) =>
-      computePolygonArea(corners) > minArea && addsPrintedBand(layers, outline, corners),
+function enclosesQuad(outer: Quad, inner: Quad): boolean {
+  return (
+    computePolygonArea(outer) > MIN_ENCLOSING_AREA_RATIO * computePolygonArea(inner) &&
+    inner.every((corner, index) =>
+      containsPoint(outer, interpolatePoints(corner, inner[(index + 2) % 4], CORNER_TOLERANCE)),
+    )
   );
-  return larger ? includePrintedBands(larger.corners, candidates, layers) : outline;
 }
 
 /**
- * The candidate that looks most like a whole page: it runs along edges, has paper along its inside
- * and holds the photo's text. Returns null when cropping to it could cut off content.
+ * A letterhead that runs off the sheet, a fold or a shadow can look like the page's edge. So an
+ * outline gives way to one that encloses it and has at least `minEvidence` as its `borderEvidence`.
+ */
+function findOutermost(outline: Outline, outlines: Outline[], minEvidence: number): Outline {
+  const outer = outlines.find(
+    ({ corners, borderEvidence }) =>
+      borderEvidence >= minEvidence && enclosesQuad(corners, outline.corners),
+  );
+  return outer ? findOutermost(outer, outlines, minEvidence) : outline;
+}
+
+/**
+ * The candidate that looks most like a whole page: it runs along edges, is lighter than its
+ * surroundings and holds the photo's text. Returns null when cropping to it could cut off content.
  */
 export async function selectOutline(
   candidates: QuadCandidate[],
   layers: PhotoLayers,
   yieldIfDue: YieldIfDue,
 ): Promise<Quad | null> {
+  if (candidates.length === 0) return null;
+  await yieldIfDue();
   const textPoints = sampleTextPoints(layers);
-  let best: Outline | undefined;
-  for (const { corners, score } of candidates.slice(0, ASSESSED_CANDIDATE_COUNT)) {
-    const paperMargin = measurePaperMargin(layers, corners);
-    const textCount = textPoints.filter((point) => containsPoint(corners, point)).length;
-    const textShare = (textCount + TEXT_COUNT_PRIOR) / (textPoints.length + TEXT_COUNT_PRIOR);
-    const rank = score * (BASE_RANK + paperMargin) * textShare ** 2;
-    if (!best || rank > best.rank) best = { corners, score, paperMargin, rank };
+  const outlines: Outline[] = [];
+  for (const candidate of candidates) {
+    outlines.push(assessCandidate(candidate, layers.surfaces, textPoints));
     await yieldIfDue();
   }
-  if (!best || !isSafeCrop(best, layers)) return null;
-  const minScore = MIN_BAND_SCORE_RATIO * best.score;
-  const strongCandidates = candidates.filter(({ score }) => score >= minScore);
-  return includePrintedBands(best.corners, strongCandidates, layers);
+  const best = outlines.reduce((first, second) =>
+    second.score * second.pageEvidence > first.score * first.pageEvidence ? second : first,
+  );
+  const outline = findOutermost(best, outlines, MIN_ENCLOSING_EVIDENCE_RATIO * best.borderEvidence);
+  const isPage =
+    outline.pageEvidence >= MIN_PAGE_EVIDENCE && outline.lighterShare >= MIN_LIGHTER_SHARE;
+  return isPage ? outline.corners : null;
 }

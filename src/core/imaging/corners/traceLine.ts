@@ -9,8 +9,8 @@ const DISTANCE_WEIGHTS = [1, 1, 0.8, 0.5];
 
 /** A line, with the length of it that runs along edges. */
 export interface TracedLine extends Line {
-  /** The weighted length of edge between two points of the line, in pixels. */
-  measureSupport(start: Point, end: Point): number;
+  /** The weighted length of edge between two points of the line and `margin` beyond, in pixels. */
+  measureSupport(start: Point, end: Point, margin?: number): number;
 }
 
 export function traceLine(edges: RgbaPixels, line: Line): TracedLine {
@@ -39,7 +39,15 @@ export function traceLine(edges: RgbaPixels, line: Line): TracedLine {
     const y = line.offset * normalY + (index - radius) * normalX;
     sums[index] = sums[index - 1] + (getPixelIndex(edges, x, y) < 0 ? 0 : findWeight(x, y));
   }
-  const getSum = ({ x, y }: Point): number =>
-    sums[clampNumber(Math.round(y * normalX - x * normalY) + radius, 0, 2 * radius)];
-  return { ...line, measureSupport: (start, end) => Math.abs(getSum(end) - getSum(start)) };
+  const getIndex = ({ x, y }: Point): number => Math.round(y * normalX - x * normalY) + radius;
+  const getSum = (index: number): number => sums[clampNumber(index, 0, 2 * radius)];
+  const measureSupport = (start: Point, end: Point, margin = 0): number => {
+    const startIndex = getIndex(start);
+    const endIndex = getIndex(end);
+    return (
+      getSum(Math.max(startIndex, endIndex) + margin) -
+      getSum(Math.min(startIndex, endIndex) - margin)
+    );
+  };
+  return { ...line, measureSupport };
 }
