@@ -24,6 +24,7 @@ import type { GrayPixels, RgbaPixels } from '../skia/pixels';
 const MIN_REGION_CELL_COUNT = 12;
 const REGION_SAMPLE_COUNT = 200;
 const PAGE_SAMPLE_COUNT = 2000;
+const PEAK_LUMA_QUANTILE = 0.95;
 
 /** The darkest channel over the brightest one. Paper under a warm lamp has about 0.6. */
 const MIN_PAPER_NEUTRALITY = 0.42;
@@ -52,6 +53,8 @@ interface Region {
   runs: Run[];
   cellCount: number;
   color: Color;
+  /** The luma of its best lit part. */
+  peakLuma: number;
 }
 
 interface PaperSegmentation {
@@ -87,7 +90,7 @@ function findMainRegion(regions: Region[], background: RgbaPixels): Region | und
         cellCount > maxPaddingCount || !canBePadding(background, runs[0].start),
     )
     .filter(({ color }) => Math.min(...color) > MIN_PAPER_NEUTRALITY * Math.max(...color))
-    .filter(({ color }) => computeLuma(color) >= MIN_PAPER_BRIGHTNESS * brightestLuma)
+    .filter(({ peakLuma }) => peakLuma >= MIN_PAPER_BRIGHTNESS * brightestLuma)
     .sort((first, second) => computeScore(second) - computeScore(first))[0];
 }
 
@@ -141,8 +144,9 @@ export async function segmentPaper(
   for (const runs of await findRegions(smoothMask, yieldIfDue)) {
     const cellCount = countPixels(runs);
     if (cellCount < MIN_REGION_CELL_COUNT) continue;
-    const color = computeMedianColor(sampleColors(background, runs, REGION_SAMPLE_COUNT));
-    regions.push({ runs, cellCount, color });
+    const colors = sampleColors(background, runs, REGION_SAMPLE_COUNT);
+    const peakLuma = computeQuantile(colors.map(computeLuma), PEAK_LUMA_QUANTILE);
+    regions.push({ runs, cellCount, color: computeMedianColor(colors), peakLuma });
     await yieldIfDue();
   }
 
