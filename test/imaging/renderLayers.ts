@@ -7,8 +7,12 @@ import {
 } from '../../src/core/imaging/renderPageLayers';
 import { readPixels, type RgbaPixels } from '../../src/core/imaging/skia/pixels';
 import { IDENTITY_GEOMETRY } from '../../src/core/model/page';
+import type { Bitmap, PageLayers } from '../../src/core/model/pageLayers';
 import type { SkiaApi } from '../../src/core/model/skiaApi';
 import { createYieldIfDue } from '../../src/core/model/timeSlice';
+import { addNoise } from './addNoise';
+import { drawPage, type PageOptions } from './drawPage';
+import { measureBlackShare } from './measurePixels';
 
 type RenderOptions = Pick<PageRenderInput, 'source'> & Partial<PageRenderInput>;
 
@@ -27,4 +31,16 @@ export function renderLayers(skia: SkiaApi, options: RenderOptions): Promise<Ren
 export async function renderPixels(skia: SkiaApi, options: RenderOptions): Promise<RgbaPixels> {
   const { layers } = await renderLayers(skia, options);
   return consumeImage(composePageImage(skia, layers), readPixels);
+}
+
+/** Draws a page and renders it in Black & White. `wordShares` is how much of each word is black. */
+export async function renderMask(
+  skia: SkiaApi,
+  { noiseAmplitude = 0, ...pageOptions }: PageOptions & { noiseAmplitude?: number },
+): Promise<{ layers: PageLayers; mask: Bitmap; wordShares: number[] }> {
+  const page = drawPage(skia, pageOptions);
+  const source = addNoise(skia, page.source, noiseAmplitude);
+  const { layers } = await renderLayers(skia, { source, mode: 'bw' });
+  const mask = layers.foregroundMask!;
+  return { layers, mask, wordShares: page.wordRects.map((rect) => measureBlackShare(mask, rect)) };
 }

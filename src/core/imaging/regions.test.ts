@@ -2,10 +2,12 @@ import { createYieldIfDue } from '../model/timeSlice';
 import {
   countPixels,
   createMask,
+  filterRuns,
   findRegions,
   listRuns,
   openRuns,
   samplePixelIndices,
+  widenRuns,
 } from './regions';
 
 function parseMask(...rows: string[]) {
@@ -31,4 +33,16 @@ test('openRuns keeps a square and removes the line attached to it', () => {
 
 test('samplePixelIndices spaces its samples evenly across runs', () => {
   expect(samplePixelIndices(listRuns(parseMask('###..###')), 3)).toEqual([0, 2, 6]);
+});
+
+test('filterRuns splits a run at the pixels that fail the predicate', () => {
+  const mask = parseMask('.######');
+  const runs = filterRuns(listRuns(mask), (index) => index % 3 !== 0);
+  expect(createMask(mask, runs)).toEqual(parseMask('.##.##.'));
+});
+
+test('widenRuns does not extend a run into another row', () => {
+  const mask = parseMask('....#', '.....', '#....');
+  const runs = widenRuns(mask, listRuns(mask), 2);
+  expect(createMask(mask, runs)).toEqual(parseMask('..###', '.....', '###..'));
 });

@@ -78,6 +78,31 @@ export async function findRegions(mask: GrayPixels, yieldIfDue: YieldIfDue): Pro
   return [...regions.values()];
 }
 
+/** The parts of `runs` whose pixels pass `predicate`. */
+export function filterRuns(runs: Run[], predicate: (pixelIndex: number) => boolean): Run[] {
+  const parts: Run[] = [];
+  for (const run of runs) {
+    for (let start = run.start; start < run.end;) {
+      let end = start;
+      while (end < run.end && predicate(end)) end++;
+      if (end > start) parts.push({ start, end });
+      start = end + 1;
+    }
+  }
+  return parts;
+}
+
+/** Extends each run by `margin` pixels at both ends, within its row. The results can overlap. */
+export function widenRuns({ width }: Size, runs: Run[], margin: number): Run[] {
+  return runs.map(({ start, end }) => {
+    const rowStart = start - (start % width);
+    return {
+      start: Math.max(rowStart, start - margin),
+      end: Math.min(rowStart + width, end + margin),
+    };
+  });
+}
+
 export function countPixels(runs: Run[]): number {
   return runs.reduce((count, { start, end }) => count + end - start, 0);
 }

@@ -1,7 +1,7 @@
 import { loadSkia } from '../../../dev/node/loadSkia';
 import { readRgbaPixels } from '../../../dev/node/rasterImage';
 import { decodeQrCodes, encodeQrModules } from '../../../dev/node/zxing';
-import { BODY_TEXT, drawPage, type PageOptions } from '../../../test/imaging/drawPage';
+import { BODY_TEXT, drawPage, PAGE_SIZE, type PageOptions } from '../../../test/imaging/drawPage';
 import { drawPhoto, projectSheet } from '../../../test/imaging/drawPhoto';
 import {
   decodeJpeg,
@@ -85,6 +85,12 @@ describe('the paper becomes white', () => {
   });
 });
 
+test('a table rule with a contrast of 7% keeps at least that contrast', async () => {
+  const rect = { x: 0.1, y: 0.75, width: 0.8, height: 2 / PAGE_SIZE.height };
+  const page = await renderPage({ paperColor: GRAY_PAPER, fills: [{ rect, color: '#D6D6D6' }] });
+  expect(measureMeanColor(page, getRectCenter(rect))[0]).toBeLessThan(0.93 * 255);
+});
+
 describe('color', () => {
   test('stays in a blue stamp that covers 0.5% of the page', async () => {
     const rect = { x: 0.6, y: 0.7, width: 0.1, height: 0.05 };
@@ -150,6 +156,17 @@ describe('the layers', () => {
   test('have no trace of the black words in colorImage', async () => {
     const { layers } = await renderLayers(skia, drawPage(skia, { texts: BODY_TEXT }));
     expect(measureRange(decodeJpeg(layers.colorImage!), WHOLE_PAGE).min).toBeGreaterThan(235);
+  });
+
+  test('have a pale rule that crosses a word in colorImage only', async () => {
+    const rect = { x: 0.05, y: 205 / PAGE_SIZE.height, width: 0.9, height: 2 / PAGE_SIZE.height };
+    const page = drawPage(skia, {
+      paperColor: GRAY_PAPER,
+      fills: [{ rect, color: '#C8C8C8' }],
+      texts: [{ ...TEXT_ON_FILL, y: 202, fontSize: 24 }],
+    });
+    const { layers } = await renderLayers(skia, page);
+    expect(measureBlackShare(layers.foregroundMask!, rect)).toBe(0);
   });
 
   test('have text outside wordRects in colorImage only', async () => {

@@ -6,9 +6,8 @@ import type { SkiaApi } from '../model/skiaApi';
 import type { YieldIfDue } from '../model/timeSlice';
 import { analyzePage } from './layers/analyzePage';
 import { isBlankPage } from './layers/isBlankPage';
-import { renderBitmap } from './layers/renderBitmap';
+import { renderBlackAndWhiteLayers } from './layers/renderBlackAndWhiteLayers';
 import { renderDocumentLayers } from './layers/renderDocumentLayers';
-import { renderThresholds } from './layers/renderThresholds';
 import { createEdgeOverlays } from './page/createEdgeOverlays';
 import { computeMaskSize } from './page/pagePyramid';
 import { redactSource } from './page/redaction';
@@ -68,12 +67,11 @@ async function renderScan(
   const analysis = await analyzePage(scope, page, yieldIfDue);
   const isBlank = isBlankPage(analysis);
   await yieldIfDue();
-  if (mode === 'document') {
-    return { layers: await renderDocumentLayers(scope, analysis, input, yieldIfDue), isBlank };
-  }
-  const thresholds = await renderThresholds(scope, analysis, yieldIfDue);
-  const foregroundMask = await renderBitmap(scope, analysis.pyramid, thresholds, yieldIfDue);
-  return { layers: { colorImage: null, foregroundMask }, isBlank };
+  const layers =
+    mode === 'document'
+      ? await renderDocumentLayers(scope, analysis, input, yieldIfDue)
+      : await renderBlackAndWhiteLayers(scope, analysis, redactionRects, yieldIfDue);
+  return { layers, isBlank };
 }
 
 /** Renders a page in its mode. No pixel of the result depends on a pixel under a redaction. */

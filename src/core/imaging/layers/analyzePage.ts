@@ -66,6 +66,7 @@ export interface PageAnalysis {
   pyramid: PagePyramid;
   illumination: Illumination;
   cellMinimum: SkImage;
+  cellMean: SkImage;
   /** The color of the paper or fill behind strokes up to about 2 mm wide. */
   background: SkImage;
   /** The darkest color as it would look on white: white where there is no stroke. */
@@ -84,6 +85,7 @@ export async function analyzePage(
   const illumination = await estimateIllumination(scope, pyramid, yieldIfDue);
 
   const cellMinimum = applyShader(scope, gridSize, CELL_MINIMUM_SKSL, [halfImage]);
+  const cellMean = halveImage(scope, quarterImage);
   // The larger radius assigns a cell on a fill's edge to the fill, so that the edge is no stroke.
   const background = erodeImage(scope, localMaximum, 2);
 
@@ -93,7 +95,7 @@ export async function analyzePage(
   };
   const inputs = [background, cellMinimum, illumination.paperColors];
   const strokeColors = renderCellMap(STROKE_COLOR_SKSL, inputs);
-  const levels = renderCellMap(LEVELS_SKSL, [...inputs, halveImage(scope, quarterImage)]);
+  const levels = renderCellMap(LEVELS_SKSL, [...inputs, cellMean]);
   await yieldIfDue();
-  return { pyramid, illumination, cellMinimum, background, strokeColors, levels };
+  return { pyramid, illumination, cellMinimum, cellMean, background, strokeColors, levels };
 }

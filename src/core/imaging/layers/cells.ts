@@ -1,4 +1,4 @@
-import { intersectRects, type Rect } from '../../model/geometry';
+import { intersectRects, type Rect, type Size } from '../../model/geometry';
 import { CELL_SIDE, type PagePyramid } from '../page/pagePyramid';
 import type { Run } from '../regions';
 import { roundRectOutward } from '../skia/imageSize';
@@ -24,6 +24,12 @@ export function listCellRuns({ maskSize, gridSize }: PagePyramid, rect: Rect): R
     const start = (cells.y + row) * gridSize.width + cells.x;
     return { start, end: start + cells.width };
   });
+}
+
+/** A run of cells in mask pixels. */
+export function convertRunToMaskRect({ width }: Size, { start, end }: Run): Rect {
+  const [x, y] = [(start % width) * CELL_SIDE, Math.floor(start / width) * CELL_SIDE];
+  return { x, y, width: (end - start) * CELL_SIDE, height: CELL_SIDE };
 }
 
 /** Whether at least `minCount` cells of `runs` have a color channel below `level` in `pixels`. */

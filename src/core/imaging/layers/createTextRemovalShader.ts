@@ -51,7 +51,7 @@ export function createTextRemovalShader(
   const children = [
     sampleLinear(scope, page, maskSize),
     sampleNearest(scope, background, gridExtent),
-    sampleNearest(scope, thresholds, gridExtent),
+    sampleLinear(scope, thresholds, gridExtent),
   ];
   return createRuntimeShader(scope, TEXT_REMOVAL_SKSL, children);
 }

@@ -1,32 +1,13 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import type { Rect } from '../../model/geometry';
 import type { PageLayers } from '../../model/pageLayers';
 import type { YieldIfDue } from '../../model/timeSlice';
-import { CELL_SIDE, type PagePyramid } from '../page/pagePyramid';
-import { createPaint, renderImage } from '../skia/renderImage';
-import { sampleNearest } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
+import { analyzeStrokes } from '../threshold/analyzeStrokes';
+import { renderBitmap } from '../threshold/renderBitmap';
 import type { PageAnalysis } from './analyzePage';
-import { alignToMaskBytes } from './cells';
-import { renderBitmap } from './renderBitmap';
 import { renderColorLayer } from './renderColorLayer';
-import { renderThresholds } from './renderThresholds';
+import { renderWordThresholds } from './renderWordThresholds';
 import { selectBlackWords } from './selectBlackWords';
-
-/** `thresholds` inside `rects` and 0 elsewhere, with one pixel for each mask byte. */
-function clipThresholds(
-  scope: SkiaScope,
-  pyramid: PagePyramid,
-  thresholds: SkImage,
-  rects: Rect[],
-): SkImage {
-  const { gridSize, gridExtent } = pyramid;
-  const paint = createPaint(scope, sampleNearest(scope, thresholds, gridExtent));
-  return renderImage(scope, { width: gridSize.width, height: gridExtent.height }, (canvas) => {
-    canvas.scale(1 / CELL_SIDE, 1);
-    for (const rect of rects) canvas.drawRect(alignToMaskBytes(pyramid, rect), paint);
-  });
-}
 
 /** Splits the page into a sharp mask of its black words and a JPEG of everything else. */
 export async function renderDocumentLayers(
@@ -36,17 +17,24 @@ export async function renderDocumentLayers(
   yieldIfDue: YieldIfDue,
 ): Promise<PageLayers> {
   const rects = await selectBlackWords(analysis, wordRects, yieldIfDue);
+  const strokes = await analyzeStrokes(scope, analysis, yieldIfDue);
+  await yieldIfDue();
   if (rects.length === 0) {
-    const colorImage = renderColorLayer(scope, analysis, null, redactionRects);
+    const colorImage = renderColorLayer(scope, analysis, strokes, null, redactionRects);
     return { colorImage, foregroundMask: null };
   }
 
-  const thresholds = await renderThresholds(scope, analysis, yieldIfDue);
+  const thresholds = renderWordThresholds(scope, analysis, strokes.thresholds);
+  const maskedText = { rects, thresholds };
+  const colorImage = renderColorLayer(scope, analysis, strokes, maskedText, redactionRects);
   await yieldIfDue();
-  const colorImage = renderColorLayer(scope, analysis, { rects, thresholds }, redactionRects);
-  await yieldIfDue();
-  const { pyramid } = analysis;
-  const maskThresholds = clipThresholds(scope, pyramid, thresholds, [...rects, ...redactionRects]);
-  const foregroundMask = await renderBitmap(scope, pyramid, maskThresholds, yieldIfDue);
+  const maskRects = [...rects, ...redactionRects];
+  const foregroundMask = await renderBitmap(
+    scope,
+    analysis.pyramid,
+    thresholds,
+    maskRects,
+    yieldIfDue,
+  );
   return { colorImage, foregroundMask };
 }

@@ -2,7 +2,7 @@ import { computeLuma, getPixelColor } from '../color';
 import { computeQuantile } from '../computeQuantile';
 import { sampleImageIndices } from '../regions';
 import { readPixels } from '../skia/pixels';
-import type { PageAnalysis } from './analyzePage';
+import type { PageAnalysis } from '../layers/analyzePage';
 
 const SAMPLE_COUNT = 6000;
 /** Even on a dense page, this share of the cells is blank. */
