@@ -114,6 +114,16 @@ describe('color', () => {
     expect(measureColorError(page, getRectCenter(FILL), expected)).toBeLessThan(8);
   });
 
+  test('stays in a pale green band that is 7 mm wide', async () => {
+    const rect = { x: 0.4, y: 0.5, width: 0.17, height: 0.5 };
+    const page = await renderPage({
+      paperColor: GRAY_PAPER,
+      fills: [{ rect, color: 'rgb(205, 228, 200)' }],
+    });
+    const [red, green] = measureMeanColor(page, getRectCenter(rect));
+    expect(green - red).toBeGreaterThan(10);
+  });
+
   test('stays in a light table fill of a digital page', async () => {
     const page = await renderPage({ fills: [{ rect: FILL, color: 'rgb(244, 244, 244)' }] });
     expect(measureColorError(page, getRectCenter(FILL), [244, 244, 244])).toBeLessThan(2);

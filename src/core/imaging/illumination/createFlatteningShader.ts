@@ -19,7 +19,7 @@ const FLATTENING_SKSL = `
   const float BLACK_POINT = 0.08;
   const float FADE_START = 0.85;
   const float WHITE_POINT = 0.95;
-  const float MAX_STROKE_REFLECTANCE = 0.97;
+  const float MAX_STROKE_REFLECTANCE = 0.985;
   // Sensor noise does not shrink with the light, so a deep shadow needs a lower white point.
   const float SENSOR_NOISE = 0.016;
 

@@ -7,9 +7,9 @@ import { createRuntimeShader, sampleLinear } from '../skia/shaders';
 import type { SkiaScope } from '../skia/SkiaScope';
 
 /** At a quarter of the mask's resolution, where a rule has about half its contrast. */
-const MIN_RIDGE_CONTRAST = 0.015;
+const MIN_RIDGE_CONTRAST = 0.005;
 /** The share of a cell's noise that remains at that resolution. */
-const RIDGE_NOISE_SHARE = 0.6;
+const RIDGE_NOISE_SHARE = 0.55;
 /** As a share of the page. Faint lines in this margin are the edges of the sheet. */
 const MARGIN = 0.045;
 
@@ -23,10 +23,15 @@ const RIDGE_SKSL = `
     return dot(quarterImage.eval(position).rgb, LUMA);
   }
 
+  // The mean over two cells' length, which has less noise.
+  float readLine(float2 position, float2 normal) {
+    return (readLuma(position - normal.yx / 2) + readLuma(position + normal.yx / 2)) / 2;
+  }
+
   // How much darker the cell is at position than on both sides of it.
   float measureRidge(float2 position, float2 normal) {
-    float sideLuma = min(readLuma(position - normal), readLuma(position + normal));
-    return (sideLuma - readLuma(position)) / max(0.2, sideLuma);
+    float sideLuma = min(readLine(position - normal, normal), readLine(position + normal, normal));
+    return (sideLuma - readLine(position, normal)) / max(0.2, sideLuma);
   }
 
   float measureCell(float2 cell, float2 normal) {
@@ -67,7 +72,7 @@ const RULE_SKSL = `
   }`;
 
 /**
- * A map of the cells whose red is 1 on the lines of tables and forms. These can be as faint as
+ * A map of the cells whose red is 1 on the lines of tables and forms. These can be fainter than
  * noise and show-through, but are long and straight.
  */
 export function detectRules(

@@ -40,7 +40,7 @@ const THRESHOLD_SKSL = `
   const float NEIGHBOR_WEIGHT = 0.3;
   // A camera's sharpening leaves ripples between lines of text, with up to this share of its depth.
   const float RINGING_SHARE = 0.27;
-  const float MIN_EDGE_CONTRAST = 0.025;
+  const float MIN_EDGE_CONTRAST = 0.014;
 
   // A clear stroke is sharpened, and one whose edge is not far above the noise is smoothed.
   const float MAX_DETAIL_GAIN = 2;
