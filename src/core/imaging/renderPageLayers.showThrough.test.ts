@@ -66,3 +66,16 @@ test('keeps large print whose letters have faded unevenly', async () => {
   }));
   expect(await measureBlackRatio(letters, fadedLetters)).toBeGreaterThan(0.95);
 });
+
+test('keeps gray text close below a bold heading on a tinted box', async () => {
+  const texts = [60, 160, 260].flatMap((y) => [
+    { text: 'Reference', x: 30, y: y + 20, fontSize: 17, color: '#8C8C8C' },
+    { text: 'Payment due', x: 30, y, fontSize: 28, isBold: true },
+  ]);
+  const fills = [25, 125, 225].map((y) => ({
+    rect: { x: 0.08, y: y / PAGE_SIZE.height, width: 0.84, height: 0.2 },
+    color: '#D4D4D4',
+  }));
+  const { wordShares } = await renderMask(skia, { paperColor: PAPER_COLOR, fills, texts });
+  expect(Math.min(...wordShares)).toBeGreaterThan(0.2);
+});

@@ -7,9 +7,9 @@ const GAP_RANGE = { min: 0.62, max: 0.76 };
 /** The marks in GAP_RANGE over the darker ones. */
 const MAX_GAP_MARK_RATIO = 0.27;
 
-/** A mark's haze over its contrast. Above the maximum, the background is a printed fill. */
+/** A mark's haze over its contrast. The maximum limits the weight of marks at a fill's edge. */
 const MAX_HAZE_RATIO = 0.3;
-const MIN_MEAN_HAZE_RATIO = 0.135;
+const MIN_MEAN_HAZE_RATIO = 0.065;
 
 /** The pale marks over the print's marks. Fewer than this can be the print's own dots. */
 const MIN_PALE_MARK_RATIO = 0.15;

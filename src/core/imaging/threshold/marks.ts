@@ -4,7 +4,7 @@ import { computeQuantile } from '../computeQuantile';
 import { LEVEL_CHANNELS, type PageAnalysis } from '../layers/analyzePage';
 import { sampleImageIndices } from '../regions';
 import { dilateImage } from '../skia/morphology';
-import type { RgbaPixels } from '../skia/pixels';
+import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
 import { applyShader } from '../skia/renderImage';
 import type { SkiaScope } from '../skia/SkiaScope';
 import type { PageContrasts } from './measureContrasts';
@@ -15,6 +15,8 @@ const PRINT_CONTRAST_QUANTILE = 0.85;
 /** As a share of `printContrast`. */
 const MIN_PRINT_SHARE = 0.66;
 const PRINT_THICKNESS_QUANTILE = 0.15;
+/** In cells. */
+const HAZE_RADIUS = 2;
 
 /** Anything darker than its background, measured in a cell on its center line. Values are 0..1. */
 interface Mark {
@@ -23,7 +25,7 @@ interface Mark {
   thickness: number;
   /** The share by which `contrast` is below the highest one within 5 cells above or below. */
   overlap: number;
-  /** The contrast of the mark's background against the paper. */
+  /** The contrast of the mark's background against the lightest one within HAZE_RADIUS. */
   haze: number;
 }
 
@@ -77,6 +79,20 @@ export function renderMarkMap(
   return applyShader(scope, gridSize, MARK_SKSL, [contrasts, dilateImage(scope, contrasts, 1)]);
 }
 
+function measureHaze(levels: RgbaPixels, index: number): number {
+  const [x, y] = [index % levels.width, Math.floor(index / levels.width)];
+  const readBackground = (cellIndex: number): number =>
+    levels.rgba[4 * cellIndex + LEVEL_CHANNELS.background] / 255;
+  let lightest = 0;
+  for (let row = y - HAZE_RADIUS; row <= y + HAZE_RADIUS; row += HAZE_RADIUS) {
+    for (let column = x - HAZE_RADIUS; column <= x + HAZE_RADIUS; column += HAZE_RADIUS) {
+      const otherIndex = getPixelIndex(levels, column, row);
+      if (otherIndex >= 0) lightest = Math.max(lightest, readBackground(otherIndex));
+    }
+  }
+  return lightest - readBackground(index);
+}
+
 export function sampleMarks(
   markMap: RgbaPixels,
   levels: RgbaPixels,
@@ -89,7 +105,7 @@ export function sampleMarks(
       contrast: rgba[4 * index] / 255,
       thickness: rgba[4 * index + 1] / 255,
       overlap: rgba[4 * index + 2] / 255,
-      haze: 1 - levels.rgba[4 * index + LEVEL_CHANNELS.background] / 255,
+      haze: measureHaze(levels, index),
     }));
   if (marks.length === 0) return { printContrast: text, print: [], pale: [] };
 
