@@ -44,6 +44,14 @@ test('turns black text on a dark bar white', async () => {
   expect(Math.abs(wordShares[0] - 0.78)).toBeLessThan(0.1);
 });
 
+test('does not reveal text under black marker', async () => {
+  const { wordShares } = await renderMask(skia, {
+    fills: [{ rect: BAR, color: '#141414' }],
+    texts: [{ ...TEXT_ON_BAR, color: 'black' }],
+  });
+  expect(wordShares).toEqual([1]);
+});
+
 test('keeps a redaction on a dark bar black', async () => {
   const redactionRect = { x: 0.3, y: 0.575, width: 0.3, height: 0.05 };
   const { source } = drawPage(skia, {

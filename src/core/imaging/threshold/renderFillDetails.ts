@@ -11,21 +11,24 @@ import type { SkiaScope } from '../skia/SkiaScope';
  */
 export const AMPLITUDE_CHANNELS = { light: 0, dark: 1, isInterior: 2 };
 
-/** Red is 1 in the cells of a fill that are neither on its edge nor on clear light text. */
+/** Red is 1 in the cells of a fill that are not black, on its edge or on clear light text. */
 const INTERIOR_SKSL = `
   uniform shader fillLevels;
   uniform shader localMaximum;
   uniform shader paperColors;
   ${LUMA_SKSL}
 
-  // As a share of the paper's luma.
+  // As shares of the paper's luma.
   const float MAX_FAINT_CONTRAST = 0.2;
+  // A darker fill can be black marker, and the text that it hides must stay hidden.
+  const float MIN_BRIGHTEST_CHANNEL = 0.18;
 
   half4 main(float2 cell) {
     float fillLevel = fillLevels.eval(cell).a;
-    float maxLuma = (fillLevel + MAX_FAINT_CONTRAST) * dot(paperColors.eval(cell).rgb, LUMA);
-    bool isInterior = fillLevel > 0 && dot(localMaximum.eval(cell).rgb, LUMA) < maxLuma;
-    return half4(isInterior ? 1 : 0, 0, 0, 1);
+    float3 color = localMaximum.eval(cell).rgb / (dot(paperColors.eval(cell).rgb, LUMA) + 0.001);
+    bool isBlack = all(lessThan(color, float3(MIN_BRIGHTEST_CHANNEL)));
+    bool isInterior = fillLevel > 0 && dot(color, LUMA) < fillLevel + MAX_FAINT_CONTRAST;
+    return half4(isInterior && !isBlack ? 1 : 0, 0, 0, 1);
   }`;
 
 const LOCAL_MEAN_SKSL = `
