@@ -15,7 +15,7 @@ export async function renderBlackAndWhiteLayers(
 ): Promise<PageLayers> {
   const { thresholds, solidFills } = await analyzeStrokes(scope, analysis, yieldIfDue);
   const page = await whitenFillText(scope, analysis, solidFills, redactionRects, yieldIfDue);
-  const pyramid = { ...analysis.pyramid, page };
-  const foregroundMask = await renderBitmap(scope, pyramid, thresholds, [UNIT_RECT], yieldIfDue);
+  const input = { page, thresholds, rects: [UNIT_RECT] };
+  const foregroundMask = await renderBitmap(scope, analysis.pyramid, input, yieldIfDue);
   return { colorImage: null, foregroundMask };
 }

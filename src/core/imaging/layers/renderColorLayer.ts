@@ -63,20 +63,22 @@ function selectJpegSettings(
 export function renderColorLayer(
   scope: SkiaScope,
   analysis: PageAnalysis,
-  { thresholds, printThickness }: StrokeAnalysis,
+  strokes: StrokeAnalysis,
   maskedText: MaskedText | null,
   redactionRects: Rect[],
 ): JpegImage {
   const { pyramid } = analysis;
   const { page, maskSize } = pyramid;
-  const { dotsPerInch, quality } = selectJpegSettings(analysis, printThickness, maskedText);
+  const { dotsPerInch, quality } = selectJpegSettings(analysis, strokes.printThickness, maskedText);
   const size = fitPixelCount(getImageSize(page), computePagePixelCount(dotsPerInch));
 
   const image = renderImage(scope, size, (canvas) => {
     canvas.save();
     canvas.scale(size.width / maskSize.width, size.height / maskSize.height);
     const pageShader = sampleLinear(scope, page, maskSize);
-    const flattenedPage = createFlatteningShader(scope, analysis, pageShader, { thresholds });
+    const flattenedPage = createFlatteningShader(scope, analysis, pageShader, {
+      thresholds: strokes.thresholds,
+    });
     canvas.drawPaint(createPaint(scope, flattenedPage));
     if (maskedText) {
       const withoutText = createTextRemovalShader(scope, analysis, maskedText.thresholds);

@@ -28,13 +28,8 @@ export async function renderDocumentLayers(
   const maskedText = { rects, thresholds };
   const colorImage = renderColorLayer(scope, analysis, strokes, maskedText, redactionRects);
   await yieldIfDue();
-  const maskRects = [...rects, ...redactionRects];
-  const foregroundMask = await renderBitmap(
-    scope,
-    analysis.pyramid,
-    thresholds,
-    maskRects,
-    yieldIfDue,
-  );
+  const { pyramid } = analysis;
+  const input = { page: pyramid.page, thresholds, rects: [...rects, ...redactionRects] };
+  const foregroundMask = await renderBitmap(scope, pyramid, input, yieldIfDue);
   return { colorImage, foregroundMask };
 }

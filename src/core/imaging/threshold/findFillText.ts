@@ -34,15 +34,15 @@ export interface FillText {
   grain: number;
 }
 
-function readAmplitude({ rgba }: RgbaPixels, index: number, channel: number): number {
-  return (rgba[4 * index + channel] / 255) ** 2;
+function decodeAmplitude(byte: number): number {
+  return (byte * byte) / (255 * 255);
 }
 
 /** The cube root of the third moment, in which grain and edges cancel out and strokes do not. */
-function measureContrast(amplitudes: RgbaPixels, runs: Run[]): number {
+function measureContrast({ rgba }: RgbaPixels, runs: Run[]): number {
   const indices = samplePixelIndices(runs, SAMPLE_COUNT);
   const sumCubes = (channel: number): number =>
-    indices.reduce((sum, index) => sum + readAmplitude(amplitudes, index, channel) ** 3, 0);
+    indices.reduce((sum, index) => sum + decodeAmplitude(rgba[4 * index + channel]) ** 3, 0);
   const moment = sumCubes(AMPLITUDE_CHANNELS.light) - sumCubes(AMPLITUDE_CHANNELS.dark);
   return Math.cbrt(moment / indices.length);
 }
@@ -53,18 +53,23 @@ export async function findFillText(
   fillRuns: Run[],
   yieldIfDue: YieldIfDue,
 ): Promise<FillText[]> {
+  const { rgba } = amplitudes;
   const isInterior = (index: number): boolean =>
-    amplitudes.rgba[4 * index + AMPLITUDE_CHANNELS.isInterior] > 0;
+    rgba[4 * index + AMPLITUDE_CHANNELS.isInterior] > 0;
   const readPeak = (index: number): number =>
-    Math.max(
-      readAmplitude(amplitudes, index, AMPLITUDE_CHANNELS.light),
-      readAmplitude(amplitudes, index, AMPLITUDE_CHANNELS.dark),
+    decodeAmplitude(
+      Math.max(
+        rgba[4 * index + AMPLITUDE_CHANNELS.light],
+        rgba[4 * index + AMPLITUDE_CHANNELS.dark],
+      ),
     );
   const peaks = samplePixelIndices(fillRuns, SAMPLE_COUNT).filter(isInterior).map(readPeak);
   if (peaks.length === 0) return [];
   const grain = Math.max(MIN_GRAIN_AMPLITUDE, computeQuantile(peaks, BLANK_SHARE));
 
+  await yieldIfDue();
   const textRuns = filterRuns(fillRuns, (index) => readPeak(index) > MIN_CELL_RATIO * grain);
+  await yieldIfDue();
   const textMask = createMask(amplitudes, widenRuns(amplitudes, textRuns, LETTER_SPACING));
   // The opening removes the thin, dark rim that a camera's sharpening gives a fill.
   const wordRuns = openRuns(amplitudes, listRuns(textMask), 1);

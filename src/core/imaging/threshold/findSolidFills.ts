@@ -7,9 +7,10 @@ import {
   findRegions,
   samplePixelIndices,
   thresholdRedChannel,
+  widenRuns,
   type Run,
 } from '../regions';
-import { createAlphaImage, type GrayPixels, type RgbaPixels } from '../skia/pixels';
+import { createAlphaImage, getPixelIndex, type GrayPixels, type RgbaPixels } from '../skia/pixels';
 import type { SkiaScope } from '../skia/SkiaScope';
 
 /** A smaller fill is a large letter, a symbol or a blurred word, and carries no text. */
@@ -70,8 +71,8 @@ function measureBackground(levels: RgbaPixels, indices: number[], quantile: numb
 /** Light text interrupts the fill's runs, although the fill goes on between its letters. */
 function hasLightText(levels: RgbaPixels, { runs, level }: Fill): boolean {
   if (countPixels(runs) < MIN_BAR_CELL_COUNT) return false;
-  const textIndices = runs
-    .flatMap(({ start, end }) => [start - 2, start - 1, end, end + 1])
+  const textIndices = widenRuns(levels, runs, 2)
+    .flatMap(({ start, end }) => [start, start + 1, end - 2, end - 1])
     .filter((index) => {
       const gapLevel = readLevel(levels, index, 'darkest');
       const textLevel = readLevel(levels, index, 'background');
@@ -84,22 +85,30 @@ function hasLightText(levels: RgbaPixels, { runs, level }: Fill): boolean {
   return textIndices.length >= MIN_LIGHT_TEXT_CELL_COUNT;
 }
 
-function hasDarkText(levels: RgbaPixels, { width, values }: GrayPixels, fill: Fill): boolean {
+function isInterior(fillMask: GrayPixels, index: number): boolean {
+  const [x, y] = [index % fillMask.width, Math.floor(index / fillMask.width)];
+  return [-RIM_WIDTH, RIM_WIDTH]
+    .flatMap((offset) => [
+      getPixelIndex(fillMask, x + offset, y),
+      getPixelIndex(fillMask, x, y + offset),
+    ])
+    .every((otherIndex) => otherIndex >= 0 && fillMask.values[otherIndex] > 0);
+}
+
+function hasDarkText(levels: RgbaPixels, fillMask: GrayPixels, fill: Fill): boolean {
   const darkestLevels = fill.sampleIndices
     .map((index) => readLevel(levels, index, 'darkest'))
     .filter((level) => level <= fill.level);
   if (darkestLevels.length === 0) return false;
 
   const grainLevel = computeQuantile(darkestLevels, 0.75);
-  const isInterior = (index: number): boolean =>
-    [-1, 1, -width, width].every((step) => values[index + RIM_WIDTH * step] > 0);
   const textIndices = fill.sampleIndices.filter((index) => {
     // Light text has a dark halo too, but leaves its cell lighter than the fill.
     if (readLevel(levels, index, 'mean') > MAX_TEXT_MEAN_RATIO * grainLevel) return false;
     const level = readLevel(levels, index, 'darkest');
     return (
       level < grainLevel - MIN_TEXT_DEPTH ||
-      (level < MAX_INTERIOR_TEXT_RATIO * grainLevel && isInterior(index))
+      (level < MAX_INTERIOR_TEXT_RATIO * grainLevel && isInterior(fillMask, index))
     );
   });
   return textIndices.length > MIN_DARK_TEXT_SHARE * fill.sampleIndices.length;

@@ -58,15 +58,14 @@ const PACKING_SKSL = `
     return half4(cellThresholds.eval(center).r > 0 ? packByte(center) / 255 : 0, 0, 0, 1);
   }`;
 
-/** Thresholds the page inside the normalized `rects`, at the mask's resolution. */
+/** Thresholds `page` inside the normalized `rects`, at the mask's resolution. */
 export async function renderBitmap(
   scope: SkiaScope,
   pyramid: PagePyramid,
-  thresholds: SkImage,
-  rects: Rect[],
+  { page, thresholds, rects }: { page: SkImage; thresholds: SkImage; rects: Rect[] },
   yieldIfDue: YieldIfDue,
 ): Promise<Bitmap> {
-  const { page, quarterImage, maskSize, gridSize, gridExtent } = pyramid;
+  const { quarterImage, maskSize, gridSize, gridExtent } = pyramid;
   const children = [
     sampleLinear(scope, page, maskSize),
     sampleLinear(scope, quarterImage, gridExtent),

@@ -24,9 +24,9 @@ const TEXT_SKSL = `
   ${LUMA_SKSL}
 
   const float TEXT_EDGE_SHARE = 0.5;
-  // Text with a lower contrast is smoothed, or it would drown in noise.
+  // Text with a lower contrast is smoothed, which lifts it above the noise level.
   const float MIN_SHARP_CONTRAST = 0.1;
-  // Dithering keeps the shades of text that is barely above the grain, which a cut would deform.
+  // Dithering keeps the shades of text barely above the grain, which a threshold would deform.
   const float DITHER_RANGE = 2.5;
   const float2 DITHER_FREQUENCIES = float2(0.7549, 0.5698);
 
