@@ -70,21 +70,65 @@ test('rejects and keeps the PendingWrite when a removal is refused', async () =>
   expect(stored.pendingWrite?.files).toHaveLength(1);
 });
 
+/** Saves `fileName`, and suspends the save forever once it has renamed a file in `directory`. */
+async function saveUntilRenamed(
+  { vaultStore, writeFiles }: ReturnType<typeof createTransactionFixture>,
+  directory: string,
+  fileName: string,
+) {
+  vaultStore.renamesDuplicates = true;
+  await new Promise<void>((notifyKilled) => {
+    vaultStore.afterCall = ({ method, path }) =>
+      method === 'renameFile' && path.startsWith(directory)
+        ? new Promise(() => notifyKilled())
+        : undefined;
+    void writeFiles({ fileName });
+  });
+  vaultStore.afterCall = undefined;
+}
+
+describe('after a kill during a rename', () => {
+  it('keeps an edited note, an unedited copy of it and their attachment', async () => {
+    const fixture = createTransactionFixture();
+    const { vaultStore, rollBack } = fixture;
+    await saveUntilRenamed(fixture, 'Inbox', 'Bill');
+    vaultStore.addFile('Inbox/Bill (1).md', vaultStore.readText('Inbox/Bill.md'));
+    vaultStore.addFile('Inbox/Bill.md', 'Edited');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual([
+      'Files/2025/Bill.pdf',
+      'Inbox/Bill (1).md',
+      'Inbox/Bill.md',
+    ]);
+  });
+
+  it('keeps an identical foreign file that took the name during the save', async () => {
+    const fixture = createTransactionFixture();
+    const { vaultStore, rollBack } = fixture;
+    vaultStore.beforeCall = ({ method }) => {
+      if (method === 'copyIntoVault') vaultStore.addFile('Files/2025/Bill.pdf', 'PDF of draft1');
+    };
+    await saveUntilRenamed(fixture, 'Files/2025', 'Bill');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toContain('Files/2025/Bill.pdf');
+  });
+
+  it('keeps the attachment of a note that the user has renamed', async () => {
+    const fixture = createTransactionFixture();
+    const { vaultStore, rollBack } = fixture;
+    await saveUntilRenamed(fixture, 'Inbox', 'Bill');
+    await vaultStore.renameFile(vaultStore.bookmark, 'Inbox/Bill.md', 'Energy.md');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual(['Files/2025/Bill.pdf', 'Inbox/Energy.md']);
+  });
+});
+
 describe('after a kill during a rename whose name the provider changed', () => {
   /** Saves "Q&A" with a provider that replaces "&", until it has renamed a file in `directory`. */
   async function createKilledSave(directory: string, files: VaultFiles = {}) {
     const fixture = createTransactionFixture(files);
-    const { vaultStore } = fixture;
-    vaultStore.renamesDuplicates = true;
-    vaultStore.assignFileName = (name) => name.replace('&', '_');
-    await new Promise<void>((notifyKilled) => {
-      vaultStore.afterCall = ({ method, path }) =>
-        method === 'renameFile' && path.startsWith(directory)
-          ? new Promise(() => notifyKilled())
-          : undefined;
-      void fixture.writeFiles({ fileName: 'Q&A' });
-    });
-    vaultStore.afterCall = undefined;
+    fixture.vaultStore.assignFileName = (name) => name.replace('&', '_');
+    await saveUntilRenamed(fixture, directory, 'Q&A');
     return fixture;
   }
 
@@ -101,22 +145,22 @@ describe('after a kill during a rename whose name the provider changed', () => {
     expect(readAllFiles()).toEqual(files);
   });
 
+  it('keeps a new file with identical bytes and another name', async () => {
+    const { vaultStore, rollBack } = await createKilledSave('Files/2025');
+    vaultStore.addFile('Files/2025/Backup.pdf', 'PDF of draft1');
+    await rollBack();
+    expect(vaultStore.listFilePaths()).toEqual(['Files/2025/Backup.pdf']);
+  });
+
   it.each([
-    ['a similar name and other bytes', 'Files/2025/Q-A.pdf', 'Foreign'],
-    ['the requested name and other bytes', 'Files/2025/Q&A.pdf', 'Foreign'],
-    ['identical bytes and another name', 'Files/2025/Backup.pdf', 'PDF of draft1'],
-  ])('keeps a new file with %s', async (_description, path, content) => {
+    ['Files/2025/Q-A.pdf', 'Foreign'],
+    ['Files/2025/Q&A.pdf', 'Foreign'],
+    ['Files/2025/Q_A (1).pdf', 'PDF of draft1'],
+  ])('keeps both files when the similar name %s is also new', async (path, content) => {
     const { vaultStore, rollBack } = await createKilledSave('Files/2025');
     vaultStore.addFile(path, content);
     await rollBack();
-    expect(vaultStore.listFilePaths()).toEqual([path]);
-  });
-
-  it('keeps both files when the renamed one cannot be told from a copy of it', async () => {
-    const { vaultStore, rollBack } = await createKilledSave('Files/2025');
-    vaultStore.addFile('Files/2025/Q_A (1).pdf', 'PDF of draft1');
-    await rollBack();
-    expect(vaultStore.listFilePaths()).toEqual(['Files/2025/Q_A (1).pdf', 'Files/2025/Q_A.pdf']);
+    expect(vaultStore.listFilePaths()).toEqual([path, 'Files/2025/Q_A.pdf']);
   });
 
   it('keeps a renamed note that the user has edited, and its attachment', async () => {

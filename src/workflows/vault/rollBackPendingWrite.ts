@@ -41,28 +41,18 @@ async function compareWithSource(
   return isIdentical ? 'identical' : 'different';
 }
 
-/**
- * The result of a rename that was never stored: the only new file with a similar name, or among
- * several the only one with the source's bytes. Null when there is no such file.
- */
-async function findAssignedName(
+/** The names that a rename to `requestedName` can have produced, when its result was not stored. */
+async function listCandidateNames(
   vault: VaultAccess,
-  fileStorage: FileStorage,
-  file: PendingFile,
-): Promise<string | null> {
-  const { directory, finalName, foreignNames } = file;
-  if (finalName === null || !foreignNames) return null;
+  directory: string,
+  requestedName: string,
+  foreignNames: string[],
+): Promise<string[]> {
   const entries = await listEntries(vault, directory);
   const fileNames = entries.filter(({ isDirectory }) => !isDirectory).map(({ name }) => name);
-  const newNames = filterSimilarNames(fileNames, finalName).filter(
+  return filterSimilarNames(fileNames, requestedName).filter(
     (name) => !foreignNames.includes(name),
   );
-  if (newNames.length === 1) return newNames[0];
-  const results = await Promise.all(
-    newNames.map((name) => compareWithSource(vault, fileStorage, file, name)),
-  );
-  const identicalNames = newNames.filter((_, index) => results[index] === 'identical');
-  return identicalNames.length === 1 ? identicalNames[0] : null;
 }
 
 async function removeEmptyDirectory(vault: VaultAccess, path: string): Promise<void> {
@@ -100,9 +90,19 @@ export async function rollBackPendingWrite(
       if (file.finalName !== null) await storeFinalName(file, null);
       for (const path of temporaryPaths) await vault.vaultStore.removeEntry(vault.bookmark, path);
     } else if (file.finalName !== null) {
-      const assignedName = await findAssignedName(vault, fileStorage, file);
-      if (assignedName !== null) await storeFinalName(file, assignedName);
-      const name = assignedName ?? file.finalName;
+      let name = file.finalName;
+      if (file.foreignNames) {
+        const candidateNames = await listCandidateNames(
+          vault,
+          file.directory,
+          name,
+          file.foreignNames,
+        );
+        // Bytes cannot tell the save's file from a copy, so it stays, and so does its attachment.
+        if (candidateNames.length !== 1) break;
+        name = candidateNames[0];
+        await storeFinalName(file, name);
+      }
       const comparison = await compareWithSource(vault, fileStorage, file, name);
       // A note that the user has edited since keeps the attachment that it embeds.
       if (comparison === 'different') break;
