@@ -26,6 +26,17 @@ const draftEditsSchema = z.object({
 });
 export type DraftEdits = z.infer<typeof draftEditsSchema>;
 
+/** What an import of files with a `resumeKey` has added, so that it can continue after a kill. */
+const importCheckpointSchema = z.object({
+  /** True when each PDF of the import gets its own Draft. */
+  isSeparate: z.boolean(),
+  /** `pageIndex` counts within the file. An entry stays when the user deletes its page. */
+  importedPages: z.array(
+    z.object({ resumeKey: z.string(), pageIndex: z.number(), pageId: z.string() }),
+  ),
+});
+export type ImportCheckpoint = z.infer<typeof importCheckpointSchema>;
+
 export const draftSchema = z.object({
   id: z.string(),
   /** A `markup` Draft has one page, and files that page's source image instead of a PDF. */
@@ -35,8 +46,7 @@ export const draftSchema = z.object({
   state: draftStateSchema,
   createdAt: z.string(),
   pages: z.array(pageSchema),
-  /** Maps the `resumeKey` of an imported file to the index of its next page to import. */
-  importOffsets: z.record(z.string(), z.number()).optional(),
+  importCheckpoint: importCheckpointSchema.optional(),
   edits: draftEditsSchema,
   failure: failureSchema.nullable(),
   pendingWrite: pendingWriteSchema.nullable(),

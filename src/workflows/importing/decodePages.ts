@@ -3,7 +3,7 @@ import type { Page, PageMode } from '../../core/model/page';
 import type { InputFile } from '../../services/inputFile';
 import type { Runtime } from '../runtime';
 import { createDetachedPage, removeDetachedPage } from './detachedPage';
-import { findNextPageIndex } from './importOffsets';
+import { listImportedPageIndices, type PageOrigin } from './importCheckpoint';
 import {
   isPdfFile,
   listPageSources,
@@ -24,15 +24,14 @@ export interface ImportRequest {
   mode: PageMode;
   /** True for the document scanner's pages. PDF pages always count as cropped. */
   isCropped?: boolean;
+  /** True when `files` are one document of an import that gives each PDF its own Draft. */
+  isSeparate?: boolean;
   requestPassword?: RequestPassword;
   onProgress?(progress: ImportProgress): void;
   signal?: AbortSignal;
 }
 
-export interface PageSource {
-  file: InputFile;
-  /** Within `file`. */
-  pageIndex: number;
+export interface PageSource extends PageOrigin {
   writeSource: PageSourceWriter;
 }
 
@@ -60,9 +59,9 @@ async function openFiles(
     if (signal?.aborted) break;
     try {
       const writers = await listPageSources(services, file, requestPassword);
-      const nextPageIndex = findNextPageIndex(stores.drafts.listRecords(), file);
+      const importedIndices = listImportedPageIndices(stores.drafts.listRecords(), file);
       for (const [pageIndex, writeSource] of writers.entries()) {
-        if (pageIndex >= nextPageIndex) sources.push({ file, pageIndex, writeSource });
+        if (!importedIndices.includes(pageIndex)) sources.push({ file, pageIndex, writeSource });
       }
     } catch (error) {
       failures.push(convertToFileFailure(error, file));

@@ -46,8 +46,12 @@ describe('importDocuments', () => {
 });
 
 describe('importDocuments with a share that is offered again after a kill', () => {
-  /** Image A, a PDF of B and C, and PDF D, of which `pageCount` pages were stored. */
-  async function createKilledImport(pageCount: number, grouping: FileGrouping = 'combined') {
+  /** Image A, a PDF of B and C, and PDF D, of which `pageCount` pages were attempted. */
+  async function createKilledImport(
+    pageCount: number,
+    options: { grouping?: FileGrouping; isPageBFailing?: boolean } = {},
+  ) {
+    const { grouping = 'combined', isPageBFailing = false } = options;
     const context = await startImportTest();
     const { services, createImage, createPdf } = context;
     const twoPagePdf = createPdfFixture(services, { pages: ['B', 'C'].map(createImage) });
@@ -55,7 +59,10 @@ describe('importDocuments with a share that is offered again after a kill', () =
       ...file,
       resumeKey: file.uri,
     }));
-    const request = { files, mode, requestGrouping: async () => grouping } as const;
+    const requestGrouping = jest.fn().mockResolvedValue(grouping);
+    const request = { files, mode, requestGrouping } as const;
+    const renderPage = jest.spyOn(services.pdfRasterizer, 'renderPage');
+    if (isPageBFailing) renderPage.mockRejectedValueOnce(new Error('injected fault'));
     // The shared copies outlive a kill.
     jest.spyOn(services.fileStorage, 'removeCacheCopy').mockResolvedValue();
     const controller = new AbortController();
@@ -67,7 +74,8 @@ describe('importDocuments with a share that is offered again after a kill', () =
     });
     const runtime = await launchRuntime(services);
     stopRuntime(services);
-    return { ...context, runtime, repeatImport: () => importDocuments(runtime, request) };
+    const repeatImport = () => importDocuments(runtime, request);
+    return { ...context, runtime, requestGrouping, renderPage, repeatImport };
   }
 
   it.each([0, 1, 2, 3, 4])('completes one Draft when %i pages were stored', async (pageCount) => {
@@ -79,11 +87,53 @@ describe('importDocuments with a share that is offered again after a kill', () =
   });
 
   it.each([1, 3])('completes separate Drafts when %i pages were stored', async (pageCount) => {
-    const { repeatImport, readAllPageTexts } = await createKilledImport(pageCount, 'separate');
+    const { repeatImport, readAllPageTexts } = await createKilledImport(pageCount, {
+      grouping: 'separate',
+    });
 
     await repeatImport();
 
     expect(await readAllPageTexts()).toEqual([['A'], ['B', 'C'], ['D']]);
+  });
+
+  it('does not call requestGrouping again', async () => {
+    const { repeatImport, requestGrouping } = await createKilledImport(1);
+
+    await repeatImport();
+
+    expect(requestGrouping).toHaveBeenCalledTimes(1);
+  });
+
+  it('counts a combined Draft once, whatever requestGrouping would answer now', async () => {
+    const { runtime, repeatImport, requestGrouping } = await createKilledImport(3);
+    const [{ id }] = runtime.stores.drafts.listRecords();
+    requestGrouping.mockResolvedValue('separate');
+
+    expect(await repeatImport()).toEqual({ draftIds: [id], importedPageCount: 4, failures: [] });
+  });
+
+  it.each([3, 4])(
+    'inserts a failed page in order when %i pages were attempted',
+    async (pageCount) => {
+      const { repeatImport, readAllPageTexts } = await createKilledImport(pageCount, {
+        isPageBFailing: true,
+      });
+
+      await repeatImport();
+
+      expect(await readAllPageTexts()).toEqual([['A', 'B', 'C', 'D']]);
+    },
+  );
+
+  it('reports a page that fails again', async () => {
+    const { repeatImport, renderPage } = await createKilledImport(4, { isPageBFailing: true });
+    renderPage.mockRejectedValue(new Error('injected fault'));
+
+    const { failures } = await repeatImport();
+
+    expect(failures).toEqual([
+      { code: 'unreadableFile', parameters: { fileName: 'Document.pdf' } },
+    ]);
   });
 
   it('resolves to the earlier Draft when no page is left to import', async () => {

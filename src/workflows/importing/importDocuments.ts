@@ -1,13 +1,14 @@
 import type { InputFile } from '../../services/inputFile';
 import type { Runtime } from '../runtime';
 import type { ImportRequest } from './decodePages';
+import { findInterruptedDraft } from './importCheckpoint';
 import { importPages, type ImportResult } from './importPages';
 import { isPdfFile } from './listPageSources';
 import { replacePage } from './replacePage';
 
 export type FileGrouping = 'combined' | 'separate';
 
-export interface DocumentImportRequest extends ImportRequest {
+export interface DocumentImportRequest extends Omit<ImportRequest, 'isSeparate'> {
   /** The page of `draftId` to replace. Without it, pages are appended. */
   pageId?: string;
   /** Called when several PDFs would start one new Draft. Null counts as `combined`. */
@@ -21,6 +22,17 @@ function splitIntoDocuments(files: InputFile[]): InputFile[][] {
   return imageFiles.length > 0 ? [...pdfDocuments, imageFiles] : pdfDocuments;
 }
 
+/** A resumed import keeps the grouping that it started with. */
+async function shouldSeparateFiles(
+  { stores }: Runtime,
+  files: InputFile[],
+  requestGrouping: DocumentImportRequest['requestGrouping'],
+): Promise<boolean> {
+  const checkpoint = findInterruptedDraft(stores.drafts.listRecords(), files)?.importCheckpoint;
+  if (checkpoint) return checkpoint.isSeparate;
+  return files.filter(isPdfFile).length > 1 && (await requestGrouping?.()) === 'separate';
+}
+
 async function dispatchImport(
   runtime: Runtime,
   { pageId, requestGrouping, ...request }: DocumentImportRequest,
@@ -29,13 +41,13 @@ async function dispatchImport(
   if (draftId !== undefined && pageId !== undefined) {
     return replacePage(runtime, { ...request, draftId }, pageId);
   }
-  const canSeparate = draftId === undefined && files.filter(isPdfFile).length > 1;
-  const shouldSeparate = canSeparate && (await requestGrouping?.()) === 'separate';
-  if (!shouldSeparate) return importPages(runtime, request);
+  const isSeparate =
+    draftId === undefined && (await shouldSeparateFiles(runtime, files, requestGrouping));
+  if (!isSeparate) return importPages(runtime, request);
 
   const results: ImportResult[] = [];
   for (const documentFiles of splitIntoDocuments(files)) {
-    results.push(await importPages(runtime, { ...request, files: documentFiles }));
+    results.push(await importPages(runtime, { ...request, files: documentFiles, isSeparate }));
   }
   return {
     draftIds: results.flatMap(({ draftIds }) => draftIds),

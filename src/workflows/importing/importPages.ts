@@ -4,11 +4,12 @@ import type { Page } from '../../core/model/page';
 import { startDraft } from '../drafts/draftLifecycle';
 import type { Runtime } from '../runtime';
 import { decodePages, type ImportRequest, type PageSource } from './decodePages';
-import { advanceImportOffset, findInterruptedDraft } from './importOffsets';
+import { findInterruptedDraft, insertImportedPage } from './importCheckpoint';
 
 export interface ImportResult {
-  /** The Drafts that gained pages. */
+  /** The Drafts that hold the imported pages. */
   draftIds: string[];
+  /** A resumed import also counts the pages from before the kill. */
   importedPageCount: number;
   /** One for each file that could not be read, and one if the page limit left pages out. */
   failures: Failure[];
@@ -17,7 +18,7 @@ export interface ImportResult {
 /**
  * Appends the pages of `request.files` to a Draft in order. An unreadable file does not stop the
  * others, and aborting keeps the pages that were already appended. Files that are offered again
- * after a kill continue their earlier Draft.
+ * after a kill continue their earlier Draft, and a page that failed then is tried again.
  */
 export async function importPages(runtime: Runtime, request: ImportRequest): Promise<ImportResult> {
   const { drafts } = runtime.stores;
@@ -30,14 +31,13 @@ export async function importPages(runtime: Runtime, request: ImportRequest): Pro
     return MAX_PAGE_COUNT - (draft?.pages.length ?? 0);
   }
 
-  async function addPage(page: Page, { file, pageIndex }: PageSource): Promise<void> {
+  async function addPage(page: Page, source: PageSource): Promise<void> {
     draftId ??= await startDraft(runtime);
     importedPageCount++;
     runtime.detachedPages.delete(page.id);
-    await drafts.updateRecord(draftId, (draft) => {
-      const extendedDraft = transitionDraft({ ...draft, pages: [...draft.pages, page] }, 'editing');
-      return advanceImportOffset(extendedDraft, file, pageIndex);
-    });
+    await drafts.updateRecord(draftId, (draft) =>
+      transitionDraft(insertImportedPage(draft, page, source, request), 'editing'),
+    );
   }
 
   const failures = await decodePages(runtime, request, { getCapacity, addPage });
