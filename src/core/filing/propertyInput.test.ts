@@ -57,6 +57,16 @@ describe('applyPropertyInput', () => {
     },
   );
 
+  it.each(['nl-US', 'nl-NL', 'de-US', 'de-DE'])(
+    'keeps the month in %s when the day is edited from 14 to 04',
+    (locale) => {
+      const property = { type: 'date', value: '2025-03-14' } as const;
+      const text = formatPropertyInput(property, locale).replace('14', '04');
+
+      expect(applyPropertyInput(property, text, locale)).toEqual({ value: '2025-03-04' });
+    },
+  );
+
   it('parses the text that formatPropertyInput gives for a datetime', () => {
     const property = { type: 'datetime', value: '2025-03-04T10:30:00' } as const;
 

@@ -5,18 +5,29 @@ import { parseTags } from '../note/tags';
 type TypedValue = Pick<PropertyValue, 'type' | 'value'>;
 
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
+/** It round-trips only if formatting and parsing agree on the order of day and month. */
+const AMBIGUOUS_DATE = '2025-03-04';
 
-/** The numeric form of `locale`, such as 04.03.2025, or `isoDate` where that form is unclear. */
-function formatDateInput(isoDate: string, locale: string): string {
-  const text = new Date(isoDate).toLocaleDateString(locale, {
+function formatNumericDate(isoDate: string, locale: string): string {
+  return new Date(isoDate).toLocaleDateString(locale, {
     day: '2-digit',
     month: '2-digit',
     year: 'numeric',
     timeZone: 'UTC',
   });
+}
+
+function canRoundTrip(isoDate: string, locale: string): boolean {
+  const text = formatNumericDate(isoDate, locale);
+  return parsePropertyInput('date', text, { locale })?.value === isoDate;
+}
+
+/** The numeric form of `locale`, such as 04.03.2025, or `isoDate` where that form is unclear. */
+function formatDateInput(isoDate: string, locale: string): string {
+  const text = formatNumericDate(isoDate, locale);
   // 03/04/2025 is a different day in the US and in the UK.
   if (text.includes('/')) return isoDate;
-  return parsePropertyInput('date', text, { locale })?.value === isoDate ? text : isoDate;
+  return canRoundTrip(isoDate, locale) && canRoundTrip(AMBIGUOUS_DATE, locale) ? text : isoDate;
 }
 
 /** The text with which a property's field starts. The field of a list adds items, so it is empty. */
