@@ -20,6 +20,7 @@ const MIN_GRAIN_AMPLITUDE = 0.002;
 /** Multiples of the fill's grain: the amplitude of a cell of text, and the contrast of a word. */
 const MIN_CELL_RATIO = 2.3;
 const MIN_WORD_RATIO = 2;
+const MAX_BLACK_BRIGHTNESS = 0.2;
 
 // In cells.
 const LETTER_SPACING = 2;
@@ -47,6 +48,14 @@ function measureContrast({ rgba }: RgbaPixels, runs: Run[]): number {
   return Math.cbrt(moment / indices.length);
 }
 
+/** Text under black marker must stay hidden. */
+function isBlackedOut({ rgba }: RgbaPixels, runs: Run[]): boolean {
+  const brightnesses = samplePixelIndices(runs, SAMPLE_COUNT).map(
+    (index) => rgba[4 * index + AMPLITUDE_CHANNELS.brightness] / 255,
+  );
+  return computeQuantile(brightnesses, 0.5) < MAX_BLACK_BRIGHTNESS;
+}
+
 /** The words on the fill of `fillRuns` that are darker or only slightly lighter than it. */
 export async function findFillText(
   amplitudes: RgbaPixels,
@@ -55,7 +64,7 @@ export async function findFillText(
 ): Promise<FillText[]> {
   const { rgba } = amplitudes;
   const isInterior = (index: number): boolean =>
-    rgba[4 * index + AMPLITUDE_CHANNELS.isInterior] > 0;
+    rgba[4 * index + AMPLITUDE_CHANNELS.brightness] > 0;
   const readPeak = (index: number): number =>
     decodeAmplitude(
       Math.max(
@@ -75,7 +84,7 @@ export async function findFillText(
   const wordRuns = openRuns(amplitudes, listRuns(textMask), 1);
   return (await findRegions(createMask(amplitudes, wordRuns), yieldIfDue))
     .map((runs) => filterRuns(runs, isInterior))
-    .filter((runs) => countPixels(runs) >= MIN_WORD_CELL_COUNT)
+    .filter((runs) => countPixels(runs) >= MIN_WORD_CELL_COUNT && !isBlackedOut(amplitudes, runs))
     .map((runs) => ({ runs, contrast: measureContrast(amplitudes, runs), grain }))
     .filter(({ contrast }) => Math.abs(contrast) > MIN_WORD_RATIO * grain);
 }

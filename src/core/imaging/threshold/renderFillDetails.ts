@@ -7,28 +7,26 @@ import type { SkiaScope } from '../skia/SkiaScope';
 
 /**
  * The channels of `FillDetails.amplitudes`. An amplitude is a difference in luma from the local
- * mean. It is stored as its square root, which resolves a fraction of one level.
+ * mean. It is stored as its square root, which resolves a fraction of one level. `brightness` is
+ * the fill's brightest channel over the paper's luma, and 0 outside the interior of the fills.
  */
-export const AMPLITUDE_CHANNELS = { light: 0, dark: 1, isInterior: 2 };
+export const AMPLITUDE_CHANNELS = { light: 0, dark: 1, brightness: 2 };
 
-/** Red is 1 in the cells of a fill that are not black, on its edge or on clear light text. */
+/** Red is 1 in a fill's interior: off its edge and off clear light text. Green is `brightness`. */
 const INTERIOR_SKSL = `
   uniform shader fillLevels;
   uniform shader localMaximum;
   uniform shader paperColors;
   ${LUMA_SKSL}
 
-  // As shares of the paper's luma.
+  // As a share of the paper's luma.
   const float MAX_FAINT_CONTRAST = 0.2;
-  // A darker fill can be black marker, and the text that it hides must stay hidden.
-  const float MIN_BRIGHTEST_CHANNEL = 0.18;
 
   half4 main(float2 cell) {
     float fillLevel = fillLevels.eval(cell).a;
     float3 color = localMaximum.eval(cell).rgb / (dot(paperColors.eval(cell).rgb, LUMA) + 0.001);
-    bool isBlack = all(lessThan(color, float3(MIN_BRIGHTEST_CHANNEL)));
     bool isInterior = fillLevel > 0 && dot(color, LUMA) < fillLevel + MAX_FAINT_CONTRAST;
-    return half4(isInterior && !isBlack ? 1 : 0, 0, 0, 1);
+    return half4(isInterior ? 1 : 0, saturate(max(color.r, max(color.g, color.b))), 0, 1);
   }`;
 
 const LOCAL_MEAN_SKSL = `
@@ -64,7 +62,7 @@ const AMPLITUDE_SKSL = `
         amplitudes = max(amplitudes, float2(detail, -detail));
       }
     }
-    return half4(sqrt(amplitudes), 1, 1);
+    return half4(sqrt(amplitudes), interior.eval(cell).g, 1);
   }
 
   half4 main(float2 cell) {
