@@ -19,7 +19,6 @@ const FLATTENING_SKSL = `
   const float BLACK_POINT = 0.08;
   const float FADE_START = 0.85;
   const float WHITE_POINT = 0.95;
-  const float MAX_STROKE_REFLECTANCE = 0.985;
   // Sensor noise does not shrink with the light, so a deep shadow needs a lower white point.
   const float SENSOR_NOISE = 0.016;
 
@@ -29,7 +28,7 @@ const FLATTENING_SKSL = `
   const float LEGIBLE_EDGE_CONTRAST = 0.15;
   const float MAX_STROKE_GAIN = 1.7;
 
-  half4 flattenColor(float2 position, float3 color, float3 paperColor) {
+  half4 flattenColor(float2 position, float3 color, float3 paperColor, float threshold) {
     // Sharpening comes first, so that thin pale strokes escape the fade.
     color += sharpening * (color - blurredPage.eval(position).rgb);
     float3 gain = 1 / (paperColor + 0.001);
@@ -39,7 +38,6 @@ const FLATTENING_SKSL = `
     float darkest = min(lifted.r, min(lifted.g, lifted.b));
     float paperGain = saturate((WHITE_POINT - darkest) / (WHITE_POINT - FADE_START));
 
-    float threshold = thresholds.eval(position).r;
     float edgeContrast = max(0.001, 1 - threshold / (dot(paperColor, LUMA) + 0.001));
     float strokeGain = clamp(LEGIBLE_EDGE_CONTRAST / edgeContrast, 1, MAX_STROKE_GAIN);
 
@@ -51,8 +49,10 @@ const FLATTENING_SKSL = `
   half4 main(float2 position) {
     float3 color = page.eval(position).rgb;
     float3 paperColor = paperColors.eval(position).rgb;
-    bool isPrint = any(lessThan(color, MAX_STROKE_REFLECTANCE * paperColor));
-    return isPrint ? flattenColor(position, color, paperColor) : half4(1);
+    float threshold = thresholds.eval(position).r;
+    bool isStroke = dot(color, LUMA) < threshold + STROKE_EDGE_WIDTH;
+    bool isDark = any(lessThan(color + SENSOR_NOISE, WHITE_POINT * paperColor));
+    return isStroke || isDark ? flattenColor(position, color, paperColor, threshold) : half4(1);
   }`;
 
 interface FlatteningOptions {
