@@ -32,11 +32,12 @@ const INTERIOR_SKSL = `
 const LOCAL_MEAN_SKSL = `
   uniform shader cellMean;
   uniform shader interior;
+  uniform shader fillLevels;
 
   // In square cells.
   const float VARIANCE = 1.25;
 
-  half4 main(float2 cell) {
+  half4 computeInteriorMean(float2 cell) {
     float4 sum = 0.001 * cellMean.eval(cell);
     for (float y = -2; y <= 2; y++) {
       for (float x = -2; x <= 2; x++) {
@@ -45,6 +46,10 @@ const LOCAL_MEAN_SKSL = `
       }
     }
     return sum / sum.a;
+  }
+
+  half4 main(float2 cell) {
+    return fillLevels.eval(cell).a > 0 ? computeInteriorMean(cell) : cellMean.eval(cell);
   }`;
 
 const AMPLITUDE_SKSL = `
@@ -83,7 +88,7 @@ export function renderFillDetails(
 ): FillDetails {
   const interiorInputs = [fillLevels, localMaximum, illumination.paperColors];
   const interior = applyShader(scope, gridSize, INTERIOR_SKSL, interiorInputs);
-  const localMean = applyShader(scope, gridSize, LOCAL_MEAN_SKSL, [cellMean, interior]);
+  const localMean = applyShader(scope, gridSize, LOCAL_MEAN_SKSL, [cellMean, interior, fillLevels]);
   const amplitudeShader = createRuntimeShader(scope, AMPLITUDE_SKSL, [
     sampleLinear(scope, quarterImage, gridSize),
     sampleLinear(scope, localMean, gridSize),
