@@ -5,7 +5,7 @@ import { computeQuantile } from '../computeQuantile';
 import { interpolatePoints } from '../geometry/line';
 import { computePolygonArea, computeSideLengths, containsPoint } from '../geometry/polygon';
 import { listRuns, sampleImageIndices, samplePixelIndices } from '../regions';
-import type { GrayPixels, RgbaPixels } from '../skia/pixels';
+import { getPixelPosition, type GrayPixels, type RgbaPixels } from '../skia/pixels';
 import { measureContinuedShare, measureLighterShare } from './assessOutline';
 import type { QuadCandidate } from './listQuadCandidates';
 
@@ -49,7 +49,7 @@ function sampleTextPoints({ surfaces, strokeMask }: PhotoLayers): Point[] {
   );
   return samplePixelIndices(listRuns(strokeMask), TEXT_SAMPLE_COUNT)
     .filter((index) => getLuma(index) >= MIN_TEXT_SURFACE_RATIO * lightLuma)
-    .map((index) => ({ x: index % surfaces.width, y: Math.floor(index / surfaces.width) }));
+    .map((index) => getPixelPosition(surfaces, index));
 }
 
 function assessCandidate(

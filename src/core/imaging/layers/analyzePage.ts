@@ -55,6 +55,14 @@ const LEVELS_SKSL = `
 /** The channels of `PageAnalysis.levels`. */
 export const LEVEL_CHANNELS = { background: 0, darkest: 1, mean: 2 };
 
+export function readLevel(
+  { rgba }: RgbaPixels,
+  index: number,
+  channel: keyof typeof LEVEL_CHANNELS,
+): number {
+  return rgba[4 * index + LEVEL_CHANNELS[channel]];
+}
+
 /** A map of the cells, both for shaders and for JavaScript. */
 interface CellMap {
   image: SkImage;

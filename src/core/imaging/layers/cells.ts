@@ -2,7 +2,7 @@ import { intersectRects, type Rect, type Size } from '../../model/geometry';
 import { CELL_SIDE, type PagePyramid } from '../page/pagePyramid';
 import type { Run } from '../regions';
 import { roundRectOutward } from '../skia/imageSize';
-import type { RgbaPixels } from '../skia/pixels';
+import { getPixelPosition, type RgbaPixels } from '../skia/pixels';
 
 /** In mask pixels. Recognizers return boxes that clip the blurred edges of letters. */
 const RECT_MARGIN = 3;
@@ -27,9 +27,14 @@ export function listCellRuns({ maskSize, gridSize }: PagePyramid, rect: Rect): R
 }
 
 /** A run of cells in mask pixels. */
-export function convertRunToMaskRect({ width }: Size, { start, end }: Run): Rect {
-  const [x, y] = [(start % width) * CELL_SIDE, Math.floor(start / width) * CELL_SIDE];
-  return { x, y, width: (end - start) * CELL_SIDE, height: CELL_SIDE };
+export function convertRunToMaskRect(gridSize: Size, { start, end }: Run): Rect {
+  const { x, y } = getPixelPosition(gridSize, start);
+  return {
+    x: x * CELL_SIDE,
+    y: y * CELL_SIDE,
+    width: (end - start) * CELL_SIDE,
+    height: CELL_SIDE,
+  };
 }
 
 /** Whether at least `minCount` cells of `runs` have a color channel below `level` in `pixels`. */

@@ -4,7 +4,7 @@ import {
   ColorType,
   ImageFormat,
 } from '@shopify/react-native-skia/lib/commonjs/skia/types';
-import type { Size } from '../../model/geometry';
+import type { Point, Size } from '../../model/geometry';
 import type { JpegImage } from '../../model/pageLayers';
 import { getImageSize } from './imageSize';
 import type { SkiaScope } from './SkiaScope';
@@ -66,4 +66,8 @@ export function encodeJpeg(image: SkImage, quality: number): JpegImage {
 /** The index of the pixel that contains `x`, `y`, or -1 outside the image. */
 export function getPixelIndex({ width, height }: Size, x: number, y: number): number {
   return x >= 0 && x < width && y >= 0 && y < height ? (y | 0) * width + (x | 0) : -1;
+}
+
+export function getPixelPosition({ width }: Size, pixelIndex: number): Point {
+  return { x: pixelIndex % width, y: Math.floor(pixelIndex / width) };
 }

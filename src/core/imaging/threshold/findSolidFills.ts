@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { YieldIfDue } from '../../model/timeSlice';
 import { computeQuantile } from '../computeQuantile';
-import { LEVEL_CHANNELS } from '../layers/analyzePage';
+import { readLevel } from '../layers/analyzePage';
 import {
   countPixels,
   findRegions,
@@ -10,7 +10,13 @@ import {
   widenRuns,
   type Run,
 } from '../regions';
-import { createAlphaImage, getPixelIndex, type GrayPixels, type RgbaPixels } from '../skia/pixels';
+import {
+  createAlphaImage,
+  getPixelIndex,
+  getPixelPosition,
+  type GrayPixels,
+  type RgbaPixels,
+} from '../skia/pixels';
 import type { SkiaScope } from '../skia/SkiaScope';
 
 /** A smaller fill is a large letter, a symbol or a blurred word, and carries no text. */
@@ -53,14 +59,6 @@ export interface SolidFills {
   levels: SkImage;
 }
 
-function readLevel(
-  { rgba }: RgbaPixels,
-  index: number,
-  channel: keyof typeof LEVEL_CHANNELS,
-): number {
-  return rgba[4 * index + LEVEL_CHANNELS[channel]];
-}
-
 function measureBackground(levels: RgbaPixels, indices: number[], quantile: number): number {
   return computeQuantile(
     indices.map((index) => readLevel(levels, index, 'background')),
@@ -86,7 +84,7 @@ function hasLightText(levels: RgbaPixels, { runs, level }: Fill): boolean {
 }
 
 function isInterior(fillMask: GrayPixels, index: number): boolean {
-  const [x, y] = [index % fillMask.width, Math.floor(index / fillMask.width)];
+  const { x, y } = getPixelPosition(fillMask, index);
   return [-RIM_WIDTH, RIM_WIDTH]
     .flatMap((offset) => [
       getPixelIndex(fillMask, x + offset, y),

@@ -1,10 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { LUMA_SKSL } from '../color';
 import { computeQuantile } from '../computeQuantile';
-import { LEVEL_CHANNELS, type PageAnalysis } from '../layers/analyzePage';
+import { readLevel, type PageAnalysis } from '../layers/analyzePage';
 import { sampleImageIndices } from '../regions';
 import { dilateImage } from '../skia/morphology';
-import { getPixelIndex, type RgbaPixels } from '../skia/pixels';
+import { getPixelIndex, getPixelPosition, type RgbaPixels } from '../skia/pixels';
 import { applyShader } from '../skia/renderImage';
 import type { SkiaScope } from '../skia/SkiaScope';
 import type { PageContrasts } from './measureContrasts';
@@ -80,9 +80,9 @@ export function renderMarkMap(
 }
 
 function measureHaze(levels: RgbaPixels, index: number): number {
-  const [x, y] = [index % levels.width, Math.floor(index / levels.width)];
+  const { x, y } = getPixelPosition(levels, index);
   const readBackground = (cellIndex: number): number =>
-    levels.rgba[4 * cellIndex + LEVEL_CHANNELS.background] / 255;
+    readLevel(levels, cellIndex, 'background') / 255;
   let lightest = 0;
   for (let row = y - HAZE_RADIUS; row <= y + HAZE_RADIUS; row += HAZE_RADIUS) {
     for (let column = x - HAZE_RADIUS; column <= x + HAZE_RADIUS; column += HAZE_RADIUS) {
