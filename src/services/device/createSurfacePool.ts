@@ -28,7 +28,7 @@ function createSubsurface(
   const saveCount = canvas.save();
   canvas.clipRect(bounds, ClipOp.Intersect, false);
 
-  function dispose(): void {
+  function releaseSurface(): void {
     canvas.restoreToCount(saveCount);
     onDispose();
   }
@@ -42,8 +42,8 @@ function createSubsurface(
       backingSurface.makeImageSnapshot(snapshotBounds),
     flush: (isSynchronous) => backingSurface.flush(isSynchronous),
     getNativeTextureUnstable: () => backingSurface.getNativeTextureUnstable(),
-    dispose,
-    [Symbol.dispose]: dispose,
+    dispose: releaseSurface,
+    [Symbol.dispose]: releaseSurface,
   };
 }
 
